@@ -9,6 +9,7 @@ import device from "./locales/cs/device.json";
 import diary from "./locales/cs/diary.json";
 import discover from "./locales/cs/discover.json";
 import diaryExport from "./locales/cs/export.json";
+import format from "./locales/cs/format.json";
 import guardian from "./locales/cs/guardian.json";
 import home from "./locales/cs/home.json";
 import invitation from "./locales/cs/invitation.json";
@@ -37,6 +38,7 @@ export const namespaces = {
   diary,
   discover,
   export: diaryExport,
+  format,
   guardian,
   home,
   invitation,
