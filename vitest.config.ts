@@ -3,7 +3,6 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   test: {
     include: ["{apps/backend,packages,dev}/**/test/*.test.ts"],
-    globalSetup: "apps/backend/test/globalSetup.ts",
     // Each file holds database connections, and PostgreSQL allows 100 by default.
     maxWorkers: 4,
     testTimeout: 60_000,

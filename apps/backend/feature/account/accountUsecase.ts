@@ -1,0 +1,19 @@
+import type { User } from "@lednacek/types/user";
+
+import type { Dependencies } from "../../dependencies";
+import { notFound } from "../../refusal";
+import type { Caller } from "../auth/signInUsecase";
+import { makeUserRepository } from "./userRepository";
+import { toUser } from "./userView";
+
+export function makeAccountUsecase({ database, clock }: Dependencies) {
+  const users = makeUserRepository(database);
+
+  return {
+    async read(caller: Caller): Promise<User> {
+      const user = await users.findById(caller.id);
+      if (!user) throw notFound();
+      return toUser(user, clock());
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { signIns, users } from "@lednacek/drizzle/schema/users";
+import { eq, sql } from "drizzle-orm";
+
+import type { Database } from "../../infra/database/database";
+import { once } from "../../infra/database/queryTools";
+
+export function makeSignInRepository(database: Database) {
+  const findQuery = once(() =>
+    database
+      .select({ userId: users.id, status: users.status, birthDate: users.birthDate, lastUsedAt: signIns.lastUsedAt })
+      .from(signIns)
+      .innerJoin(users, eq(users.id, signIns.userId))
+      .where(eq(signIns.tokenHash, sql.placeholder("tokenHash")))
+      .prepare("find_sign_in"),
+  );
+
+  return {
+    async find(tokenHash: string) {
+      const [signIn] = await findQuery().execute({ tokenHash });
+      return signIn;
+    },
+
+    async insert(tokenHash: string, userId: string, now: Date): Promise<void> {
+      await database.insert(signIns).values({ tokenHash, userId, lastUsedAt: now });
+    },
+
+    async markUsed(tokenHash: string, now: Date): Promise<void> {
+      await database.update(signIns).set({ lastUsedAt: now }).where(eq(signIns.tokenHash, tokenHash));
+    },
+
+    async remove(tokenHash: string): Promise<void> {
+      await database.delete(signIns).where(eq(signIns.tokenHash, tokenHash));
+    },
+  };
+}

@@ -1,0 +1,105 @@
+import { randomUUID } from "node:crypto";
+
+import { makeApp } from "@lednacek/backend/app";
+import { jobs } from "@lednacek/backend/feature/features";
+import { type Connection, connect } from "@lednacek/backend/infra/database/database";
+import { migrateDatabase } from "@lednacek/backend/infra/database/migrateDatabase";
+import { runDueJobs } from "@lednacek/backend/infra/jobs/worker";
+import { pino } from "pino";
+
+import { createDatabase, dropDatabase, siblingDatabaseUrl } from "../server/databases";
+import { devSettings } from "../server/devSettings";
+import { makeMemoryPhotoStorage } from "../services/memoryPhotoStorage";
+import { makeRecordingMailer } from "../services/recordingMailer";
+import { makeRecordingPushSender } from "../services/recordingPushSender";
+import { makeStandInForecast } from "../services/standInForecast";
+import { makeStandInGoogleVerifier } from "../services/standInGoogleVerifier";
+import { type RawReply, TEST_START, type TestRequest } from "./testServer";
+
+// What @hono/node-server would tell the app of a real connection.
+const CONNECTION = { incoming: { socket: { remoteAddress: "127.0.0.1" } } };
+
+async function emptyTables(database: Connection): Promise<void> {
+  const { rows } = await database.$client.query<{ name: string }>(
+    "select quote_ident(tablename) as name from pg_tables where schemaname = 'public'",
+  );
+  const tables = [...rows.map((row) => row.name), "graphile_worker._private_jobs"];
+  await database.$client.query(tables.map((table) => `delete from ${table};`).join(""));
+}
+
+/** The backend in this process, with its stand-ins open to the test. Call `open` first. */
+export function makeLocalTestServer(publicUrl = "https://lednacek.example") {
+  const databaseUrl = siblingDatabaseUrl(`lednacek_test_${randomUUID().slice(0, 8)}`);
+  const logLines: string[] = [];
+  const logger = pino({}, { write: (line: string) => logLines.push(line) });
+  const database = connect(databaseUrl, logger);
+  let now = new Date(TEST_START);
+
+  const freshDependencies = () => ({
+    database,
+    logger,
+    clock: () => now,
+    settings: devSettings(publicUrl),
+    mailer: makeRecordingMailer(),
+    pushSender: makeRecordingPushSender(),
+    photoStorage: makeMemoryPhotoStorage(),
+    googleVerifier: makeStandInGoogleVerifier(),
+    forecast: makeStandInForecast(),
+  });
+  const dependencies = freshDependencies();
+  let app = makeApp(dependencies);
+
+  /** Swaps dependencies until the next reset: `server.replace({ forecast: undefined })`. */
+  function replace(replacements: Partial<Parameters<typeof makeApp>[0]>): void {
+    app = makeApp(Object.assign(dependencies, replacements));
+  }
+
+  const runJobs = () => runDueJobs(jobs, dependencies);
+
+  return {
+    databaseUrl,
+    dependencies,
+    logLines,
+    replace,
+    runJobs,
+    app: () => app,
+
+    async open(): Promise<void> {
+      await createDatabase(databaseUrl);
+      await migrateDatabase(database, logger);
+    },
+
+    async send({ path, ...request }: TestRequest): Promise<RawReply> {
+      const response = await app.request(path, request, CONNECTION);
+      const bytes = Buffer.from(await response.arrayBuffer());
+      return { status: response.status, headers: Object.fromEntries(response.headers), bytes };
+    },
+
+    async setClock(time: string): Promise<void> {
+      now = new Date(time);
+    },
+
+    /** Runs the jobs that wait for a retry or a delay, without the wait. */
+    async runWaitingJobs(): Promise<void> {
+      await database.$client.query(
+        "select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())",
+      );
+      await runJobs();
+    },
+
+    mails: () => runJobs().then(() => dependencies.mailer.sent),
+    pushes: () => runJobs().then(() => dependencies.pushSender.sent),
+
+    async reset(): Promise<void> {
+      await emptyTables(database);
+      now = new Date(TEST_START);
+      logLines.length = 0;
+      replace(freshDependencies());
+    },
+
+    async close(): Promise<void> {
+      await database.$client.end();
+      await dropDatabase(databaseUrl);
+    },
+  };
+}

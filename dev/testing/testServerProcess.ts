@@ -1,0 +1,42 @@
+// The entry point that `startTestServer` spawns: the real backend over HTTP, with controls.
+import { once } from "node:events";
+import { createServer } from "node:http";
+
+import { getRequestListener } from "@hono/node-server";
+import { serveStatic } from "@hono/node-server/serve-static";
+import { Hono } from "hono";
+import { z } from "zod";
+
+import { makeLocalTestServer } from "./localTestServer";
+
+const [staticDirectory] = process.argv.slice(2);
+
+// Tests reuse connections, and one that the server closes just then fails with ECONNRESET.
+const listener = createServer({ keepAliveTimeout: 0 }).listen(0, "127.0.0.1");
+await once(listener, "listening");
+const { port } = z.object({ port: z.number() }).parse(listener.address());
+const url = `http://127.0.0.1:${port}`;
+
+const server = makeLocalTestServer(url);
+await server.open();
+
+const app = new Hono()
+  .post("/test/clock", async (context) => {
+    await server.setClock(await context.req.text());
+    return context.json({});
+  })
+  .post("/test/reset", async (context) => {
+    await server.reset();
+    return context.json({});
+  })
+  .post("/test/mails", async (context) => context.json(await server.mails()))
+  .post("/test/pushes", async (context) => context.json(await server.pushes()));
+if (staticDirectory) app.get("*", serveStatic({ root: staticDirectory }));
+app.all("*", (context) => server.app().fetch(context.req.raw, context.env));
+listener.on("request", getRequestListener(app.fetch));
+
+process.send?.(url);
+// This fires when the test closes the server, and also when the test's process dies.
+await once(process, "disconnect");
+await server.close();
+process.exit();

@@ -1,0 +1,39 @@
+import { MEMBERSHIP_STATES, ROLES } from "@lednacek/domain/vocabulary";
+import { sql } from "drizzle-orm";
+import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+
+import { belongsToActivity } from "./activities";
+import { instant } from "./columns";
+import { belongsToUser } from "./users";
+
+export const memberships = pgTable(
+  "memberships",
+  {
+    activityId: belongsToActivity(),
+    userId: belongsToUser(),
+    role: text({ enum: ROLES }).notNull(),
+    state: text({ enum: MEMBERSHIP_STATES }).notNull(),
+    stateChangedAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.activityId, table.userId] }),
+    index().on(table.userId),
+    uniqueIndex("memberships_one_owner").on(table.activityId).where(sql`role = 'owner'`),
+  ],
+);
+
+/**
+ * Each stretch of being an active member. A season's score starts with the first stretch that
+ * reaches into that season, so leaving and returning wipes out no absence.
+ */
+export const membershipPeriods = pgTable(
+  "membership_periods",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    activityId: belongsToActivity(),
+    userId: belongsToUser(),
+    joinedAt: instant().notNull(),
+    leftAt: instant(),
+  },
+  (table) => [index().on(table.activityId, table.userId), index().on(table.userId)],
+);

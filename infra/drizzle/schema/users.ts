@@ -1,0 +1,39 @@
+import { AUTH_PROVIDERS, USER_STATUSES } from "@lednacek/domain/vocabulary";
+import { boolean, date, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+
+import { instant } from "./columns";
+
+export const users = pgTable("users", {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  passwordHash: text(),
+  googleSubject: text().unique("users_google_subject_unique"),
+  authProvider: text({ enum: AUTH_PROVIDERS }).notNull(),
+  displayName: text().notNull(),
+  birthDate: date().notNull(),
+  status: text({ enum: USER_STATUSES }).notNull(),
+  guardianContact: text(),
+  guardianApprovedAt: instant(),
+  notifyNotices: boolean().notNull().default(true),
+  notifyJoinRequests: boolean().notNull().default(true),
+  notifyJoinDecisions: boolean().notNull().default(true),
+  notifyReminders: boolean().notNull().default(true),
+  notifySessionChanges: boolean().notNull().default(true),
+  createdAt: instant().notNull(),
+});
+
+/** Whatever belongs to a user goes with their account. */
+export const belongsToUser = () => uuid().notNull().references(() => users.id, { onDelete: "cascade" });
+
+/** What a user made for others outlives the account, without its author. */
+export const madeByUser = () => uuid().references(() => users.id, { onDelete: "set null" });
+
+export const signIns = pgTable(
+  "sign_ins",
+  {
+    tokenHash: text().primaryKey(),
+    userId: belongsToUser(),
+    lastUsedAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
