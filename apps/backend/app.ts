@@ -24,7 +24,10 @@ export function makeApp(dependencies: Dependencies): Hono {
     ["POST", "PUT", "PATCH", "DELETE"],
     "*",
     // The photo upload sets a larger limit of its own.
-    except((context) => context.req.path === "/photos", limitBody(MAX_BODY_BYTES)),
+    except(
+      (context) => context.req.path === "/photos",
+      limitBody(MAX_BODY_BYTES),
+    ),
   );
 
   app.get("/health", async (context) => {
@@ -33,11 +36,15 @@ export function makeApp(dependencies: Dependencies): Hono {
   });
 
   // Each guard covers every route that is added after it.
-  for (const makeRoute of features.flatMap((feature) => feature.publicRoutes ?? [])) {
+  for (const makeRoute of features.flatMap(
+    (feature) => feature.publicRoutes ?? [],
+  )) {
     app.route("/", makeRoute(dependencies));
   }
   app.use(requireSignIn(dependencies));
-  for (const makeRoute of features.flatMap((feature) => feature.accountRoutes ?? [])) {
+  for (const makeRoute of features.flatMap(
+    (feature) => feature.accountRoutes ?? [],
+  )) {
     app.route("/", makeRoute(dependencies));
   }
   app.use(requireActiveAccount);

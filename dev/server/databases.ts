@@ -5,7 +5,9 @@ import pg from "pg";
 // pg needs a user's name, and `$USER` is not set everywhere.
 const localUser = encodeURIComponent(userInfo().username);
 
-export const devDatabaseUrl = process.env.DATABASE_URL || `postgres://${localUser}@127.0.0.1:5432/lednacek_dev`;
+export const devDatabaseUrl =
+  process.env.DATABASE_URL ||
+  `postgres://${localUser}@127.0.0.1:5432/lednacek_dev`;
 
 /** Another database on the same PostgreSQL server. */
 export function siblingDatabaseUrl(name: string): string {
@@ -15,30 +17,47 @@ export function siblingDatabaseUrl(name: string): string {
 }
 
 function quotedName(databaseUrl: string): string {
-  return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+  return pg.escapeIdentifier(
+    decodeURIComponent(new URL(databaseUrl).pathname.slice(1)),
+  );
 }
 
-async function runStatement(databaseUrl: string, statement: string): Promise<void> {
-  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 20_000 });
+async function runStatement(
+  databaseUrl: string,
+  statement: string,
+): Promise<void> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 20_000,
+  });
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
 export function createDatabase(databaseUrl: string): Promise<void> {
-  return runStatement(siblingDatabaseUrl("postgres"), `create database ${quotedName(databaseUrl)}`);
+  return runStatement(
+    siblingDatabaseUrl("postgres"),
+    `create database ${quotedName(databaseUrl)}`,
+  );
 }
 
 export function dropDatabase(databaseUrl: string): Promise<void> {
-  return runStatement(siblingDatabaseUrl("postgres"), `drop database if exists ${quotedName(databaseUrl)} with (force)`);
+  return runStatement(
+    siblingDatabaseUrl("postgres"),
+    `drop database if exists ${quotedName(databaseUrl)} with (force)`,
+  );
 }
 
 const NO_SUCH_DATABASE = "3D000";
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+export async function createDatabaseIfMissing(
+  databaseUrl: string,
+): Promise<void> {
   try {
     await runStatement(databaseUrl, "select 1");
   } catch (error) {
-    if (!(error instanceof pg.DatabaseError && error.code === NO_SUCH_DATABASE)) throw error;
+    if (!(error instanceof pg.DatabaseError && error.code === NO_SUCH_DATABASE))
+      throw error;
     await createDatabase(databaseUrl);
   }
 }

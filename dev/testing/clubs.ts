@@ -35,18 +35,29 @@ export function createActivity(owner: Client, changes: object = {}) {
   return bodyOf(owner.post("/activities", activityFields(changes)));
 }
 
-export async function addMember(server: Pick<TestServer, "send">, activity: { id: string }, displayName = "Jana Nováková") {
+export async function addMember(
+  server: Pick<TestServer, "send">,
+  activity: { id: string },
+  displayName = "Jana Nováková",
+) {
   const member = await registerPerson(server, { displayName });
   await bodyOf(member.post(`/activities/${activity.id}/join`));
   return member;
 }
 
-export function checkIn(member: Client, session: { id: string }, fix: object = PIN) {
+export function checkIn(
+  member: Client,
+  session: { id: string },
+  fix: object = PIN,
+) {
   return bodyOf(member.post(`/sessions/${session.id}/checkin`, fix));
 }
 
 /** An owner, their activity, one more person who has joined or applied, and the next session. */
-export async function createClub(server: Pick<TestServer, "send">, changes: object = {}) {
+export async function createClub(
+  server: Pick<TestServer, "send">,
+  changes: object = {},
+) {
   const owner = await registerPerson(server, { displayName: "Věra Horáková" });
   const activity = await createActivity(owner, changes);
   const member = await addMember(server, activity);

@@ -2,12 +2,19 @@ import { randomUUID } from "node:crypto";
 
 import { makeApp } from "@lednacek/backend/app";
 import { jobs } from "@lednacek/backend/feature/features";
-import { type Connection, connect } from "@lednacek/backend/infra/database/database";
+import {
+  type Connection,
+  connect,
+} from "@lednacek/backend/infra/database/database";
 import { migrateDatabase } from "@lednacek/backend/infra/database/migrateDatabase";
 import { runDueJobs } from "@lednacek/backend/infra/jobs/worker";
 import { pino } from "pino";
 
-import { createDatabase, dropDatabase, siblingDatabaseUrl } from "../server/databases";
+import {
+  createDatabase,
+  dropDatabase,
+  siblingDatabaseUrl,
+} from "../server/databases";
 import { devSettings } from "../server/devSettings";
 import { makeMemoryPhotoStorage } from "../services/memoryPhotoStorage";
 import { makeRecordingMailer } from "../services/recordingMailer";
@@ -23,13 +30,20 @@ async function emptyTables(database: Connection): Promise<void> {
   const { rows } = await database.$client.query<{ name: string }>(
     "select quote_ident(tablename) as name from pg_tables where schemaname = 'public'",
   );
-  const tables = [...rows.map((row) => row.name), "graphile_worker._private_jobs"];
-  await database.$client.query(tables.map((table) => `delete from ${table};`).join(""));
+  const tables = [
+    ...rows.map((row) => row.name),
+    "graphile_worker._private_jobs",
+  ];
+  await database.$client.query(
+    tables.map((table) => `delete from ${table};`).join(""),
+  );
 }
 
 /** The backend in this process, with its stand-ins open to the test. Call `open` first. */
 export function makeLocalTestServer(publicUrl = "https://lednacek.example") {
-  const databaseUrl = siblingDatabaseUrl(`lednacek_test_${randomUUID().slice(0, 8)}`);
+  const databaseUrl = siblingDatabaseUrl(
+    `lednacek_test_${randomUUID().slice(0, 8)}`,
+  );
   const logLines: string[] = [];
   const logger = pino({}, { write: (line: string) => logLines.push(line) });
   const database = connect(databaseUrl, logger);
@@ -72,7 +86,11 @@ export function makeLocalTestServer(publicUrl = "https://lednacek.example") {
     async send({ path, ...request }: TestRequest): Promise<RawReply> {
       const response = await app.request(path, request, CONNECTION);
       const bytes = Buffer.from(await response.arrayBuffer());
-      return { status: response.status, headers: Object.fromEntries(response.headers), bytes };
+      return {
+        status: response.status,
+        headers: Object.fromEntries(response.headers),
+        bytes,
+      };
     },
 
     async setClock(time: string): Promise<void> {

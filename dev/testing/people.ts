@@ -10,7 +10,10 @@ export const TEST_PASSWORD = "studena-voda";
 export type Person = Awaited<ReturnType<typeof registerPerson>>;
 
 /** A new adult, unless the birth date says otherwise, with a client that calls the API as them. */
-export async function registerPerson(server: Pick<TestServer, "send">, details: Partial<Registration> = {}) {
+export async function registerPerson(
+  server: Pick<TestServer, "send">,
+  details: Partial<Registration> = {},
+) {
   const { token, user }: SignedIn = await bodyOf(
     makeClient(server).post("/auth/register", {
       displayName: "Jana Nováková",
@@ -20,5 +23,10 @@ export async function registerPerson(server: Pick<TestServer, "send">, details: 
       ...details,
     }),
   );
-  return { ...makeClient(server, token), id: user.id, email: user.email, token };
+  return {
+    ...makeClient(server, token),
+    id: user.id,
+    email: user.email,
+    token,
+  };
 }

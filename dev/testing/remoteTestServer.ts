@@ -8,24 +8,46 @@ import type { RawReply, TestRequest, TestServer } from "./testServer";
 export type RemoteTestServer = TestServer & { url: string };
 
 // Node's own client, because Jest's phone presets replace `fetch`.
-async function sendTo(url: string, { path, body, ...options }: TestRequest): Promise<RawReply> {
+async function sendTo(
+  url: string,
+  { path, body, ...options }: TestRequest,
+): Promise<RawReply> {
   const response = await new Promise<IncomingMessage>((resolve, reject) => {
-    request(url + path, options, resolve).on("error", reject).end(body);
+    request(url + path, options, resolve)
+      .on("error", reject)
+      .end(body);
   });
-  const headers = Object.entries(response.headers).map(([name, value]) => [name, String(value)]);
-  return { status: Number(response.statusCode), headers: Object.fromEntries(headers), bytes: await buffer(response) };
+  const headers = Object.entries(response.headers).map(([name, value]) => [
+    name,
+    String(value),
+  ]);
+  return {
+    status: Number(response.statusCode),
+    headers: Object.fromEntries(headers),
+    bytes: await buffer(response),
+  };
 }
 
 /** Starts the backend in a process of its own. Tests run from the repository's root. */
-export async function startTestServer({ staticDirectory = "" } = {}): Promise<RemoteTestServer> {
-  const child = fork("dev/testing/testServerProcess.ts", [staticDirectory], { execArgv: ["--import", "tsx"] });
+export async function startTestServer({
+  staticDirectory = "",
+} = {}): Promise<RemoteTestServer> {
+  const child = fork("dev/testing/testServerProcess.ts", [staticDirectory], {
+    execArgv: ["--import", "tsx"],
+  });
   const url = await new Promise<string>((resolve, reject) => {
     child.once("message", (message) => resolve(String(message)));
-    child.once("exit", () => reject(new Error("The test server did not start")));
+    child.once("exit", () =>
+      reject(new Error("The test server did not start")),
+    );
   });
 
   async function control(name: string, body?: string) {
-    const { bytes } = await sendTo(url, { method: "POST", path: `/test/${name}`, body });
+    const { bytes } = await sendTo(url, {
+      method: "POST",
+      path: `/test/${name}`,
+      body,
+    });
     return JSON.parse(bytes.toString());
   }
 

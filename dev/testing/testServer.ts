@@ -12,7 +12,11 @@ export type TestRequest = {
   body?: string | FormData;
 };
 
-export type RawReply = { status: number; headers: Record<string, string>; bytes: Buffer };
+export type RawReply = {
+  status: number;
+  headers: Record<string, string>;
+  bytes: Buffer;
+};
 
 /** The real backend on a database of its own, whether in this process or in another. */
 export type TestServer = {

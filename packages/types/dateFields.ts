@@ -6,7 +6,9 @@ function withLeadingZeros(text: string): string {
 }
 
 function readDate(typed: string): string {
-  return withLeadingZeros(typed.replace(/^(\d\d?)\s?\.\s*(\d\d?)\s?\.\s*(\d{4})$/, "$3-$2-$1"));
+  return withLeadingZeros(
+    typed.replace(/^(\d\d?)\s?\.\s*(\d\d?)\s?\.\s*(\d{4})$/, "$3-$2-$1"),
+  );
 }
 
 /** `2027-01-09` or `9. 1. 2027`, giving the former. */
@@ -15,7 +17,9 @@ export const dateSchema = z
   .trim()
   .min(1, t("validation:required"))
   .overwrite(readDate)
-  .pipe(z.iso.date(t("validation:date")).regex(/^(19|20)/, t("validation:date")));
+  .pipe(
+    z.iso.date(t("validation:date")).regex(/^(19|20)/, t("validation:date")),
+  );
 
 /** `08:00`, `8:00` or `8.00`, giving the first. */
 export const timeSchema = z
@@ -27,4 +31,7 @@ export const timeSchema = z
 /** Add fields to it with `safeExtend`, which keeps the check of the order. */
 export const dateRangeSchema = z
   .object({ from: dateSchema, to: dateSchema })
-  .refine(({ from, to }) => from <= to, { path: ["to"], error: t("validation:dateOrder") });
+  .refine(({ from, to }) => from <= to, {
+    path: ["to"],
+    error: t("validation:dateOrder"),
+  });

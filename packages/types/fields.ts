@@ -18,9 +18,17 @@ type Bounds = { min: number; max: number };
 
 function withLength(text: z.ZodString, { min, max }: Bounds): z.ZodString {
   return text
-    .min(min, min === 1 ? t("validation:required") : t("validation:tooShort", { count: min }))
+    .min(
+      min,
+      min === 1
+        ? t("validation:required")
+        : t("validation:tooShort", { count: min }),
+    )
     .max(max, t("validation:tooLong", { max }))
-    .refine((value) => !UNSTORABLE.test(value), t("validation:hiddenCharacters"));
+    .refine(
+      (value) => !UNSTORABLE.test(value),
+      t("validation:hiddenCharacters"),
+    );
 }
 
 /** One line of text, trimmed, with single spaces. */
@@ -31,7 +39,9 @@ export function lineSchema(bounds: Bounds): z.ZodString {
 
 /** Text that keeps its line breaks. */
 export function paragraphsSchema(bounds: Bounds): z.ZodString {
-  const paragraphs = z.string().overwrite((value) => value.replace(/\r\n?/g, "\n"));
+  const paragraphs = z
+    .string()
+    .overwrite((value) => value.replace(/\r\n?/g, "\n"));
   return withLength(paragraphs.trim().normalize(), bounds);
 }
 
@@ -60,7 +70,10 @@ function readNumber(typed: string | number): string | number {
 }
 
 function numberWithin({ min, max }: Bounds): z.ZodNumber {
-  const range = t("validation:range", { min: String(min).replace("-", "−"), max });
+  const range = t("validation:range", {
+    min: String(min).replace("-", "−"),
+    max,
+  });
   return z.number(t("validation:number")).min(min, range).max(max, range);
 }
 
@@ -70,12 +83,17 @@ export function numberSchema(bounds: Bounds) {
 }
 
 export function wholeNumberSchema(bounds: Bounds) {
-  return z.preprocess(readNumber, numberWithin(bounds).int(t("validation:wholeNumber")));
+  return z.preprocess(
+    readNumber,
+    numberWithin(bounds).int(t("validation:wholeNumber")),
+  );
 }
 
 /** Degrees Celsius, rounded to the tenths that are stored. */
 export function temperatureSchema(bounds: Bounds) {
-  return numberSchema(bounds).transform((degrees) => Math.round(degrees * 10) / 10);
+  return numberSchema(bounds).transform(
+    (degrees) => Math.round(degrees * 10) / 10,
+  );
 }
 
 export const waterTemperatureSchema = temperatureSchema({ min: -2, max: 40 });

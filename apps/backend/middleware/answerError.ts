@@ -11,11 +11,18 @@ function toRefusal(error: Error, logger: Logger): Refusal {
   if (error instanceof Refusal) return error;
   // Hono throws these for a body that it cannot parse.
   if (error instanceof HTTPException) {
-    return new Refusal(422, { code: "unreadable", message: t("server:unreadable") });
+    return new Refusal(422, {
+      code: "unreadable",
+      message: t("server:unreadable"),
+    });
   }
 
   logger.error(describeFault(error), "request failed");
-  if (isOutage(error)) return new Refusal(503, { code: "unavailable", message: t("server:unavailable") });
+  if (isOutage(error))
+    return new Refusal(503, {
+      code: "unavailable",
+      message: t("server:unavailable"),
+    });
   return new Refusal(500, { code: "failed", message: t("server:failed") });
 }
 

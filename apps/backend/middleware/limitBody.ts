@@ -4,7 +4,10 @@ import { bodyLimit } from "hono/body-limit";
 
 import { Refusal } from "../refusal";
 
-export function limitBody(maxSize: number, message: string = t("server:tooLarge")): MiddlewareHandler {
+export function limitBody(
+  maxSize: number,
+  message: string = t("server:tooLarge"),
+): MiddlewareHandler {
   const countBytes = bodyLimit({
     maxSize,
     onError: () => {
@@ -13,5 +16,7 @@ export function limitBody(maxSize: number, message: string = t("server:tooLarge"
   });
   // Node reads no more than a declared length, and `bodyLimit` sets up a costly stream.
   return (context, next) =>
-    Number(context.req.header("Content-Length")) <= maxSize ? next() : countBytes(context, next);
+    Number(context.req.header("Content-Length")) <= maxSize
+      ? next()
+      : countBytes(context, next);
 }

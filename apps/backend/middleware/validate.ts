@@ -10,12 +10,14 @@ function messagesByField(issues: z.core.$ZodIssue[]): Record<string, string> {
 }
 
 /** Wrong input is 422 with a message for each field. A malformed id in the path is 404. */
-export function validate<Target extends "json" | "query" | "param" | "form", Schema extends z.ZodType>(
-  target: Target,
-  schema: Schema,
-) {
+export function validate<
+  Target extends "json" | "query" | "param" | "form",
+  Schema extends z.ZodType,
+>(target: Target, schema: Schema) {
   return zValidator(target, schema, (result) => {
     if (result.success) return;
-    throw target === "param" ? notFound() : invalid(messagesByField(result.error.issues));
+    throw target === "param"
+      ? notFound()
+      : invalid(messagesByField(result.error.issues));
   });
 }

@@ -8,7 +8,10 @@ export function serverForTests() {
   beforeEach(async ({ onTestFailed }) => {
     await server.reset();
     onTestFailed(() => {
-      for (const line of server.logLines.filter((line) => line.includes('"level":50'))) console.error(line);
+      for (const line of server.logLines.filter((line) =>
+        line.includes('"level":50'),
+      ))
+        console.error(line);
     });
   });
   afterAll(() => server.close());

@@ -1,5 +1,15 @@
 import { ACTIVITY_KINDS, VISIBILITIES } from "@lednacek/domain/vocabulary";
-import { boolean, date, doublePrecision, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { instant } from "./columns";
 
@@ -16,7 +26,9 @@ export const activities = pgTable(
     visibility: text({ enum: VISIBILITIES }).notNull(),
     /** Shown in Discover. Otherwise only the invitation leads to it. */
     listed: boolean().notNull(),
-    invitationCode: text().notNull().unique("activities_invitation_code_unique"),
+    invitationCode: text()
+      .notNull()
+      .unique("activities_invitation_code_unique"),
     placeName: text().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
@@ -29,12 +41,18 @@ export const activities = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    index("activities_search_index").using("gin", table.searchText.op("gin_trgm_ops")),
+    index("activities_search_index").using(
+      "gin",
+      table.searchText.op("gin_trgm_ops"),
+    ),
     index().on(table.lat, table.lng),
   ],
 );
 
-export const belongsToActivity = () => uuid().notNull().references(() => activities.id, { onDelete: "cascade" });
+export const belongsToActivity = () =>
+  uuid()
+    .notNull()
+    .references(() => activities.id, { onDelete: "cascade" });
 
 export const seasons = pgTable(
   "seasons",
@@ -47,7 +65,10 @@ export const seasons = pgTable(
   (table) => [uniqueIndex().on(table.activityId, table.startDate)],
 );
 
-export const belongsToSeason = () => uuid().notNull().references(() => seasons.id, { onDelete: "cascade" });
+export const belongsToSeason = () =>
+  uuid()
+    .notNull()
+    .references(() => seasons.id, { onDelete: "cascade" });
 
 export const scheduleRules = pgTable(
   "schedule_rules",

@@ -1,6 +1,13 @@
 import { MEMBERSHIP_STATES, ROLES } from "@lednacek/domain/vocabulary";
 import { sql } from "drizzle-orm";
-import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { belongsToActivity } from "./activities";
 import { instant } from "./columns";
@@ -18,7 +25,9 @@ export const memberships = pgTable(
   (table) => [
     primaryKey({ columns: [table.activityId, table.userId] }),
     index().on(table.userId),
-    uniqueIndex("memberships_one_owner").on(table.activityId).where(sql`role = 'owner'`),
+    uniqueIndex("memberships_one_owner")
+      .on(table.activityId)
+      .where(sql`role = 'owner'`),
   ],
 );
 
@@ -35,5 +44,8 @@ export const membershipPeriods = pgTable(
     joinedAt: instant().notNull(),
     leftAt: instant(),
   },
-  (table) => [index().on(table.activityId, table.userId), index().on(table.userId)],
+  (table) => [
+    index().on(table.activityId, table.userId),
+    index().on(table.userId),
+  ],
 );

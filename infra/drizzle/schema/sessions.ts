@@ -1,5 +1,17 @@
-import { ACTIVITY_KINDS, ATTENDANCE_SOURCES } from "@lednacek/domain/vocabulary";
-import { boolean, date, doublePrecision, index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  ACTIVITY_KINDS,
+  ATTENDANCE_SOURCES,
+} from "@lednacek/domain/vocabulary";
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { belongsToActivity, belongsToSeason } from "./activities";
 import { instant, temperature } from "./columns";
@@ -40,7 +52,9 @@ export const attendances = pgTable(
   "attendances",
   {
     id: uuid().primaryKey().defaultRandom(),
-    sessionId: text().notNull().references(() => sessions.id, { onDelete: "cascade" }),
+    sessionId: text()
+      .notNull()
+      .references(() => sessions.id, { onDelete: "cascade" }),
     activityId: belongsToActivity(),
     userId: belongsToUser(),
     confirmedAt: instant().notNull(),

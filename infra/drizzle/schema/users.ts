@@ -23,10 +23,14 @@ export const users = pgTable("users", {
 });
 
 /** Whatever belongs to a user goes with their account. */
-export const belongsToUser = () => uuid().notNull().references(() => users.id, { onDelete: "cascade" });
+export const belongsToUser = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: "cascade" });
 
 /** What a user made for others outlives the account, without its author. */
-export const madeByUser = () => uuid().references(() => users.id, { onDelete: "set null" });
+export const madeByUser = () =>
+  uuid().references(() => users.id, { onDelete: "set null" });
 
 export const signIns = pgTable(
   "sign_ins",

@@ -17,17 +17,29 @@ export function isActiveUser(now: Date): SQL {
 export function makeUserRepository(database: Database) {
   return {
     async findById(id: string): Promise<UserRow | undefined> {
-      const [user] = await database.select().from(users).where(eq(users.id, id));
+      const [user] = await database
+        .select()
+        .from(users)
+        .where(eq(users.id, id));
       return user;
     },
 
     async findByEmail(email: string): Promise<UserRow | undefined> {
-      const [user] = await database.select().from(users).where(eq(users.email, email));
+      const [user] = await database
+        .select()
+        .from(users)
+        .where(eq(users.email, email));
       return user;
     },
 
-    async insertUnlessTaken(values: typeof users.$inferInsert): Promise<UserRow | undefined> {
-      const [user] = await database.insert(users).values(values).onConflictDoNothing().returning();
+    async insertUnlessTaken(
+      values: typeof users.$inferInsert,
+    ): Promise<UserRow | undefined> {
+      const [user] = await database
+        .insert(users)
+        .values(values)
+        .onConflictDoNothing()
+        .returning();
       return user;
     },
   };

@@ -17,17 +17,26 @@ export type Access = {
 export function makeAccessRepository(database: Database) {
   const findQuery = once(() =>
     database
-      .select({ activity: activities, membership: { role: memberships.role, state: memberships.state } })
+      .select({
+        activity: activities,
+        membership: { role: memberships.role, state: memberships.state },
+      })
       .from(activities)
       .leftJoin(
         memberships,
-        and(eq(memberships.activityId, activities.id), eq(memberships.userId, sql.placeholder("userId"))),
+        and(
+          eq(memberships.activityId, activities.id),
+          eq(memberships.userId, sql.placeholder("userId")),
+        ),
       )
       .where(eq(activities.id, sql.placeholder("activityId")))
       .prepare("find_access"),
   );
 
-  async function find(activityId: string, userId: string): Promise<Access | undefined> {
+  async function find(
+    activityId: string,
+    userId: string,
+  ): Promise<Access | undefined> {
     const [access] = await findQuery().execute({ activityId, userId });
     return access;
   }
@@ -36,8 +45,15 @@ export function makeAccessRepository(database: Database) {
     find,
 
     /** Changes to one activity take turns: call this first in each transaction that makes one. */
-    async lockAndFind(activityId: string, userId: string): Promise<Access | undefined> {
-      await database.select({ id: activities.id }).from(activities).where(eq(activities.id, activityId)).for("no key update");
+    async lockAndFind(
+      activityId: string,
+      userId: string,
+    ): Promise<Access | undefined> {
+      await database
+        .select({ id: activities.id })
+        .from(activities)
+        .where(eq(activities.id, activityId))
+        .for("no key update");
       // A statement of its own, so that it sees what the lock's last holder did to the membership.
       return find(activityId, userId);
     },

@@ -6,33 +6,44 @@ import type { Access, ActivityRow } from "./accessRepository";
 
 export type MemberAccess = { activity: ActivityRow; role: Role };
 
-function isVisible({ activity, membership }: Access, invitation: string | undefined): boolean {
+function isVisible(
+  { activity, membership }: Access,
+  invitation: string | undefined,
+): boolean {
   if (activity.hidden) return false;
-  if (membership?.state === "active" || membership?.state === "pending") return true;
+  if (membership?.state === "active" || membership?.state === "pending")
+    return true;
   return activity.listed || invitation === activity.invitationCode;
 }
 
 /** To an outsider without its invitation, an activity kept out of Discover does not exist. */
-export function requireVisible(access: Access | undefined, invitation?: string): Access {
-  if (!access || !isVisible(access, invitation)) throw notFound(t("server:activityNotFound"));
+export function requireVisible(
+  access: Access | undefined,
+  invitation?: string,
+): Access {
+  if (!access || !isVisible(access, invitation))
+    throw notFound(t("server:activityNotFound"));
   return access;
 }
 
 export function requireMember(access: Access | undefined): MemberAccess {
   const { activity, membership } = requireVisible(access);
-  if (membership?.state !== "active") throw forbidden("membersOnly", t("server:membersOnly"));
+  if (membership?.state !== "active")
+    throw forbidden("membersOnly", t("server:membersOnly"));
   return { activity, role: membership.role };
 }
 
 export function requireAdministrator(access: Access | undefined): MemberAccess {
   const member = requireMember(access);
-  if (member.role === "member") throw forbidden("administratorsOnly", t("server:administratorsOnly"));
+  if (member.role === "member")
+    throw forbidden("administratorsOnly", t("server:administratorsOnly"));
   return member;
 }
 
 export function requireOwner(access: Access | undefined): MemberAccess {
   const member = requireMember(access);
-  if (member.role !== "owner") throw forbidden("ownerOnly", t("server:ownerOnly"));
+  if (member.role !== "owner")
+    throw forbidden("ownerOnly", t("server:ownerOnly"));
   return member;
 }
 

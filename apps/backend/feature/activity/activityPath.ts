@@ -4,4 +4,7 @@ import { z } from "zod";
 import { validate } from "../../middleware/validate";
 
 /** For every route under `/activities/:activityId`. */
-export const activityPath = validate("param", z.object({ activityId: idSchema }));
+export const activityPath = validate(
+  "param",
+  z.object({ activityId: idSchema }),
+);

@@ -1,7 +1,11 @@
 import { needsGuardian } from "@lednacek/domain/age";
 import { toPragueDate } from "@lednacek/domain/pragueTime";
 import { t } from "@lednacek/i18n";
-import type { Registration, SignedIn, SignInRequest } from "@lednacek/types/auth";
+import type {
+  Registration,
+  SignedIn,
+  SignInRequest,
+} from "@lednacek/types/auth";
 import * as argon2id from "@node-rs/argon2";
 
 import type { Dependencies } from "../../dependencies";
@@ -35,7 +39,9 @@ export function makeAuthUsecase(dependencies: Dependencies) {
 
     async signIn({ email, password }: SignInRequest): Promise<SignedIn> {
       const user = await users.findByEmail(email);
-      const matches = user?.passwordHash && (await argon2id.verify(user.passwordHash, password));
+      const matches =
+        user?.passwordHash &&
+        (await argon2id.verify(user.passwordHash, password));
       if (!matches) throw invalid({ password: t("account:wrongPassword") });
       return signInAs(user);
     },

@@ -7,7 +7,12 @@ import { once } from "../../infra/database/queryTools";
 export function makeSignInRepository(database: Database) {
   const findQuery = once(() =>
     database
-      .select({ userId: users.id, status: users.status, birthDate: users.birthDate, lastUsedAt: signIns.lastUsedAt })
+      .select({
+        userId: users.id,
+        status: users.status,
+        birthDate: users.birthDate,
+        lastUsedAt: signIns.lastUsedAt,
+      })
       .from(signIns)
       .innerJoin(users, eq(users.id, signIns.userId))
       .where(eq(signIns.tokenHash, sql.placeholder("tokenHash")))
@@ -21,11 +26,16 @@ export function makeSignInRepository(database: Database) {
     },
 
     async insert(tokenHash: string, userId: string, now: Date): Promise<void> {
-      await database.insert(signIns).values({ tokenHash, userId, lastUsedAt: now });
+      await database
+        .insert(signIns)
+        .values({ tokenHash, userId, lastUsedAt: now });
     },
 
     async markUsed(tokenHash: string, now: Date): Promise<void> {
-      await database.update(signIns).set({ lastUsedAt: now }).where(eq(signIns.tokenHash, tokenHash));
+      await database
+        .update(signIns)
+        .set({ lastUsedAt: now })
+        .where(eq(signIns.tokenHash, tokenHash));
     },
 
     async remove(tokenHash: string): Promise<void> {

@@ -8,7 +8,12 @@ import { hashToken, randomToken } from "../../secretToken";
 import { makeSignInRepository } from "./signInRepository";
 
 /** The signed-in user behind a request. */
-export type Caller = { id: string; status: UserStatus; birthDate: CalendarDate; tokenHash: string };
+export type Caller = {
+  id: string;
+  status: UserStatus;
+  birthDate: CalendarDate;
+  tokenHash: string;
+};
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 // A year, and one day more because a use is written down only once a day.
@@ -35,7 +40,12 @@ export function makeSignInUsecase({ database, clock }: Dependencies) {
       if (unusedMs >= DAY_MS) await signIns.markUsed(tokenHash, now);
 
       const status = statusOn(signIn, toPragueDate(now));
-      return { id: signIn.userId, birthDate: signIn.birthDate, status, tokenHash };
+      return {
+        id: signIn.userId,
+        birthDate: signIn.birthDate,
+        status,
+        tokenHash,
+      };
     },
 
     end: (caller: Caller): Promise<void> => signIns.remove(caller.tokenHash),

@@ -1,7 +1,9 @@
 // SQLSTATE classes: 08 connection, 53 out of resources, 57 shutdown or timeout.
-const OUTAGE_CODE = /^(08|53|57)\w{3}$|^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_)/;
+const OUTAGE_CODE =
+  /^(08|53|57)\w{3}$|^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_)/;
 // pg gives its own connection errors no code.
-const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded|Query read timeout|Client has encountered)/;
+const OUTAGE_MESSAGE =
+  /^(Connection terminated|timeout exceeded|Query read timeout|Client has encountered)/;
 
 /** Whether an error means that the database cannot be reached just now. */
 export function isOutage(error: unknown): boolean {

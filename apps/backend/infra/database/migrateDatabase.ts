@@ -6,7 +6,13 @@ import type { Logger } from "pino";
 import { makeWorkerLogger } from "../jobs/workerLogger";
 import type { Connection } from "./database";
 
-export async function migrateDatabase(database: Connection, logger: Logger): Promise<void> {
+export async function migrateDatabase(
+  database: Connection,
+  logger: Logger,
+): Promise<void> {
   await migrate(database, { migrationsFolder });
-  await runMigrations({ pgPool: database.$client, logger: makeWorkerLogger(logger) });
+  await runMigrations({
+    pgPool: database.$client,
+    logger: makeWorkerLogger(logger),
+  });
 }

@@ -15,7 +15,11 @@ type QueueOptions = { delaySeconds?: number };
 
 type QueuedJob<Payload> = Job & {
   /** Pass the transaction that causes the job: it is queued only if that commits. */
-  enqueue(database: Database, payload: Payload, options?: QueueOptions): Promise<void>;
+  enqueue(
+    database: Database,
+    payload: Payload,
+    options?: QueueOptions,
+  ): Promise<void>;
 };
 
 // The waits grow exponentially, so the last attempt comes about a day after the first.
@@ -28,7 +32,8 @@ export function queuedJob<Payload>(
 ): QueuedJob<Payload> {
   return {
     name,
-    run: (dependencies, payload) => run(dependencies, payloadSchema.parse(payload)),
+    run: (dependencies, payload) =>
+      run(dependencies, payloadSchema.parse(payload)),
     async enqueue(database, payload, { delaySeconds = 0 } = {}) {
       await database.execute(sql`
         select graphile_worker.add_job(

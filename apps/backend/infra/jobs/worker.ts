@@ -1,4 +1,11 @@
-import { parseCronItems, type Runner, type RunnerOptions, run, runOnce, type Task } from "graphile-worker";
+import {
+  parseCronItems,
+  type Runner,
+  type RunnerOptions,
+  run,
+  runOnce,
+  type Task,
+} from "graphile-worker";
 
 import type { Dependencies } from "../../dependencies";
 import { describeFault } from "../logging/describeFault";
@@ -17,19 +24,39 @@ function workerOptions(jobs: Job[], dependencies: Dependencies): RunnerOptions {
   return {
     pgPool: dependencies.database.$client,
     logger: makeWorkerLogger(dependencies.logger),
-    taskList: Object.fromEntries(jobs.map((job) => [job.name, toTask(job, dependencies)])),
+    taskList: Object.fromEntries(
+      jobs.map((job) => [job.name, toTask(job, dependencies)]),
+    ),
     noHandleSignals: true,
   };
 }
 
-export function startWorker(jobs: Job[], dependencies: Dependencies): Promise<Runner> {
+export function startWorker(
+  jobs: Job[],
+  dependencies: Dependencies,
+): Promise<Runner> {
   const schedules = jobs.flatMap(({ name, schedule }) =>
-    schedule ? [{ task: name, match: schedule, options: { backfillPeriod: 0, maxAttempts: 1 } }] : [],
+    schedule
+      ? [
+          {
+            task: name,
+            match: schedule,
+            options: { backfillPeriod: 0, maxAttempts: 1 },
+          },
+        ]
+      : [],
   );
-  return run({ ...workerOptions(jobs, dependencies), concurrency: 4, parsedCronItems: parseCronItems(schedules) });
+  return run({
+    ...workerOptions(jobs, dependencies),
+    concurrency: 4,
+    parsedCronItems: parseCronItems(schedules),
+  });
 }
 
 /** Runs what is due and returns, where `startWorker` keeps waiting for more. */
-export function runDueJobs(jobs: Job[], dependencies: Dependencies): Promise<void> {
+export function runDueJobs(
+  jobs: Job[],
+  dependencies: Dependencies,
+): Promise<void> {
   return runOnce(workerOptions(jobs, dependencies));
 }

@@ -10,7 +10,10 @@ const visitor = makeClient(server);
 it("signs in whatever the letter case and spaces of the address", async () => {
   await registerPerson(server, { email: "jana@example.com" });
 
-  const reply = await visitor.post("/auth/login", { email: " Jana@Example.com ", password: TEST_PASSWORD });
+  const reply = await visitor.post("/auth/login", {
+    email: " Jana@Example.com ",
+    password: TEST_PASSWORD,
+  });
 
   expect(reply.body.user.email).toBe("jana@example.com");
 });
@@ -18,9 +21,15 @@ it("signs in whatever the letter case and spaces of the address", async () => {
 it("treats a wrong password as a form error", async () => {
   const { email } = await registerPerson(server);
 
-  const reply = await visitor.post("/auth/login", { email, password: "tepla-voda" });
+  const reply = await visitor.post("/auth/login", {
+    email,
+    password: "tepla-voda",
+  });
 
-  expect(reply).toMatchObject({ status: 422, body: { fields: { password: "E-mail nebo heslo nesouhlasí." } } });
+  expect(reply).toMatchObject({
+    status: 422,
+    body: { fields: { password: "E-mail nebo heslo nesouhlasí." } },
+  });
 });
 
 it("refuses a token after its sign-out", async () => {
