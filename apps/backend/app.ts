@@ -9,6 +9,7 @@ import { limitBody } from "./middleware/limitBody";
 import { logRequests } from "./middleware/logRequests";
 import { requireActiveAccount, requireSignIn } from "./middleware/signedIn";
 import { tellPragueTime } from "./middleware/tellPragueTime";
+import { makePageAssetRoute } from "./page/pageAssetRoute";
 import { notFound } from "./refusal";
 
 const MAX_BODY_BYTES = 32 * 1024;
@@ -34,6 +35,8 @@ export function makeApp(dependencies: Dependencies): Hono {
     await database.execute(sql`select 1`);
     return context.body(null, 204);
   });
+
+  app.route("/", makePageAssetRoute());
 
   // Each guard covers every route that is added after it.
   for (const makeRoute of features.flatMap(

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { makeApp } from "@lednacek/backend/app";
+import type { Dependencies } from "@lednacek/backend/dependencies";
 import { jobs } from "@lednacek/backend/feature/features";
 import {
   type Connection,
@@ -21,10 +22,8 @@ import { makeRecordingMailer } from "../services/recordingMailer";
 import { makeRecordingPushSender } from "../services/recordingPushSender";
 import { makeStandInForecast } from "../services/standInForecast";
 import { makeStandInGoogleVerifier } from "../services/standInGoogleVerifier";
-import { type RawReply, TEST_START, type TestRequest } from "./testServer";
-
-// What @hono/node-server would tell the app of a real connection.
-const CONNECTION = { incoming: { socket: { remoteAddress: "127.0.0.1" } } };
+import { sendToApp } from "./sendToApp";
+import { TEST_START, type TestRequest } from "./testServer";
 
 async function emptyTables(database: Connection): Promise<void> {
   const { rows } = await database.$client.query<{ name: string }>(
@@ -64,7 +63,7 @@ export function makeLocalTestServer(publicUrl = "https://lednacek.example") {
   let app = makeApp(dependencies);
 
   /** Swaps dependencies until the next reset: `server.replace({ forecast: undefined })`. */
-  function replace(replacements: Partial<Parameters<typeof makeApp>[0]>): void {
+  function replace(replacements: Partial<Dependencies>): void {
     app = makeApp(Object.assign(dependencies, replacements));
   }
 
@@ -83,15 +82,7 @@ export function makeLocalTestServer(publicUrl = "https://lednacek.example") {
       await migrateDatabase(database, logger);
     },
 
-    async send({ path, ...request }: TestRequest): Promise<RawReply> {
-      const response = await app.request(path, request, CONNECTION);
-      const bytes = Buffer.from(await response.arrayBuffer());
-      return {
-        status: response.status,
-        headers: Object.fromEntries(response.headers),
-        bytes,
-      };
-    },
+    send: (request: TestRequest) => sendToApp(app, request),
 
     async setClock(time: string): Promise<void> {
       now = new Date(time);
