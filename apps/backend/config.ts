@@ -1,6 +1,9 @@
+import { createPrivateKey } from "node:crypto";
 import { readFileSync } from "node:fs";
 
 import { z } from "zod";
+
+import type { Settings } from "./dependencies";
 
 const webAddress = z
   .url({ protocol: /^https?$/ })
@@ -43,7 +46,7 @@ export const configSchema = databaseConfigSchema
     PUBLIC_URL: webAddress,
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string().includes("@"),
-    PHOTO_DIR: z.string().optional(),
+    PHOTO_DIR: z.string().default(""),
     TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
     LOG_LEVEL: z.enum(["info", "warn", "error"]).default("info"),
     OPERATOR_NAME: z.string().optional(),
@@ -57,7 +60,7 @@ export const configSchema = databaseConfigSchema
     S3_REGION: z.string().default("us-east-1"),
     S3_ACCESS_KEY_ID: z.string().default(""),
     S3_SECRET_ACCESS_KEY: z.string().default(""),
-    APNS_KEY_FILE: fileSetting((text) => text).optional(),
+    APNS_KEY_FILE: fileSetting(createPrivateKey).optional(),
     APNS_KEY_ID: z.string().default(""),
     APNS_TEAM_ID: z.string().default(""),
     APNS_BUNDLE_ID: z.string().default(""),
@@ -95,4 +98,17 @@ export function readConfig<Values>(schema: z.ZodType<Values>): Values {
   for (const { path, message } of result.error.issues)
     console.error(`${path.join(".")}: ${message}`);
   return process.exit(1);
+}
+
+/** Where no operator is named, the pages name the server's host and the sender of its mails. */
+export function settingsOf(config: Config): Settings {
+  return {
+    publicUrl: config.PUBLIC_URL,
+    trustedProxies: config.TRUSTED_PROXIES,
+    operator: {
+      name: config.OPERATOR_NAME ?? new URL(config.PUBLIC_URL).hostname,
+      contact:
+        config.OPERATOR_CONTACT ?? config.MAIL_FROM.replace(/^.*<|>$/g, ""),
+    },
+  };
 }

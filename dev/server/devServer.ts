@@ -20,6 +20,7 @@ import { makeStandInGoogleVerifier } from "../services/standInGoogleVerifier";
 import { createDatabaseIfMissing, devDatabaseUrl } from "./databases";
 import { devApiUrl, devPorts, networkHost } from "./devAddresses";
 import { devSettings } from "./devSettings";
+import { welcome } from "./welcome";
 import { withCors } from "./withCors";
 
 const logger = pino({ level: process.env.LOG_LEVEL ?? "warn", base: null });
@@ -54,8 +55,11 @@ const dependencies: Dependencies = {
 
 await seed(dependencies);
 await startWorker(jobs, dependencies);
-serve({
-  fetch: withCors(makeApp(dependencies)).fetch,
-  hostname: networkHost ?? "127.0.0.1",
-  port: devPorts.api,
-});
+serve(
+  {
+    fetch: withCors(makeApp(dependencies)).fetch,
+    hostname: networkHost ?? "127.0.0.1",
+    port: devPorts.api,
+  },
+  () => console.log(welcome),
+);
