@@ -2,6 +2,7 @@ import {
   ACTIVITY_KINDS,
   ATTENDANCE_SOURCES,
 } from "@lednacek/domain/vocabulary";
+import { sql } from "drizzle-orm";
 import {
   boolean,
   date,
@@ -65,5 +66,7 @@ export const attendances = pgTable(
   (table) => [
     uniqueIndex().on(table.sessionId, table.userId),
     index().on(table.userId, table.activityId),
+    index().on(table.activityId),
+    index().on(table.recordedById).where(sql`recorded_by_id is not null`),
   ],
 );

@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { makeCheckInRoute } from "./checkInRoute";
 
-export const checkInFeature: Feature = {};
+export const checkInFeature: Feature = { routes: [makeCheckInRoute] };

@@ -1,3 +1,4 @@
+import type { Point } from "@lednacek/domain/distance";
 import { toPragueTime } from "@lednacek/domain/pragueTime";
 import type { Session } from "@lednacek/types/session";
 
@@ -14,4 +15,9 @@ export function toSession(session: SessionRow): Session {
     oneOff: session.oneOff,
     cancelReason: session.cancelReason,
   };
+}
+
+/** A session is held at the activity's present pin, unless it has one of its own. */
+export function pinOf(session: SessionRow, activity: Point): Point {
+  return { lat: session.lat ?? activity.lat, lng: session.lng ?? activity.lng };
 }
