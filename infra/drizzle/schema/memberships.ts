@@ -1,7 +1,9 @@
 import { MEMBERSHIP_STATES, ROLES } from "@lednacek/domain/vocabulary";
 import { sql } from "drizzle-orm";
 import {
+  boolean,
   index,
+  integer,
   pgTable,
   primaryKey,
   text,
@@ -21,6 +23,10 @@ export const memberships = pgTable(
     role: text({ enum: ROLES }).notNull(),
     state: text({ enum: MEMBERSHIP_STATES }).notNull(),
     stateChangedAt: instant().notNull(),
+    /** Set by a removal or rejection. Only an approval clears it: withdrawing a request does not. */
+    needsApproval: boolean().notNull().default(false),
+    /** Notices with a higher `serial` are unread. */
+    lastReadNoticeSerial: integer().notNull().default(0),
   },
   (table) => [
     primaryKey({ columns: [table.activityId, table.userId] }),

@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { makeJoiningRoute } from "./joiningRoute";
 
-export const membershipFeature: Feature = {};
+export const membershipFeature: Feature = { routes: [makeJoiningRoute] };

@@ -1,0 +1,125 @@
+import type { Role } from "@lednacek/domain/vocabulary";
+import {
+  membershipPeriods,
+  memberships,
+} from "@lednacek/drizzle/schema/memberships";
+import { and, eq, inArray, isNull } from "drizzle-orm";
+
+import type { Database } from "../../infra/database/database";
+import { onlyRow } from "../../infra/database/queryTools";
+import { latestNoticeSerial } from "../notice/readMarkerRepository";
+
+export type MembershipRow = typeof memberships.$inferSelect;
+export type MembershipKey = { activityId: string; userId: string };
+
+const isCurrent = inArray(memberships.state, ["active", "pending"]);
+
+function hasKey({ activityId, userId }: MembershipKey) {
+  return and(
+    eq(memberships.activityId, activityId),
+    eq(memberships.userId, userId),
+  );
+}
+
+/** Whoever changes a membership holds the activity's lock. */
+export function makeMembershipRepository(database: Database) {
+  const target = [memberships.activityId, memberships.userId];
+
+  return {
+    async find(key: MembershipKey): Promise<MembershipRow | undefined> {
+      const [membership] = await database
+        .select()
+        .from(memberships)
+        .where(hasKey(key));
+      return membership;
+    },
+
+    countInActivity: (activityId: string): Promise<number> =>
+      database.$count(
+        memberships,
+        and(eq(memberships.activityId, activityId), isCurrent),
+      ),
+
+    countOfUser: (userId: string): Promise<number> =>
+      database.$count(
+        memberships,
+        and(eq(memberships.userId, userId), isCurrent),
+      ),
+
+    /** Also opens a membership period. Notices from before it do not count as unread. */
+    async activate({
+      role,
+      now,
+      ...key
+    }: MembershipKey & { role: Role; now: Date }): Promise<MembershipRow> {
+      const active = {
+        role,
+        state: "active" as const,
+        stateChangedAt: now,
+        needsApproval: false,
+        lastReadNoticeSerial: latestNoticeSerial(key.activityId),
+      };
+      await database
+        .insert(membershipPeriods)
+        .values({ ...key, joinedAt: now });
+      return onlyRow(
+        await database
+          .insert(memberships)
+          .values({ ...key, ...active })
+          .onConflictDoUpdate({ target, set: active })
+          .returning(),
+      );
+    },
+
+    async request(key: MembershipKey, now: Date): Promise<MembershipRow> {
+      const pending = {
+        role: "member",
+        state: "pending",
+        stateChangedAt: now,
+      } as const;
+      return onlyRow(
+        await database
+          .insert(memberships)
+          .values({ ...key, ...pending })
+          .onConflictDoUpdate({ target, set: pending })
+          .returning(),
+      );
+    },
+
+    /** Ends a membership or a request. Any role ends with it. */
+    async end(
+      key: MembershipKey,
+      state: "left" | "removed" | "rejected",
+      now: Date,
+    ): Promise<MembershipRow> {
+      await database
+        .update(membershipPeriods)
+        .set({ leftAt: now })
+        .where(
+          and(
+            eq(membershipPeriods.activityId, key.activityId),
+            eq(membershipPeriods.userId, key.userId),
+            isNull(membershipPeriods.leftAt),
+          ),
+        );
+      const turnedAway = state !== "left" && { needsApproval: true };
+      return onlyRow(
+        await database
+          .update(memberships)
+          .set({ state, role: "member", stateChangedAt: now, ...turnedAway })
+          .where(hasKey(key))
+          .returning(),
+      );
+    },
+
+    async setRole(key: MembershipKey, role: Role): Promise<MembershipRow> {
+      return onlyRow(
+        await database
+          .update(memberships)
+          .set({ role })
+          .where(hasKey(key))
+          .returning(),
+      );
+    },
+  };
+}

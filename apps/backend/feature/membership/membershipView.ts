@@ -1,0 +1,10 @@
+import { toPragueTime } from "@lednacek/domain/pragueTime";
+import type { Membership } from "@lednacek/types/membership";
+
+import type { MembershipRow } from "./membershipRepository";
+
+export function toMembership(membership: MembershipRow): Membership {
+  const { activityId, userId, role, state, stateChangedAt } = membership;
+  const joinedAt = state === "active" ? toPragueTime(stateChangedAt) : null;
+  return { activityId, userId, role, state, joinedAt };
+}

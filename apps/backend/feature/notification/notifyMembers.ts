@@ -1,0 +1,11 @@
+import type { Database } from "../../infra/database/database";
+import type { Push } from "./push";
+import { pushJob } from "./pushJob";
+
+/** The push goes out only if the transaction commits, and a failed send never undoes that. */
+export function notifyMembers(
+  transaction: Database,
+  push: Push,
+): Promise<void> {
+  return pushJob.enqueue(transaction, { push });
+}
