@@ -1,5 +1,13 @@
 import { AUTH_PROVIDERS, USER_STATUSES } from "@lednacek/domain/vocabulary";
-import { boolean, date, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { instant } from "./columns";
 
@@ -13,7 +21,12 @@ export const users = pgTable("users", {
   birthDate: date().notNull(),
   status: text({ enum: USER_STATUSES }).notNull(),
   guardianContact: text(),
+  /** Set exactly while an approval holds. */
   guardianApprovedAt: instant(),
+  /** The guardian's last "no", until the child asks again. */
+  guardianRefusal: text({ enum: ["declined", "withdrawn"] }),
+  /** After a first approval, nobody else can become the guardian. */
+  guardianFixed: boolean().notNull().default(false),
   notifyNotices: boolean().notNull().default(true),
   notifyJoinRequests: boolean().notNull().default(true),
   notifyJoinDecisions: boolean().notNull().default(true),
@@ -38,6 +51,26 @@ export const signIns = pgTable(
     tokenHash: text().primaryKey(),
     userId: belongsToUser(),
     lastUsedAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const resetCodes = pgTable("reset_codes", {
+  userId: belongsToUser().primaryKey(),
+  codeHash: text().notNull(),
+  triesLeft: integer().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+/** Single-use links that we mail and that open a page in a browser. */
+export const mailedLinks = pgTable(
+  "mailed_links",
+  {
+    tokenHash: text().primaryKey(),
+    userId: belongsToUser(),
+    purpose: text({ enum: ["approval", "withdrawal", "deletion"] }).notNull(),
+    expiresAt: instant().notNull(),
+    usedAt: instant(),
   },
   (table) => [index().on(table.userId)],
 );
