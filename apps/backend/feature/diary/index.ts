@@ -1,3 +1,7 @@
 import type { Feature } from "../feature";
+import { makeDiaryRoute } from "./diaryRoute";
+import { makeEntryRoute } from "./entryRoute";
 
-export const diaryFeature: Feature = {};
+export const diaryFeature: Feature = {
+  routes: [makeDiaryRoute, makeEntryRoute],
+};

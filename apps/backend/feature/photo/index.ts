@@ -1,3 +1,6 @@
 import type { Feature } from "../feature";
+import { removeAbandonedPhotosJob, removeStrayFilesJob } from "./photoJobs";
 
-export const photoFeature: Feature = {};
+export const photoFeature: Feature = {
+  jobs: [removeStrayFilesJob, removeAbandonedPhotosJob],
+};
