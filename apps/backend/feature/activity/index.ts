@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { makeActivityRoute } from "./activityRoute";
 
-export const activityFeature: Feature = {};
+export const activityFeature: Feature = { routes: [makeActivityRoute] };

@@ -1,0 +1,73 @@
+import { toSearchText } from "@lednacek/domain/searchText";
+import { activities } from "@lednacek/drizzle/schema/activities";
+import { memberships } from "@lednacek/drizzle/schema/memberships";
+import { users } from "@lednacek/drizzle/schema/users";
+import type { ActivityFields } from "@lednacek/types/activity";
+import { and, count, eq, not } from "drizzle-orm";
+
+import type { Database } from "../../infra/database/database";
+import { onlyRow } from "../../infra/database/queryTools";
+import type { ActivityRow } from "./accessRepository";
+
+type Settings = ActivityFields & { listed: boolean };
+
+function toColumns(settings: Settings) {
+  const { seasonId, seasonStart, seasonEnd, rules, ...columns } = settings;
+  const kindLabel = columns.kind === "other" ? columns.kindLabel : null;
+  const searchable = [columns.name, kindLabel, columns.placeName].join(" ");
+  return { ...columns, kindLabel, searchText: toSearchText(searchable) };
+}
+
+export function makeActivityRepository(database: Database) {
+  return {
+    insert(
+      settings: Settings,
+      invitationCode: string,
+      createdAt: Date,
+    ): Promise<ActivityRow> {
+      return database
+        .insert(activities)
+        .values({ ...toColumns(settings), invitationCode, createdAt })
+        .returning()
+        .then(onlyRow);
+    },
+
+    update(activityId: string, settings: Settings): Promise<ActivityRow> {
+      return database
+        .update(activities)
+        .set(toColumns(settings))
+        .where(eq(activities.id, activityId))
+        .returning()
+        .then(onlyRow);
+    },
+
+    async setArchived(activityId: string, archived: boolean): Promise<void> {
+      await database
+        .update(activities)
+        .set({ archived })
+        .where(eq(activities.id, activityId));
+    },
+
+    /** Counts what the user owns outside the archive. The lock keeps two requests from both fitting. */
+    async lockOwnerAndCount(userId: string): Promise<number> {
+      await database
+        .select({ id: users.id })
+        .from(users)
+        .where(eq(users.id, userId))
+        .for("no key update");
+      const { owned } = await database
+        .select({ owned: count() })
+        .from(memberships)
+        .innerJoin(activities, eq(activities.id, memberships.activityId))
+        .where(
+          and(
+            eq(memberships.userId, userId),
+            eq(memberships.role, "owner"),
+            not(activities.archived),
+          ),
+        )
+        .then(onlyRow);
+      return owned;
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import { toPragueDate, toPragueTime } from "@lednacek/domain/pragueTime";
+import { seasonInPlay } from "@lednacek/domain/season";
+import type { Activity } from "@lednacek/types/activity";
+import type { ActivitySeason } from "@lednacek/types/season";
+
+import type { Dependencies } from "../../dependencies";
+import { notFound } from "../../refusal";
+import type { Caller } from "../auth/signInUsecase";
+import { toSession } from "../session/sessionView";
+import { makeAccessRepository } from "./accessRepository";
+import { requireVisible } from "./accessRules";
+import { makeDetailRepository } from "./detailRepository";
+import { makeSeasonRepository, type SeasonRow } from "./seasonRepository";
+
+function toSeason(season: SeasonRow): ActivitySeason {
+  return {
+    seasonId: season.id,
+    seasonStart: season.startDate,
+    seasonEnd: season.endDate,
+    rules: season.rules,
+  };
+}
+
+export function makeDetailUsecase({ database, clock }: Dependencies) {
+  const access = makeAccessRepository(database);
+  const details = makeDetailRepository(database);
+  const seasons = makeSeasonRepository(database);
+
+  return {
+    async read(
+      caller: Caller,
+      activityId: string,
+      invitation?: string,
+    ): Promise<Activity> {
+      const { activity, membership } = requireVisible(
+        await access.find(activityId, caller.id),
+        invitation,
+      );
+      const now = clock();
+      const [allSeasons, people, nextSessions] = await Promise.all([
+        seasons.list(activityId),
+        details.people(activityId, now),
+        details.nextSessions(activityId, caller.id, now),
+      ]);
+      const season = seasonInPlay(allSeasons, toPragueDate(now));
+      // The activity went with its owner's account a moment ago.
+      if (!season) throw notFound();
+
+      const nextSeason = allSeasons[allSeasons.indexOf(season) + 1];
+      const administers = membership !== null && membership.role !== "member";
+      return {
+        id: activity.id,
+        name: activity.name,
+        kind: activity.kind,
+        kindLabel: activity.kindLabel,
+        description: activity.description,
+        visibility: activity.visibility,
+        listed: activity.listed,
+        placeName: activity.placeName,
+        lat: activity.lat,
+        lng: activity.lng,
+        radiusM: activity.radiusM,
+        checkInBeforeMin: activity.checkInBeforeMin,
+        checkInAfterMin: activity.checkInAfterMin,
+        archived: activity.archived,
+        createdAt: toPragueTime(activity.createdAt),
+        ...toSeason(season),
+        nextSeason: nextSeason ? toSeason(nextSeason) : null,
+        nextSessions: nextSessions.map(({ session, attendanceId }) => ({
+          ...toSession(session),
+          attended: attendanceId !== null,
+        })),
+        ownerId: people.ownerId,
+        memberCount: people.memberCount,
+        requestCount: administers ? people.requestCount : 0,
+        membership,
+      };
+    },
+  };
+}

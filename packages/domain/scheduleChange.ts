@@ -1,0 +1,46 @@
+import type { CalendarDate } from "./calendarDate";
+
+type WantedSession = { id: string; date: CalendarDate; endsAt: Date };
+
+export type StoredSession = {
+  id: string;
+  date: CalendarDate;
+  opensAt: Date;
+  oneOff: boolean;
+  isAttended: boolean;
+};
+
+// An attendance counts too: the instance that took it may have a clock ahead of ours.
+function hasOpened(session: StoredSession, now: Date): boolean {
+  return session.opensAt <= now || session.isAttended;
+}
+
+/** What takes the stored sessions to the wanted ones, leaving the past and one-offs alone. */
+export function planScheduleChange<Wanted extends WantedSession>(
+  stored: StoredSession[],
+  wanted: Wanted[],
+  now: Date,
+): { toSave: Wanted[]; idsToRemove: string[] } {
+  const storedIds = new Set(stored.map((session) => session.id));
+  const wantedIds = new Set(wanted.map((session) => session.id));
+  const openedDates = new Set(
+    stored
+      .filter((session) => hasOpened(session, now))
+      .map((session) => session.date),
+  );
+  const changeableIds = new Set(
+    stored
+      .filter((session) => !session.oneOff && !hasOpened(session, now))
+      .map((session) => session.id),
+  );
+
+  function maySave(session: Wanted): boolean {
+    if (storedIds.has(session.id)) return changeableIds.has(session.id);
+    return session.endsAt > now && !openedDates.has(session.date);
+  }
+
+  return {
+    toSave: wanted.filter(maySave),
+    idsToRemove: [...changeableIds].filter((id) => !wantedIds.has(id)),
+  };
+}
