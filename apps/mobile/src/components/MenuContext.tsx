@@ -1,0 +1,33 @@
+import { createContext, type ReactNode, use, useState } from "react";
+import { Keyboard, View } from "react-native";
+
+import { type Menu, MenuSheet } from "./MenuSheet";
+
+const MenuContext = createContext<((menu: Menu) => void) | null>(null);
+
+/**
+ * Draws menus over the app, not in a Modal: iOS drops an alert, picker or share sheet
+ * that opens while a Modal is closing, and most menu actions open one.
+ */
+export function MenuProvider({ children }: { children: ReactNode }) {
+  const [menu, setMenu] = useState<Menu | null>(null);
+
+  return (
+    <MenuContext value={setMenu}>
+      <View collapsable={false} aria-hidden={menu !== null} className="flex-1">
+        {children}
+      </View>
+      {menu && <MenuSheet {...menu} onClose={() => setMenu(null)} />}
+    </MenuContext>
+  );
+}
+
+export function useMenu() {
+  const open = use(MenuContext);
+  if (!open) throw new Error("MenuProvider is missing");
+
+  return (menu: Menu) => {
+    Keyboard.dismiss();
+    open(menu);
+  };
+}

@@ -1,0 +1,23 @@
+import { Toasts } from "@backpackapp-io/react-native-toast";
+
+import { fonts } from "../theme/fonts";
+import { useColors } from "../theme/useColors";
+
+export function ToastHost() {
+  const colors = useColors();
+
+  return (
+    <Toasts
+      globalLimit={1}
+      preventScreenReaderFromHiding
+      defaultStyle={{
+        pressable: { backgroundColor: colors.ink, borderRadius: 12 },
+        text: {
+          color: colors.background,
+          fontFamily: fonts.semibold,
+          fontSize: 16,
+        },
+      }}
+    />
+  );
+}

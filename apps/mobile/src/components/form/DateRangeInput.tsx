@@ -1,0 +1,45 @@
+import type { DateRange } from "@lednacek/domain/calendarDate";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { DateInput, type DateLimits } from "./DateInput";
+import { Field } from "./Field";
+
+type DateRangeInputProps = DateLimits & {
+  value: DateRange;
+  onChange: (range: DateRange) => void;
+};
+
+/** Moving one end past the other takes the other along, so the range is always in order. */
+export function DateRangeInput({
+  value: { from, to },
+  onChange,
+  ...limits
+}: DateRangeInputProps) {
+  const { t } = useTranslation();
+
+  return (
+    <View className="flex-row gap-3">
+      <Field label={t("form.from")} className="flex-1">
+        <DateInput
+          label={t("form.from")}
+          value={from}
+          onChange={(date) =>
+            onChange({ from: date, to: date > to ? date : to })
+          }
+          {...limits}
+        />
+      </Field>
+      <Field label={t("form.to")} className="flex-1">
+        <DateInput
+          label={t("form.to")}
+          value={to}
+          onChange={(date) =>
+            onChange({ from: date < from ? date : from, to: date })
+          }
+          {...limits}
+        />
+      </Field>
+    </View>
+  );
+}

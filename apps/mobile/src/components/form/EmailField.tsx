@@ -1,0 +1,17 @@
+import type { FieldValues } from "react-hook-form";
+
+import { TextField, type TextFieldProps } from "./TextField";
+
+export function EmailField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+) {
+  return (
+    <TextField
+      inputMode="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete="email"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../../components/Button";
+import { LoadFailure } from "../../components/LoadFailure";
+import { Screen } from "../../components/Screen";
+import { useSignOut } from "./authQueries";
+
+type LaunchFailureProps = { error: Error; onRetry: () => void };
+
+export function LaunchFailure({ error, onRetry }: LaunchFailureProps) {
+  const { t } = useTranslation("auth");
+  const signOut = useSignOut();
+
+  return (
+    <Screen headerless>
+      <LoadFailure error={error} onRetry={onRetry}>
+        <Button saves variant="quiet" label={t("signOut")} onPress={signOut} />
+      </LoadFailure>
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { signInSchema } from "@lednacek/types/auth";
+import { useForm } from "react-hook-form";
+
+import { useSubmit } from "../../components/form/useSubmit";
+import { useSignIn } from "./authQueries";
+
+export function useSignInForm() {
+  const signIn = useSignIn();
+  const form = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: "", password: "" },
+  });
+
+  return { form, submission: useSubmit(form, signIn.mutateAsync) };
+}

@@ -1,0 +1,3 @@
+export function InvitationLinks() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { Stack } from "./navigators";
+
+export const activityScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,3 @@
+import { Stack } from "./navigators";
+
+export const memberScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,3 @@
+import { Stack } from "./navigators";
+
+export const statisticsScreens = <Stack.Group>{null}</Stack.Group>;

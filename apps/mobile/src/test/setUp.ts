@@ -1,0 +1,41 @@
+import { timeoutManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
+
+// Hermes has none, so the tests must not lean on Node's.
+Reflect.deleteProperty(Intl, "PluralRules");
+
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+// Jest lays nothing out. FlashList's own jestSetup does the same, but is broken in 2.0.2.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual(
+      "@shopify/flash-list/dist/recyclerview/utils/measureLayout",
+    ),
+    measureParentSize: box(900),
+    measureFirstChildLayout: box(900),
+    measureItemLayout: box(60),
+  };
+});
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// Real replies arrive when they please, so React renders on its own schedule and tests wait.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// The cache's five-minute clean-up timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});

@@ -1,0 +1,5 @@
+export const fonts = {
+  regular: "Figtree_400Regular",
+  semibold: "Figtree_600SemiBold",
+  bold: "Figtree_700Bold",
+};
