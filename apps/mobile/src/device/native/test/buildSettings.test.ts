@@ -1,0 +1,17 @@
+import { readApiUrl } from "../buildSettings";
+
+jest.mock("expo-constants", () => ({
+  expoConfig: { hostUri: "192.0.2.7:8081" },
+}));
+
+it("uses the build's address without its last slash", () => {
+  process.env.EXPO_PUBLIC_API_URL = "https://api.example.com/";
+
+  expect(readApiUrl()).toBe("https://api.example.com");
+});
+
+it("looks for the server beside Metro when the build has no address", () => {
+  process.env.EXPO_PUBLIC_API_URL = "";
+
+  expect(readApiUrl()).toBe("http://192.0.2.7:3000");
+});

@@ -1,0 +1,33 @@
+import * as Linking from "expo-linking";
+import { openBrowserAsync } from "expo-web-browser";
+
+import { links } from "../links";
+
+jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn() }));
+jest.mock("expo-linking", () => ({
+  openURL: jest.fn(),
+  addEventListener: jest.fn(),
+}));
+
+it("opens a web page over the app", async () => {
+  await links.open("https://example.com/privacy");
+
+  expect(openBrowserAsync).toHaveBeenCalledWith("https://example.com/privacy");
+});
+
+it("hands a calendar subscription to the system", async () => {
+  await links.open("webcal://example.com/club.ics");
+
+  expect(Linking.openURL).toHaveBeenCalledWith("webcal://example.com/club.ics");
+});
+
+it("passes on the app's own links, and not Google's redirect", () => {
+  const heard = [];
+  links.subscribe((url) => heard.push(url));
+  const [, receive] = Linking.addEventListener.mock.lastCall;
+
+  receive({ url: "cz.lednacek.app:/oauthredirect?code=abc" });
+  receive({ url: "lednacek://activities/1" });
+
+  expect(heard).toEqual(["lednacek://activities/1"]);
+});
