@@ -11,7 +11,11 @@ export type Job = {
   run(dependencies: Dependencies, payload: unknown): Promise<void>;
 };
 
-type QueueOptions = { delaySeconds?: number };
+type QueueOptions = {
+  delaySeconds?: number;
+  /** Whose data the payload holds. The job is dropped when that account is deleted. */
+  aboutUserId?: string;
+};
 
 type QueuedJob<Payload> = Job & {
   /** Pass the transaction that causes the job: it is queued only if that commits. */
@@ -34,13 +38,14 @@ export function queuedJob<Payload>(
     name,
     run: (dependencies, payload) =>
       run(dependencies, payloadSchema.parse(payload)),
-    async enqueue(database, payload, { delaySeconds = 0 } = {}) {
+    async enqueue(database, payload, { delaySeconds = 0, aboutUserId } = {}) {
       await database.execute(sql`
         select graphile_worker.add_job(
           ${name},
           ${JSON.stringify(payload)}::json,
           run_at => now() + make_interval(secs => ${delaySeconds}),
-          max_attempts => ${MAX_ATTEMPTS}
+          max_attempts => ${MAX_ATTEMPTS},
+          flags => ${aboutUserId ? sql`array[${aboutUserId}]` : null}
         )`);
     },
   };
