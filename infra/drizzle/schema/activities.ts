@@ -1,4 +1,5 @@
 import { ACTIVITY_KINDS, VISIBILITIES } from "@lednacek/domain/vocabulary";
+import { sql } from "drizzle-orm";
 import {
   boolean,
   date,
@@ -46,6 +47,10 @@ export const activities = pgTable(
       table.searchText.op("gin_trgm_ops"),
     ),
     index().on(table.lat, table.lng),
+    index("activities_czech_order_index").on(
+      sql`${table.name} collate "cs-CZ-x-icu"`,
+      table.id,
+    ),
   ],
 );
 

@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { makeDiscoverRoute } from "./discoverRoute";
 
-export const discoverFeature: Feature = {};
+export const discoverFeature: Feature = { routes: [makeDiscoverRoute] };

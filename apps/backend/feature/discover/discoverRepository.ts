@@ -1,0 +1,81 @@
+import { toSearchText } from "@lednacek/domain/searchText";
+import { activities } from "@lednacek/drizzle/schema/activities";
+import { memberships } from "@lednacek/drizzle/schema/memberships";
+import { users } from "@lednacek/drizzle/schema/users";
+import type { DiscoverPage, DiscoverQuery } from "@lednacek/types/discover";
+import { and, between, eq, like, not, type SQL, sql } from "drizzle-orm";
+
+import type { Database } from "../../infra/database/database";
+import { inCzechOrder } from "../../infra/database/queryTools";
+import { isActiveUser } from "../account/userRepository";
+
+const isDiscoverable = and(
+  eq(activities.listed, true),
+  not(activities.archived),
+  not(activities.hidden),
+);
+
+function hasEveryWord(typed: string): SQL | undefined {
+  const words = toSearchText(typed).split(" ").filter(Boolean);
+  const literal = (word: string) => word.replace(/[\\%_]/g, "\\$&");
+  return and(
+    ...words.map((word) => like(activities.searchText, `%${literal(word)}%`)),
+  );
+}
+
+function comesAfter(activityId: string): SQL {
+  return sql`(${inCzechOrder(activities.name)}, ${activities.id}) > (
+    (select name from ${activities} where id = ${activityId} and listed), ${activityId})`;
+}
+
+export function makeDiscoverRepository(database: Database) {
+  function memberCount(now: Date): SQL<number> {
+    const members = database
+      .select({ count: sql`count(*)::int` })
+      .from(memberships)
+      .innerJoin(users, eq(users.id, memberships.userId))
+      .where(
+        and(
+          eq(memberships.activityId, activities.id),
+          eq(memberships.state, "active"),
+          isActiveUser(now),
+        ),
+      );
+    return sql`${members}`;
+  }
+
+  return {
+    async search(query: DiscoverQuery, now: Date): Promise<DiscoverPage> {
+      const { q, kind, north, south, east, west, after, limit } = query;
+      const found = await database
+        .select({
+          id: activities.id,
+          name: activities.name,
+          kind: activities.kind,
+          kindLabel: activities.kindLabel,
+          visibility: activities.visibility,
+          placeName: activities.placeName,
+          lat: activities.lat,
+          lng: activities.lng,
+          memberCount: memberCount(now),
+        })
+        .from(activities)
+        .where(
+          and(
+            isDiscoverable,
+            hasEveryWord(q),
+            between(activities.lat, south, north),
+            between(activities.lng, west, east),
+            kind ? eq(activities.kind, kind) : undefined,
+            after ? comesAfter(after) : undefined,
+          ),
+        )
+        .orderBy(inCzechOrder(activities.name), activities.id)
+        .limit(limit + 1);
+
+      const page = found.slice(0, limit);
+      const last = found.length > limit ? page.at(-1) : undefined;
+      return { activities: page, next: last?.id ?? null };
+    },
+  };
+}

@@ -1,0 +1,1 @@
+CREATE INDEX "activities_czech_order_index" ON "activities" USING btree ("name" collate "cs-CZ-x-icu","id");
