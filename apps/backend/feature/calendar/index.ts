@@ -1,3 +1,10 @@
 import type { Feature } from "../feature";
+import {
+  makeCalendarRoute,
+  makeSubscribedCalendarRoute,
+} from "./calendarRoute";
 
-export const calendarFeature: Feature = {};
+export const calendarFeature: Feature = {
+  publicRoutes: [makeSubscribedCalendarRoute],
+  routes: [makeCalendarRoute],
+};

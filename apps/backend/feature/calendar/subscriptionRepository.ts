@@ -16,14 +16,16 @@ function hasKey({ activityId, userId }: MembershipKey) {
 }
 
 export function makeSubscriptionRepository(database: Database) {
+  async function findSecret(key: MembershipKey): Promise<string | undefined> {
+    const [subscription] = await database
+      .select()
+      .from(calendarSubscriptions)
+      .where(hasKey(key));
+    return subscription?.secret;
+  }
+
   return {
-    async findSecret(key: MembershipKey): Promise<string | undefined> {
-      const [subscription] = await database
-        .select()
-        .from(calendarSubscriptions)
-        .where(hasKey(key));
-      return subscription?.secret;
-    },
+    findSecret,
 
     async findActivity(
       secret: string,
@@ -47,8 +49,12 @@ export function makeSubscriptionRepository(database: Database) {
       return found?.activity;
     },
 
-    async insert(key: MembershipKey, secret: string): Promise<void> {
+    /** Gives the secret that stands afterwards. */
+    async keepOrInsert(key: MembershipKey, secret: string): Promise<string> {
+      const existing = await findSecret(key);
+      if (existing) return existing;
       await database.insert(calendarSubscriptions).values({ ...key, secret });
+      return secret;
     },
 
     async remove(key: MembershipKey): Promise<void> {

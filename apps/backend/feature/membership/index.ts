@@ -1,4 +1,7 @@
 import type { Feature } from "../feature";
 import { makeJoiningRoute } from "./joiningRoute";
+import { makeMemberRoute } from "./memberRoute";
 
-export const membershipFeature: Feature = { routes: [makeJoiningRoute] };
+export const membershipFeature: Feature = {
+  routes: [makeJoiningRoute, makeMemberRoute],
+};

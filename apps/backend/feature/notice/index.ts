@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { makeNoticeRoute } from "./noticeRoute";
 
-export const noticeFeature: Feature = {};
+export const noticeFeature: Feature = { routes: [makeNoticeRoute] };

@@ -1,8 +1,13 @@
 import { memberships } from "@lednacek/drizzle/schema/memberships";
 import { notices } from "@lednacek/drizzle/schema/notices";
+import { users } from "@lednacek/drizzle/schema/users";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
+
+/** Blocking a user takes their notices down. */
+export const isShownNotice = sql`not exists (
+  select from ${users} where ${and(eq(users.id, notices.authorId), eq(users.status, "blocked"))})`;
 
 /** For a query that has both `notices` and `memberships`. Nobody's own notice is unread. */
 export const isUnreadNotice = sql<boolean>`(${notices.serial} > ${memberships.lastReadNoticeSerial}
@@ -10,7 +15,8 @@ export const isUnreadNotice = sql<boolean>`(${notices.serial} > ${memberships.la
 
 const isUnreadByMember = and(
   eq(notices.activityId, memberships.activityId),
-  sql`${memberships.state} = 'active'`,
+  eq(memberships.state, "active"),
+  isShownNotice,
   isUnreadNotice,
 );
 

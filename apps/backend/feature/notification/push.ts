@@ -17,6 +17,8 @@ export const pushSchema = z.object({
   screen: pushScreenSchema,
   exceptUserId: z.string().optional(),
   onlyUserId: z.string().optional(),
+  /** The push is dropped if this session starts or is cancelled while it waits. */
+  onlyBeforeSessionId: z.string().optional(),
 });
 
 export type Push = z.infer<typeof pushSchema>;

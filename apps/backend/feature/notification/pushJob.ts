@@ -3,9 +3,11 @@ import { randomInt } from "node:crypto";
 import { z } from "zod";
 
 import type { Dependencies } from "../../dependencies";
+import type { Database } from "../../infra/database/database";
 import { queuedJob } from "../../infra/jobs/job";
-import { pushSchema } from "./push";
+import { type Push, pushSchema } from "./push";
 import { makePushTokenRepository } from "./pushTokenRepository";
+import { makeReminderRepository } from "./reminderRepository";
 
 // The gateways ask for growing waits with some jitter. After the last one the push is given up.
 const RETRY_DELAYS_MIN = [1, 15, 60];
@@ -18,10 +20,21 @@ const deliverySchema = z.object({
     .optional(),
 });
 
+async function isOutdated(
+  database: Database,
+  { onlyBeforeSessionId: sessionId }: Push,
+  now: Date,
+): Promise<boolean> {
+  if (!sessionId) return false;
+  return !(await makeReminderRepository(database).isStillAhead(sessionId, now));
+}
+
 async function deliver(
   { database, clock, pushSender }: Dependencies,
   { push, retry }: z.infer<typeof deliverySchema>,
 ): Promise<void> {
+  if (await isOutdated(database, push, clock())) return;
+
   const pushTokens = makePushTokenRepository(database);
   // Looked up for a retry too: the phone may have changed hands, or its owner may have left.
   const audience = await pushTokens.listFor(push, clock());

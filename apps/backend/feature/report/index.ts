@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { makeReportRoute } from "./reportRoute";
 
-export const reportFeature: Feature = {};
+export const reportFeature: Feature = { routes: [makeReportRoute] };

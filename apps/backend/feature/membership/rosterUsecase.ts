@@ -1,0 +1,42 @@
+import { memberNameFor } from "@lednacek/domain/memberName";
+import { toPragueTime } from "@lednacek/domain/pragueTime";
+import type { MemberList } from "@lednacek/types/membership";
+
+import type { Dependencies } from "../../dependencies";
+import { makeAccessRepository } from "../activity/accessRepository";
+import { requireMember } from "../activity/accessRules";
+import { makeRosterRepository } from "./rosterRepository";
+
+export function makeRosterUsecase({ database, clock }: Dependencies) {
+  const access = makeAccessRepository(database);
+  const roster = makeRosterRepository(database);
+
+  return {
+    async list(activityId: string, readerId: string): Promise<MemberList> {
+      const reader = requireMember(await access.find(activityId, readerId));
+      const people = await roster.list(activityId, clock());
+      const members = people.filter(({ state }) => state === "active");
+      const applicants =
+        reader.role === "member"
+          ? []
+          : people.filter(({ state }) => state === "pending");
+
+      return {
+        role: reader.role,
+        archived: reader.activity.archived,
+        members: members.map((member) => ({
+          userId: member.userId,
+          displayName: memberNameFor(reader, member.displayName),
+          role: member.role,
+          joinedAt: toPragueTime(member.stateChangedAt),
+        })),
+        requests: applicants.map((applicant) => ({
+          userId: applicant.userId,
+          displayName: applicant.displayName,
+          requestedAt: toPragueTime(applicant.stateChangedAt),
+          turnedAwayBefore: applicant.needsApproval,
+        })),
+      };
+    },
+  };
+}
