@@ -46,6 +46,13 @@ function startsWithin(
   return joinedAt.getTime() <= start && (!leftAt || start < leftAt.getTime());
 }
 
+/** A session is held once its window has closed. */
+export function isHeld(session: ScoredSession, now: Date): boolean {
+  return (
+    session.cancelReason === null && session.closesAt.getTime() < now.getTime()
+  );
+}
+
 export function markOf(
   session: ScoredSession,
   attendance: AttendanceSource | null,
@@ -55,8 +62,7 @@ export function markOf(
   if (session.cancelReason !== null) return "cancelled";
   if (attendance) return attendance;
 
-  const isHeld = session.closesAt.getTime() < now.getTime();
-  return isHeld && period && startsWithin(session, period)
+  return isHeld(session, now) && period && startsWithin(session, period)
     ? "missed"
     : "uncounted";
 }

@@ -1,3 +1,7 @@
 import type { Feature } from "../feature";
+import { makeCorrectionRoute } from "./correctionRoute";
+import { makeGridRoute } from "./gridRoute";
 
-export const attendanceFeature: Feature = {};
+export const attendanceFeature: Feature = {
+  routes: [makeGridRoute, makeCorrectionRoute],
+};

@@ -1,10 +1,12 @@
 import { activities } from "@lednacek/drizzle/schema/activities";
 import { memberships } from "@lednacek/drizzle/schema/memberships";
 import { attendances, sessions } from "@lednacek/drizzle/schema/sessions";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
 import { once } from "../../infra/database/queryTools";
+import { wholeRow } from "../../infra/database/wholeRow";
+import { insertDrafts } from "../diary/importRepository";
 import type { SessionAddress } from "../session/sessionPath";
 
 const given = {
@@ -42,29 +44,40 @@ function prepareFindState(database: Database) {
     .prepare("find_check_in_state");
 }
 
+/** One statement, so the attendance and its diary draft are stored together or not at all. */
 function prepareInsert(database: Database) {
-  // The shared lock lets check-ins run side by side, but not beside an edit of the activity.
-  const attendance = database
-    .select({
-      id: sql`gen_random_uuid()`.as("id"),
-      sessionId: sessions.id,
-      activityId: activities.id,
-      userId: sql`${given.userId}::uuid`.as("user_id"),
-      confirmedAt: sql`${given.now}::timestamptz`.as("confirmed_at"),
-      distanceOk: sql`true`.as("distance_ok"),
-      source: sql`'checkIn'`.as("source"),
-      recordedById: sql`null`.as("recorded_by_id"),
-    })
-    .from(activities)
-    .innerJoin(sessions, eq(sessions.activityId, activities.id))
-    .where(and(eq(sessions.id, given.sessionId), isNull(sessions.cancelReason)))
-    .for("share");
+  const now = sql`${given.now}::timestamptz`;
+  const attendance = wholeRow(attendances, {
+    id: sql`gen_random_uuid()`,
+    sessionId: sessions.id,
+    activityId: activities.id,
+    userId: given.userId,
+    confirmedAt: now,
+    distanceOk: sql`true`,
+    source: sql`'checkIn'`,
+  });
+  // The shared lock lets check-ins run side by side, but not beside a change to the activity.
+  const unlessCancelled = sql`
+    select ${attendance} from ${activities} join ${sessions} on ${sessions.activityId} = ${activities.id}
+    where ${sessions.id} = ${given.sessionId} and ${sessions.cancelReason} is null
+    for share`;
 
+  const confirmed = database
+    .$with("confirmed")
+    .as(
+      database
+        .insert(attendances)
+        .select(unlessCancelled)
+        .onConflictDoNothing()
+        .returning(),
+    );
+  const drafted = database
+    .$with("drafted")
+    .as(insertDrafts(database, confirmed, now));
   return database
-    .insert(attendances)
-    .select(attendance)
-    .onConflictDoNothing()
-    .returning({ id: attendances.id })
+    .with(confirmed, drafted)
+    .select({ id: confirmed.id })
+    .from(confirmed)
     .prepare("insert_check_in");
 }
 

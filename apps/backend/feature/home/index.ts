@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { makeHomeRoute } from "./homeRoute";
 
-export const homeFeature: Feature = {};
+export const homeFeature: Feature = { routes: [makeHomeRoute] };

@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { makeRankingRoute } from "./rankingRoute";
 
-export const rankingFeature: Feature = {};
+export const rankingFeature: Feature = { routes: [makeRankingRoute] };

@@ -1,8 +1,8 @@
 import type { Point } from "@lednacek/domain/distance";
 import { toPragueTime } from "@lednacek/domain/pragueTime";
-import type { Session } from "@lednacek/types/session";
+import type { OwnSession, Session } from "@lednacek/types/session";
 
-import type { SessionRow } from "./sessionRepository";
+import type { OwnSessionRow, SessionRow } from "./sessionRepository";
 
 export function toSession(session: SessionRow): Session {
   return {
@@ -20,4 +20,8 @@ export function toSession(session: SessionRow): Session {
 /** A session is held at the activity's present pin, unless it has one of its own. */
 export function pinOf(session: SessionRow, activity: Point): Point {
   return { lat: session.lat ?? activity.lat, lng: session.lng ?? activity.lng };
+}
+
+export function toOwnSession({ session, source }: OwnSessionRow): OwnSession {
+  return { ...toSession(session), attended: source !== null };
 }

@@ -1,0 +1,71 @@
+import type { DateRange } from "@lednacek/domain/calendarDate";
+import type { AttendanceSource } from "@lednacek/domain/vocabulary";
+import { memberships } from "@lednacek/drizzle/schema/memberships";
+import { attendances, sessions } from "@lednacek/drizzle/schema/sessions";
+import { users } from "@lednacek/drizzle/schema/users";
+import { and, between, eq, lte, sql } from "drizzle-orm";
+
+import type { Database } from "../../infra/database/database";
+import { inCzechOrder } from "../../infra/database/queryTools";
+import { isActiveUser } from "../account/userRepository";
+import type { SessionRow } from "../session/sessionRepository";
+import { periodsOfMembership } from "./periodRepository";
+
+export type SessionFilter = { seasonId: string } | DateRange;
+
+/** One user's attendance, keyed by the session's index in the list that was asked about. */
+type Sources = Record<number, AttendanceSource>;
+
+export function makeRegisterRepository(database: Database) {
+  return {
+    listOpenedSessions(
+      activityId: string,
+      filter: SessionFilter,
+      now: Date,
+    ): Promise<SessionRow[]> {
+      const isWanted =
+        "seasonId" in filter
+          ? eq(sessions.seasonId, filter.seasonId)
+          : between(sessions.date, filter.from, filter.to);
+      return database
+        .select()
+        .from(sessions)
+        .where(
+          and(
+            eq(sessions.activityId, activityId),
+            isWanted,
+            lte(sessions.opensAt, now),
+          ),
+        )
+        .orderBy(sessions.startsAt);
+    },
+
+    /** Former members and applicants too. Somebody who never got in has no periods. */
+    listMembers(activityId: string, now: Date) {
+      return database
+        .select({
+          userId: users.id,
+          displayName: users.displayName,
+          state: memberships.state,
+          periods: periodsOfMembership,
+        })
+        .from(memberships)
+        .innerJoin(users, eq(users.id, memberships.userId))
+        .where(and(eq(memberships.activityId, activityId), isActiveUser(now)))
+        .orderBy(inCzechOrder(users.displayName), users.id);
+    },
+
+    /** One row a user and not one an attendance, of which a large club has 75,000. */
+    async sourcesByUser(sessionIds: string[]): Promise<Map<string, Sources>> {
+      const { rows } = await database.execute<{
+        userId: string;
+        sources: Sources;
+      }>(sql`
+        select user_id as "userId", json_object_agg(asked.position - 1, source) as sources
+        from unnest(${sql.param(sessionIds)}::text[]) with ordinality as asked(id, position)
+        join ${attendances} on session_id = asked.id
+        group by user_id`);
+      return new Map(rows.map((row) => [row.userId, row.sources]));
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { datePart } from "@lednacek/domain/calendarDate";
+import { isCheckInOpen } from "@lednacek/domain/checkIn";
+import { t } from "@lednacek/i18n";
+import { formatDayAndTime } from "@lednacek/i18n/formatDate";
+import type { OwnSession } from "@lednacek/types/session";
+import Check from "lucide-react-native/icons/check";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { Pressable, View } from "react-native";
+
+import { usePragueNow } from "../../api/usePragueNow";
+import { Badge } from "../../components/Badge";
+import { Icon } from "../../components/Icon";
+import { ROW_LAYOUT } from "../../components/Row";
+import { Text } from "../../components/Text";
+
+function remarkOn({
+  cancelReason,
+  oneOff,
+  placeName,
+}: OwnSession): string | null {
+  if (cancelReason !== null)
+    return t("session:cancelled", { reason: cancelReason });
+  return oneOff ? `${t("session:oneOff")} · ${placeName}` : null;
+}
+
+function badgeOf(session: OwnSession, now: string) {
+  if (session.cancelReason !== null) return null;
+  if (session.attended)
+    return <Badge icon={Check} label={t("session:attended")} />;
+  if (!isCheckInOpen(session, new Date(now))) return null;
+  return <Badge tone="success" label={t("session:open")} />;
+}
+
+type SessionRowProps = {
+  session: OwnSession;
+  /** Left out for a non-member, who can neither open the session nor check in. */
+  onPress?: () => void;
+};
+
+export function SessionRow({ session, onPress }: SessionRowProps) {
+  const now = usePragueNow();
+  const isCancelled = session.cancelReason !== null;
+  const remark = remarkOn(session);
+
+  const summary = (
+    <View className="flex-1">
+      <Text
+        variant={isCheckInOpen(session, new Date(now)) ? "strong" : "body"}
+        tone={isCancelled ? "muted" : "ink"}
+        className={isCancelled ? "line-through" : ""}
+      >
+        {formatDayAndTime(session.startsAt, datePart(now))}
+      </Text>
+      {remark && (
+        <Text variant="caption" tone="muted">
+          {remark}
+        </Text>
+      )}
+    </View>
+  );
+  if (!onPress) return <View className={ROW_LAYOUT}>{summary}</View>;
+
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className={`${ROW_LAYOUT} active:bg-sunken`}
+    >
+      {summary}
+      {badgeOf(session, now) ?? <Icon icon={ChevronRight} tone="muted" />}
+    </Pressable>
+  );
+}
