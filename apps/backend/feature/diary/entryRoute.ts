@@ -10,14 +10,11 @@ import { z } from "zod";
 import type { Dependencies } from "../../dependencies";
 import type { SignedInContext } from "../../middleware/signedIn";
 import { validate } from "../../middleware/validate";
+import { sessionPath } from "../session/sessionPath";
 import { makeReadEntryUsecase } from "./readEntryUsecase";
 import { makeWriteEntryUsecase } from "./writeEntryUsecase";
 
 const entryPath = validate("param", z.object({ entryId: idSchema }));
-const sessionPath = validate(
-  "param",
-  z.object({ sessionId: z.string().regex(/^[\w-]{1,80}$/) }),
-);
 
 export function makeEntryRoute(
   dependencies: Dependencies,
@@ -61,8 +58,8 @@ export function makeEntryRoute(
       await writer.remove(context.var.caller.id, entryId);
       return context.body(null, 204);
     })
-    .get("/diary/imports/:sessionId", sessionPath, async (context) => {
-      const { sessionId } = context.req.valid("param");
+    .get("/diary/imports/:session", sessionPath, async (context) => {
+      const { sessionId } = context.req.valid("param").session;
       return context.json(
         await reader.readImport(context.var.caller.id, sessionId),
       );

@@ -4,9 +4,8 @@ import { t } from "@lednacek/i18n";
 import type { DiaryEntry, EntryFields, NewEntry } from "@lednacek/types/diary";
 
 import type { Dependencies } from "../../dependencies";
-import { forbidden, notFound, type Refusal } from "../../refusal";
+import { notFound } from "../../refusal";
 import { claimPhotos, discardPhotos } from "../photo/photoLifecycle";
-import { makeDiaryRepository } from "./diaryRepository";
 import {
   type EntryValues,
   makeEntryRepository,
@@ -15,17 +14,15 @@ import {
 import { readEntryTime } from "./entryTime";
 import { toEntry } from "./entryView";
 import { makeImportRepository } from "./importRepository";
+import { requireOpenDiary } from "./requireOpenDiary";
 
 export function makeWriteEntryUsecase({ database, clock }: Dependencies) {
-  const diaries = makeDiaryRepository(database);
   const entries = makeEntryRepository(database);
 
   /** A write checks its own permissions, so the reason is looked up only after it fails. */
-  async function whyRefused(userId: string): Promise<Refusal> {
-    const { isOpen } = await diaries.summarize(userId);
-    return isOpen
-      ? notFound(t("diary:refusal.notFound"))
-      : forbidden("diaryLocked", t("diary:refusal.locked"));
+  async function refuse(userId: string): Promise<never> {
+    await requireOpenDiary(database, userId);
+    throw notFound(t("diary:refusal.notFound"));
   }
 
   async function save(
@@ -37,7 +34,7 @@ export function makeWriteEntryUsecase({ database, clock }: Dependencies) {
     await claimPhotos(database, entry, now);
 
     const saved = await write({ ...entry, at, updatedAt: now });
-    if (!saved) throw await whyRefused(entry.userId);
+    if (!saved) return refuse(entry.userId);
 
     const removedPhotoIds = (saved.earlierPhotoIds ?? []).filter(
       (id) => !saved.photoIds.includes(id),
@@ -68,7 +65,7 @@ export function makeWriteEntryUsecase({ database, clock }: Dependencies) {
         await discardPhotos(transaction, entry.photoIds);
         return true;
       });
-      if (!wasRemoved) throw await whyRefused(userId);
+      if (!wasRemoved) await refuse(userId);
     },
   };
 }

@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { makeForecastRoute } from "./forecastRoute";
 
-export const forecastFeature: Feature = {};
+export const forecastFeature: Feature = { routes: [makeForecastRoute] };

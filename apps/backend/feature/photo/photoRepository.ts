@@ -5,6 +5,8 @@ import { and, eq, inArray, lt, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
 
+export type PhotoRow = typeof photos.$inferSelect;
+
 // The first condition lets PostgreSQL use the index of the entries that have photos.
 const isInNoEntry = sql`not exists (
   select from ${diaryEntries}
@@ -42,7 +44,7 @@ export function makePhotoRepository(database: Database) {
     countOf: async (userId: string): Promise<number> =>
       database.$count(photos, eq(photos.userId, userId)),
 
-    async insert(photo: typeof photos.$inferInsert): Promise<void> {
+    async insert(photo: PhotoRow): Promise<void> {
       await database.insert(photos).values(photo);
     },
 

@@ -1,0 +1,54 @@
+import { t } from "@lednacek/i18n";
+import sharp from "sharp";
+
+import { invalid } from "../../refusal";
+
+type EncodedPhoto = { bytes: Uint8Array; width: number; height: number };
+
+const MAX_MEGAPIXELS = 16;
+const LONGER_SIDE = 2048;
+// JPEG, PNG and WebP. sharp reads more, SVG for one, so nothing else is shown to it.
+const PHOTO_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
+
+// No photo is read twice, and one thread leaves the other cores to check-ins.
+sharp.cache(false);
+sharp.concurrency(1);
+
+function refuseAsNoPhoto(): never {
+  throw invalid({ photo: t("photo:notPhoto") });
+}
+
+async function reencode(original: Buffer): Promise<EncodedPhoto> {
+  if (!PHOTO_SIGNATURE.test(original.toString("latin1", 0, 12)))
+    refuseAsNoPhoto();
+
+  const image = sharp(original, { limitInputPixels: false });
+  const { width, height } = await image.metadata().catch(refuseAsNoPhoto);
+  if (width * height > MAX_MEGAPIXELS * 1_000_000)
+    throw invalid({ photo: t("photo:tooManyPixels", { max: MAX_MEGAPIXELS }) });
+
+  const { data, info } = await image
+    .rotate()
+    .resize(LONGER_SIDE, LONGER_SIDE, {
+      fit: "inside",
+      withoutEnlargement: true,
+    })
+    .flatten({ background: "white" })
+    .jpeg({ quality: 82 })
+    .toBuffer({ resolveWithObject: true })
+    .catch(refuseAsNoPhoto);
+  return { bytes: data, width: info.width, height: info.height };
+}
+
+/** Makes upright JPEGs without metadata, one at a time, so that only one is ever unpacked in memory. */
+export function makePhotoEncoder() {
+  let lastInLine: Promise<unknown> = Promise.resolve();
+
+  return (file: Blob): Promise<EncodedPhoto> => {
+    const encoded = lastInLine.then(async () =>
+      reencode(Buffer.from(await file.arrayBuffer())),
+    );
+    lastInLine = Promise.allSettled([encoded]);
+    return encoded;
+  };
+}

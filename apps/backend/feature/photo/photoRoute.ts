@@ -1,0 +1,54 @@
+import { t } from "@lednacek/i18n";
+import { idSchema } from "@lednacek/types/fields";
+import { PHOTO_PART } from "@lednacek/types/photo";
+import { Hono } from "hono";
+import { z } from "zod";
+
+import type { Dependencies } from "../../dependencies";
+import { limitBody } from "../../middleware/limitBody";
+import type { SignedInContext } from "../../middleware/signedIn";
+import { validate } from "../../middleware/validate";
+import { makePhotoUsecase } from "./photoUsecase";
+
+const MAX_MEGABYTES = 6;
+
+const uploadSchema = z.object({ [PHOTO_PART]: z.file(t("photo:missing")) });
+
+export function makePhotoRoute(
+  dependencies: Dependencies,
+): Hono<SignedInContext> {
+  const photos = makePhotoUsecase(dependencies);
+
+  return new Hono<SignedInContext>()
+    .post(
+      "/photos",
+      limitBody(
+        MAX_MEGABYTES * 1024 * 1024,
+        t("photo:tooLarge", { max: MAX_MEGABYTES }),
+      ),
+      validate("form", uploadSchema),
+      async (context) => {
+        const { photo } = context.req.valid("form");
+        return context.json(
+          await photos.upload(context.var.caller.id, photo),
+          201,
+        );
+      },
+    )
+    .get(
+      "/photos/:photoId",
+      validate("param", z.object({ photoId: idSchema })),
+      async (context) => {
+        const { photoId } = context.req.valid("param");
+        return context.body(
+          await photos.read(context.var.caller.id, photoId),
+          200,
+          {
+            "Content-Type": "image/jpeg",
+            // A phone can pass to another user, so no copy may stay on its disk.
+            "Cache-Control": "no-store",
+          },
+        );
+      },
+    );
+}
