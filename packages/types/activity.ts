@@ -15,6 +15,7 @@ import {
   paragraphsSchema,
   wholeNumberSchema,
 } from "./fields";
+import { pinSchema } from "./pin";
 import { type ActivitySeason, seasonSchema } from "./season";
 import type { OwnSession } from "./session";
 
@@ -29,7 +30,7 @@ export const ACTIVITY_DEFAULTS = {
 export const radiusSchema = wholeNumberSchema({ min: 50, max: 1000 });
 const windowSchema = wholeNumberSchema({ min: 0, max: 240 });
 
-export const activitySchema = seasonSchema.safeExtend({
+const settingsSchema = seasonSchema.safeExtend({
   name: lineSchema({ min: 3, max: 60 }),
   kind: z.enum(ACTIVITY_KINDS),
   kindLabel: orEmpty(lineSchema({ min: 1, max: 30 })),
@@ -41,14 +42,20 @@ export const activitySchema = seasonSchema.safeExtend({
   /** Left out, a new activity shows in Discover and an edited one stays as it is. */
   listed: z.boolean().optional(),
   placeName: lineSchema({ min: 1, max: 100 }),
-  lat: latitudeSchema,
-  lng: longitudeSchema,
   radiusM: radiusSchema.default(ACTIVITY_DEFAULTS.radiusM),
   checkInBeforeMin: windowSchema.default(ACTIVITY_DEFAULTS.checkInBeforeMin),
   checkInAfterMin: windowSchema.default(ACTIVITY_DEFAULTS.checkInAfterMin),
   /** The season that an edit's dates and rules are for. Left out, the one in play. */
   seasonId: idSchema.optional(),
 });
+
+export const activitySchema = settingsSchema.safeExtend({
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+});
+
+/** The editor holds both coordinates in one field. */
+export const activityFormSchema = settingsSchema.safeExtend({ pin: pinSchema });
 
 export type ActivityFields = z.infer<typeof activitySchema>;
 

@@ -1,0 +1,67 @@
+import type { Activity, ActivityFields } from "@lednacek/types/activity";
+import type { SeasonFields } from "@lednacek/types/season";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { queryRoots } from "../../api/queryKeys";
+import { useApi } from "../../api/useApi";
+import { useInvalidate } from "../../api/useInvalidate";
+
+function activityKey(activityId: string, invitation?: string) {
+  return [...queryRoots.activities, activityId, "detail", invitation];
+}
+
+export function useActivity(activityId: string, invitation?: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: activityKey(activityId, invitation),
+    queryFn: async () => {
+      const params = { invitation };
+      return (await api.get<Activity>(`/activities/${activityId}`, { params }))
+        .data;
+    },
+  });
+}
+
+/** Each change answers with the activity, so its detail shows the result at once. */
+function useActivityChange<Input = void>(
+  send: (input: Input) => Promise<{ data: Activity }>,
+) {
+  const queryClient = useQueryClient();
+  // An activity's type decides whether the diary is unlocked.
+  const invalidate = useInvalidate("activities", "diary");
+
+  return useMutation({
+    mutationFn: async (input: Input) => (await send(input)).data,
+    onSuccess(activity) {
+      invalidate();
+      queryClient.setQueryData(activityKey(activity.id), activity);
+    },
+  });
+}
+
+/** Creates an activity when there is no id yet. */
+export function useSaveActivity(activityId?: string) {
+  const api = useApi();
+  return useActivityChange((fields: ActivityFields) =>
+    activityId
+      ? api.put(`/activities/${activityId}`, fields)
+      : api.post("/activities", fields),
+  );
+}
+
+export function useStartSeason(activityId: string) {
+  const api = useApi();
+  return useActivityChange((season: SeasonFields) =>
+    api.post(`/activities/${activityId}/seasons`, season),
+  );
+}
+
+export function useArchiveActivity(activityId: string) {
+  const api = useApi();
+  return useActivityChange(() => api.delete(`/activities/${activityId}`));
+}
+
+export function useRestoreActivity(activityId: string) {
+  const api = useApi();
+  return useActivityChange(() => api.post(`/activities/${activityId}/restore`));
+}
