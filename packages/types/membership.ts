@@ -37,6 +37,7 @@ export type JoinRequest = {
 };
 
 export type MemberList = {
+  activityName: string;
   /** The reader's own role. */
   role: Role;
   archived: boolean;

@@ -36,6 +36,7 @@ export type Notice = {
 };
 
 export type NoticePage = {
+  activityName: string;
   /** The reader's own role. */
   role: Role;
   archived: boolean;

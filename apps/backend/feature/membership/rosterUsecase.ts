@@ -22,6 +22,7 @@ export function makeRosterUsecase({ database, clock }: Dependencies) {
           : people.filter(({ state }) => state === "pending");
 
       return {
+        activityName: reader.activity.name,
         role: reader.role,
         archived: reader.activity.archived,
         members: members.map((member) => ({

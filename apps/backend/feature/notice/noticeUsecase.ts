@@ -86,6 +86,7 @@ export function makeNoticeUsecase({ database, clock }: Dependencies) {
       const page = found.slice(0, PAGE_SIZE);
       const lastOfFullPage = found.length > PAGE_SIZE ? page.at(-1) : undefined;
       return {
+        activityName: reader.activity.name,
         role: reader.role,
         archived: reader.activity.archived,
         notices: page.map((shown) => toNotice(shown, reader)),

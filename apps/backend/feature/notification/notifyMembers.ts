@@ -7,5 +7,9 @@ export function notifyMembers(
   transaction: Database,
   push: Push,
 ): Promise<void> {
-  return pushJob.enqueue(transaction, { push });
+  return pushJob.enqueue(
+    transaction,
+    { push },
+    { aboutUserId: push.onlyUserId },
+  );
 }

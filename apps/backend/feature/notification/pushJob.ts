@@ -56,7 +56,10 @@ async function deliver(
   await pushJob.enqueue(
     database,
     { push, retry: { count: retriesMade + 1, tokens: retryTokens } },
-    { delaySeconds: delayMin * 60 + randomInt(MAX_JITTER_SECONDS) },
+    {
+      delaySeconds: delayMin * 60 + randomInt(MAX_JITTER_SECONDS),
+      aboutUserId: push.onlyUserId,
+    },
   );
 }
 

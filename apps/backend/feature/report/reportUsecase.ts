@@ -73,7 +73,9 @@ export function makeReportUsecase({ database, clock, settings }: Dependencies) {
         });
         const evidence = { ...content, activityName: activity.name };
         const mail = reportMail(settings.operator.contact, stored, evidence);
-        await mailJob.enqueue(transaction, mail);
+        await mailJob.enqueue(transaction, mail, {
+          aboutUserId: content.authorId ?? undefined,
+        });
       });
     },
   };

@@ -45,6 +45,7 @@ export type Routes = {
   Report: OfActivity & {
     subject: "activity" | "notice" | "member";
     subjectId: string;
+    invitation?: string;
   };
 
   Entry: { entryId: string };

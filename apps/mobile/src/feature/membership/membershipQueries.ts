@@ -45,7 +45,7 @@ export function useLeave(activityId: string) {
  * Stays pending until the list is reloaded. It reloads after a refusal too, which usually means
  * that another administrator was quicker.
  */
-function useMemberChange<Change = void>(
+function useMemberChange<Change>(
   mutationFn: (change: Change) => Promise<unknown>,
 ) {
   const queryClient = useQueryClient();

@@ -56,6 +56,8 @@ export function useTokenRegistration(): void {
     queryFn: token
       ? () => api.put("/me/push-token", token).then(() => token)
       : skipToken,
-    staleTime: "static",
+    staleTime: Infinity,
+    refetchOnWindowFocus: true,
+    refetchOnReconnect: true,
   });
 }

@@ -1,0 +1,67 @@
+import type {
+  ActivityCalendar,
+  CalendarSubscription,
+} from "@lednacek/types/calendar";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { queryRoots } from "../../api/queryKeys";
+import { useApi } from "../../api/useApi";
+import { useDevice } from "../../device/DeviceContext";
+
+const keyOf = (activityId: string) => [
+  ...queryRoots.activities,
+  activityId,
+  "calendar",
+];
+const pathOf = (activityId: string) => `/activities/${activityId}/calendar`;
+
+export function useCalendar(activityId: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: keyOf(activityId),
+    queryFn: async () =>
+      (await api.get<ActivityCalendar>(pathOf(activityId))).data,
+  });
+}
+
+export function useSubscribe(activityId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async () =>
+      (
+        await api.put<CalendarSubscription>(
+          `${pathOf(activityId)}/subscription`,
+        )
+      ).data,
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: keyOf(activityId) }),
+  });
+}
+
+export function useUnsubscribe(activityId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.delete(`${pathOf(activityId)}/subscription`),
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: keyOf(activityId) }),
+  });
+}
+
+export function useShareCalendarFile(activityId: string) {
+  const api = useApi();
+  const { share } = useDevice();
+  return useMutation({
+    async mutationFn() {
+      const file = await api.get<ArrayBuffer>(`${pathOf(activityId)}.ics`, {
+        responseType: "arraybuffer",
+      });
+      await share.file({
+        name: "terminy.ics",
+        mimeType: "text/calendar",
+        bytes: new Uint8Array(file.data),
+      });
+    },
+  });
+}

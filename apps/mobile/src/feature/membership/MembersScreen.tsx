@@ -1,0 +1,97 @@
+import Search from "lucide-react-native/icons/search";
+import SearchX from "lucide-react-native/icons/search-x";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import X from "lucide-react-native/icons/x";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "../../components/EmptyState";
+import { Input } from "../../components/form/Input";
+import { HeaderButtons } from "../../components/HeaderButtons";
+import { IconButton } from "../../components/IconButton";
+import { ListScreen } from "../../components/ListScreen";
+import { Text } from "../../components/Text";
+import type { ScreenProps } from "../../navigation/routes";
+import { useUser } from "../auth/authQueries";
+import { MemberRow } from "./MemberRow";
+import { RequestRow } from "./RequestRow";
+import { useMemberList } from "./useMemberList";
+import { useMemberMenu } from "./useMemberMenu";
+
+export function MembersScreen({ route, navigation }: ScreenProps<"Members">) {
+  const { activityId } = route.params;
+  const { t } = useTranslation("membership");
+  const { query, people, search, setSearch } = useMemberList(activityId);
+  const menuOpenerFor = useMemberMenu(activityId, query.data);
+  const ownId = useUser()?.id;
+
+  const header = query.data && (
+    <>
+      <Text role="heading" variant="heading">
+        {query.data.activityName}
+      </Text>
+      <Input
+        label={t("search")}
+        placeholder={t("search")}
+        icon={Search}
+        value={search}
+        onChangeText={setSearch}
+        autoCorrect={false}
+        returnKeyType="search"
+        trailing={
+          search !== "" && (
+            <IconButton
+              icon={X}
+              tone="muted"
+              label={t("clearSearch")}
+              onPress={() => setSearch("")}
+            />
+          )
+        }
+      />
+    </>
+  );
+
+  return (
+    <>
+      <HeaderButtons>
+        {query.data?.archived === false && (
+          <IconButton
+            icon={UserPlus}
+            label={t("invite")}
+            onPress={() => navigation.navigate("Invitation", { activityId })}
+          />
+        )}
+      </HeaderButtons>
+      <ListScreen
+        query={query}
+        items={people}
+        keyOf={({ person }) => person.userId}
+        sectionOf={({ section }) => section}
+        header={header}
+        renderItem={({ person }) =>
+          "role" in person ? (
+            <MemberRow
+              member={person}
+              isOwn={person.userId === ownId}
+              onPress={menuOpenerFor(person)}
+            />
+          ) : (
+            <RequestRow
+              key={person.userId}
+              activityId={activityId}
+              request={person}
+            />
+          )
+        }
+        empty={
+          <EmptyState
+            icon={SearchX}
+            tone="muted"
+            title={t("noMatch.title")}
+            text={t("noMatch.text")}
+          />
+        }
+      />
+    </>
+  );
+}

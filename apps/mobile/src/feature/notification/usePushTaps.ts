@@ -1,0 +1,32 @@
+import { pushScreenSchema } from "@lednacek/types/notification";
+import { CommonActions, useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+
+import { useInvalidate } from "../../api/useInvalidate";
+import { useDevice } from "../../device/DeviceContext";
+import { useAuth } from "../auth/AuthContext";
+import { useUser } from "../auth/authQueries";
+
+export function usePushTaps(): void {
+  const { push } = useDevice();
+  const navigation = useNavigation();
+  const reloadWhatMayHaveChanged = useInvalidate("activities", "diary");
+  const user = useUser();
+  const isLoadingUser = useAuth().isSignedIn && !user;
+
+  const openScreen = useEffectEvent((data: unknown) => {
+    const screen = pushScreenSchema.safeParse(data);
+    if (!screen.success || user?.status !== "active") return;
+
+    const { name, ...params } = screen.data;
+    reloadWhatMayHaveChanged();
+    navigation.dispatch(
+      CommonActions.navigate(name, params, { pop: name === "Home" }),
+    );
+  });
+
+  // The phone keeps the tap that started the app until somebody listens.
+  useEffect(() => {
+    if (!isLoadingUser) return push.onTap((data) => openScreen(data));
+  }, [push, isLoadingUser]);
+}
