@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { makeStatisticsRoute } from "./statisticsRoute";
 
-export const statisticsFeature: Feature = {};
+export const statisticsFeature: Feature = { routes: [makeStatisticsRoute] };

@@ -1,0 +1,97 @@
+import type { CalendarDate } from "@lednacek/domain/calendarDate";
+import type { CountedEntry } from "@lednacek/domain/statistics";
+import type { EntryType } from "@lednacek/domain/vocabulary";
+import { diaryEntries } from "@lednacek/drizzle/schema/diary";
+import {
+  and,
+  count,
+  desc,
+  eq,
+  gte,
+  isNotNull,
+  lt,
+  max,
+  sql,
+} from "drizzle-orm";
+
+import type { Database } from "../../infra/database/database";
+import { once } from "../../infra/database/queryTools";
+
+type PeriodFilter = { userId: string; type: EntryType; start: Date; end: Date };
+
+const { placeholder } = sql;
+const wallClock = sql`(${diaryEntries.at} at time zone 'Europe/Prague')`;
+const isOwn = eq(diaryEntries.userId, placeholder("userId"));
+const isInPeriod = and(
+  isOwn,
+  eq(diaryEntries.type, placeholder("type")),
+  gte(diaryEntries.at, placeholder("start")),
+  lt(diaryEntries.at, placeholder("end")),
+);
+
+export function makeStatisticsRepository(database: Database) {
+  const entriesQuery = once(() =>
+    database
+      .select({
+        date: sql<CalendarDate>`${wallClock}::date`,
+        waterC: diaryEntries.waterC,
+        durationSec: diaryEntries.durationSec,
+        distanceM: diaryEntries.distanceM,
+        feelBefore: diaryEntries.feelBefore,
+        feelAfter: diaryEntries.feelAfter,
+      })
+      .from(diaryEntries)
+      .where(isInPeriod)
+      .orderBy(diaryEntries.at)
+      .prepare("list_counted_entries"),
+  );
+
+  const weeksQuery = once(() =>
+    database
+      .selectDistinct({
+        type: diaryEntries.type,
+        monday: sql<CalendarDate>`date_trunc('week', ${wallClock})::date`,
+      })
+      .from(diaryEntries)
+      .where(isOwn)
+      .prepare("list_weeks_with_entry"),
+  );
+
+  return {
+    listEntries(filter: PeriodFilter): Promise<CountedEntry[]> {
+      return entriesQuery().execute(filter);
+    },
+
+    listWeeksWithEntry(
+      userId: string,
+    ): Promise<{ type: EntryType; monday: CalendarDate }[]> {
+      return weeksQuery().execute({ userId });
+    },
+
+    async mostVisitedPlace(filter: PeriodFilter): Promise<string | null> {
+      const [place] = await database
+        .select({ name: diaryEntries.placeName })
+        .from(diaryEntries)
+        .where(and(isInPeriod, isNotNull(diaryEntries.placeName)))
+        .groupBy(diaryEntries.placeName)
+        .orderBy(desc(count()), desc(max(diaryEntries.at)))
+        .limit(1)
+        .execute(filter);
+      return place?.name ?? null;
+    },
+
+    async newestPhotoIds(
+      filter: PeriodFilter,
+      limit: number,
+    ): Promise<string[]> {
+      const entries = await database
+        .select({ photoIds: diaryEntries.photoIds })
+        .from(diaryEntries)
+        .where(and(isInPeriod, sql`${diaryEntries.photoIds} <> '{}'`))
+        .orderBy(desc(diaryEntries.at))
+        .limit(limit)
+        .execute(filter);
+      return entries.flatMap((entry) => entry.photoIds).slice(0, limit);
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import type { EntryType } from "@lednacek/domain/vocabulary";
+import { useNavigation } from "@react-navigation/native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Card } from "../../components/Card";
+import { Icon } from "../../components/Icon";
+import { Text } from "../../components/Text";
+import { useStreaks } from "./statisticsQueries";
+
+/** With no type given, it shows the type that has the longest streak. */
+export function StreakCard({ type }: { type?: EntryType | null }) {
+  const { t } = useTranslation(["statistics", "diary"]);
+  const navigation = useNavigation();
+  const streaks = useStreaks().data;
+  const streak = streaks?.find((each) => !type || each.type === type);
+  if (!streak) return null;
+
+  const { weeks, recentWeeks } = streak;
+  return (
+    <Card
+      className="gap-3"
+      onPress={() => navigation.navigate("Statistics", { type: streak.type })}
+    >
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="figure">
+            {weeks > 0
+              ? t("streak.inARow", { weeks: t("weeks", { count: weeks }) })
+              : t("streak.none")}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {t(`diary:type.${streak.type}`)}
+          </Text>
+        </View>
+        <Icon icon={ChevronRight} tone="muted" />
+      </View>
+      <View
+        role="img"
+        aria-label={t("streak.recent", {
+          active: recentWeeks.filter(Boolean).length,
+          all: recentWeeks.length,
+        })}
+        className="flex-row gap-1"
+      >
+        {[...recentWeeks.entries()].map(([week, hasEntry]) => (
+          <View
+            key={week}
+            className={`aspect-square flex-1 rounded-[5px] ${hasEntry ? "bg-brand" : "border border-line bg-sunken"}`}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
