@@ -20,6 +20,7 @@ export async function registerPerson(
       birthDate: "1988-04-12",
       email: `${randomUUID()}@example.com`,
       password: TEST_PASSWORD,
+      guardianContact: "rodic@example.com",
       ...details,
     }),
   );

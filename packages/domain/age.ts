@@ -1,6 +1,7 @@
 import { type CalendarDate, shiftDate } from "./calendarDate";
 import type { UserStatus } from "./vocabulary";
 
+const MINIMUM_AGE = 9;
 export const INDEPENDENT_AGE = 16;
 
 /** Whoever was born on this date or earlier has reached the age. */
@@ -9,6 +10,18 @@ export function latestBirthDateForAge(
   today: CalendarDate,
 ): CalendarDate {
   return shiftDate(today, -age, "year");
+}
+
+export function isTooYoung(
+  birthDate: CalendarDate,
+  today: CalendarDate,
+): boolean {
+  return birthDate > latestBirthDateForAge(MINIMUM_AGE, today);
+}
+
+/** The birthday on which a guardian's say ends. */
+export function independentFrom(birthDate: CalendarDate): CalendarDate {
+  return shiftDate(birthDate, INDEPENDENT_AGE, "year");
 }
 
 export function needsGuardian(

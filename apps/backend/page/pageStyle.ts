@@ -25,6 +25,8 @@ h2 { margin: 24px 0 8px; font-size: 20px; line-height: 1.3; }
 ul, ol { padding-left: 20px; }
 li { margin: 4px 0; }
 a { color: var(--brand); }
+nav { display: flex; flex-wrap: wrap; column-gap: 24px; margin-top: 24px; }
+nav a { padding: 12px 0; }
 label { display: block; margin: 16px 0 4px; font-size: 14px; font-weight: 700; }
 input {
   width: 100%; min-height: 52px; padding: 0 12px; font: inherit; color: inherit;

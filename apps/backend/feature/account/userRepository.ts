@@ -1,35 +1,69 @@
 import { INDEPENDENT_AGE, latestBirthDateForAge } from "@lednacek/domain/age";
+import type { CalendarDate } from "@lednacek/domain/calendarDate";
 import { toPragueDate } from "@lednacek/domain/pragueTime";
 import { users } from "@lednacek/drizzle/schema/users";
-import { eq, type SQL, sql } from "drizzle-orm";
+import { eq, type Placeholder, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
+import { once } from "../../infra/database/queryTools";
 
 export type UserRow = typeof users.$inferSelect;
 
-/** Users whom others may see and whom we may notify: `statusOn` is "active" for them. */
-export function isActiveUser(now: Date): SQL {
-  const bornBy = latestBirthDateForAge(INDEPENDENT_AGE, toPragueDate(now));
+/** Whoever was born by this date needs no guardian. */
+export function independentIfBornBy(now: Date): CalendarDate {
+  return latestBirthDateForAge(INDEPENDENT_AGE, toPragueDate(now));
+}
+
+/**
+ * Users whom others may see and whom we may notify: `statusOn` is "active" for them.
+ * A prepared statement passes a placeholder, and fills it with `independentIfBornBy(now)`.
+ */
+export function isActiveUser(now: Date | Placeholder): SQL {
+  const bornBy = now instanceof Date ? independentIfBornBy(now) : now;
   return sql`(${users.status} = 'active'
     or (${users.status} = 'pendingGuardian' and ${users.birthDate} <= ${bornBy}))`;
 }
 
 export function makeUserRepository(database: Database) {
+  async function findWhere(condition: SQL): Promise<UserRow | undefined> {
+    const [user] = await database.select().from(users).where(condition);
+    return user;
+  }
+
+  const findByIdQuery = once(() =>
+    database
+      .select()
+      .from(users)
+      .where(eq(users.id, sql.placeholder("id")))
+      .prepare("find_user"),
+  );
+
   return {
     async findById(id: string): Promise<UserRow | undefined> {
-      const [user] = await database
-        .select()
-        .from(users)
-        .where(eq(users.id, id));
+      const [user] = await findByIdQuery().execute({ id });
       return user;
     },
 
-    async findByEmail(email: string): Promise<UserRow | undefined> {
+    findByEmail: (email: string) => findWhere(eq(users.email, email)),
+    findByGoogleSubject: (subject: string) =>
+      findWhere(eq(users.googleSubject, subject)),
+
+    /** Changes to one account take turns: call this first in each transaction that makes one. */
+    async lockAndFind(id: string): Promise<UserRow | undefined> {
       const [user] = await database
         .select()
         .from(users)
-        .where(eq(users.email, email));
+        .where(eq(users.id, id))
+        .for("update");
       return user;
+    },
+
+    async update(id: string, changes: Partial<UserRow>): Promise<void> {
+      await database.update(users).set(changes).where(eq(users.id, id));
+    },
+
+    async remove(id: string): Promise<void> {
+      await database.delete(users).where(eq(users.id, id));
     },
 
     async insertUnlessTaken(

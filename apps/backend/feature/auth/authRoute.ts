@@ -1,24 +1,48 @@
-import { registrationSchema, signInSchema } from "@lednacek/types/auth";
+import {
+  googleSignInSchema,
+  registrationSchema,
+  signInSchema,
+} from "@lednacek/types/auth";
 import { Hono } from "hono";
 
 import type { Dependencies } from "../../dependencies";
 import type { SignedInContext } from "../../middleware/signedIn";
 import { validate } from "../../middleware/validate";
-import { makeAuthUsecase } from "./authUsecase";
+import { networkOf } from "../../rateLimit/networkOf";
+import { makeGoogleUsecase } from "./googleUsecase";
+import { makePasswordUsecase } from "./passwordUsecase";
+import { makeRegistrationUsecase } from "./registrationUsecase";
 import { makeSignInUsecase } from "./signInUsecase";
 
 export function makeAuthRoute(dependencies: Dependencies): Hono {
-  const auth = makeAuthUsecase(dependencies);
+  const { settings } = dependencies;
+  const registration = makeRegistrationUsecase(dependencies);
+  const password = makePasswordUsecase(dependencies);
+  const google = makeGoogleUsecase(dependencies);
 
   return new Hono()
     .post(
       "/auth/register",
       validate("json", registrationSchema),
-      async (context) =>
-        context.json(await auth.register(context.req.valid("json")), 201),
+      async (context) => {
+        const request = context.req.valid("json");
+        const network = networkOf(context, settings);
+        return context.json(await registration.register(request, network), 201);
+      },
     )
-    .post("/auth/login", validate("json", signInSchema), async (context) =>
-      context.json(await auth.signIn(context.req.valid("json"))),
+    .post("/auth/login", validate("json", signInSchema), async (context) => {
+      const request = context.req.valid("json");
+      const network = networkOf(context, settings);
+      return context.json(await password.signIn(request, network));
+    })
+    .post(
+      "/auth/google",
+      validate("json", googleSignInSchema),
+      async (context) => {
+        const request = context.req.valid("json");
+        const network = networkOf(context, settings);
+        return context.json(await google.signIn(request, network));
+      },
     );
 }
 

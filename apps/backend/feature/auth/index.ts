@@ -1,7 +1,10 @@
 import type { Feature } from "../feature";
 import { makeAuthRoute, makeSignOutRoute } from "./authRoute";
+import { expiryJob } from "./expiryJob";
+import { makeResetRoute } from "./resetRoute";
 
 export const authFeature: Feature = {
-  publicRoutes: [makeAuthRoute],
+  publicRoutes: [makeAuthRoute, makeResetRoute],
   accountRoutes: [makeSignOutRoute],
+  jobs: [expiryJob],
 };

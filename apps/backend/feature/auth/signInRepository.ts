@@ -1,5 +1,5 @@
 import { signIns, users } from "@lednacek/drizzle/schema/users";
-import { eq, sql } from "drizzle-orm";
+import { eq, lte, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
 import { once } from "../../infra/database/queryTools";
@@ -36,6 +36,14 @@ export function makeSignInRepository(database: Database) {
         .update(signIns)
         .set({ lastUsedAt: now })
         .where(eq(signIns.tokenHash, tokenHash));
+    },
+
+    async removeAllOf(userId: string): Promise<void> {
+      await database.delete(signIns).where(eq(signIns.userId, userId));
+    },
+
+    async removeUnusedSince(since: Date): Promise<void> {
+      await database.delete(signIns).where(lte(signIns.lastUsedAt, since));
     },
 
     async remove(tokenHash: string): Promise<void> {

@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { makeLegalRoute } from "./legalRoute";
 
-export const legalFeature: Feature = {};
+export const legalFeature: Feature = { publicRoutes: [makeLegalRoute] };

@@ -1,0 +1,92 @@
+import { activities } from "@lednacek/drizzle/schema/activities";
+import {
+  membershipPeriods,
+  memberships,
+} from "@lednacek/drizzle/schema/memberships";
+import { reports } from "@lednacek/drizzle/schema/reports";
+import { users } from "@lednacek/drizzle/schema/users";
+import type { OwnedActivity } from "@lednacek/types/user";
+import { and, eq, exists, inArray, lte, ne, type SQL } from "drizzle-orm";
+
+import type { Database } from "../../infra/database/database";
+import { inCzechOrder } from "../../infra/database/queryTools";
+import { independentIfBornBy, isActiveUser } from "./userRepository";
+
+export function makeDeletionRepository(database: Database) {
+  function othersEverJoined(ownerId: string): SQL {
+    return exists(
+      database
+        .select()
+        .from(membershipPeriods)
+        .where(
+          and(
+            eq(membershipPeriods.activityId, activities.id),
+            ne(membershipPeriods.userId, ownerId),
+          ),
+        ),
+    );
+  }
+
+  function hasSuccessor(now: Date): SQL {
+    return exists(
+      database
+        .select({ id: users.id })
+        .from(memberships)
+        .innerJoin(users, eq(users.id, memberships.userId))
+        .where(
+          and(
+            eq(memberships.activityId, activities.id),
+            eq(activities.hidden, false),
+            eq(memberships.state, "active"),
+            ne(memberships.role, "owner"),
+            lte(users.birthDate, independentIfBornBy(now)),
+            isActiveUser(now),
+          ),
+        ),
+    );
+  }
+
+  return {
+    async listOwned(userId: string, now: Date): Promise<OwnedActivity[]> {
+      const owned = await database
+        .select({
+          id: activities.id,
+          name: activities.name,
+          isShared: othersEverJoined(userId).mapWith(Boolean),
+          canHandOver: hasSuccessor(now).mapWith(Boolean),
+        })
+        .from(memberships)
+        .innerJoin(activities, eq(activities.id, memberships.activityId))
+        .where(
+          and(eq(memberships.userId, userId), eq(memberships.role, "owner")),
+        )
+        .orderBy(inCzechOrder(activities.name));
+      return owned.map(({ isShared, ...activity }) => ({
+        ...activity,
+        fate: isShared ? "archived" : "deleted",
+      }));
+    },
+
+    /** In the order of their ids, so that two deletions never wait for each other. */
+    async lockActivitiesOf(userId: string): Promise<void> {
+      const joined = database
+        .select({ id: memberships.activityId })
+        .from(memberships)
+        .where(eq(memberships.userId, userId));
+      await database
+        .select({ id: activities.id })
+        .from(activities)
+        .where(inArray(activities.id, joined))
+        .orderBy(activities.id)
+        .for("no key update");
+    },
+
+    async removeActivity(activityId: string): Promise<void> {
+      await database.delete(activities).where(eq(activities.id, activityId));
+    },
+
+    async removeReportsAbout(userId: string): Promise<void> {
+      await database.delete(reports).where(eq(reports.subjectId, userId));
+    },
+  };
+}

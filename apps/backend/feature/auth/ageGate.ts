@@ -1,0 +1,26 @@
+import { isTooYoung, needsGuardian } from "@lednacek/domain/age";
+import type { CalendarDate } from "@lednacek/domain/calendarDate";
+import { t } from "@lednacek/i18n";
+import type { Newcomer } from "@lednacek/types/auth";
+
+import { invalid } from "../../refusal";
+import type { UserRow } from "../account/userRepository";
+import { requireOtherMailbox } from "../guardian/guardianRules";
+
+/** How a new account starts, if it may start at all. */
+export function passAgeGate(
+  { birthDate, guardianContact, email }: Newcomer & { email: string },
+  today: CalendarDate,
+): Pick<UserRow, "status" | "guardianContact"> {
+  if (birthDate > today)
+    throw invalid({ birthDate: t("account:bornInFuture") });
+  if (isTooYoung(birthDate, today))
+    throw invalid({ birthDate: t("account:tooYoung") });
+  if (!needsGuardian(birthDate, today))
+    return { status: "active", guardianContact: null };
+
+  if (!guardianContact)
+    throw invalid({ guardianContact: t("guardian:contactMissing") });
+  requireOtherMailbox(guardianContact, email);
+  return { status: "pendingGuardian", guardianContact };
+}

@@ -1,0 +1,12 @@
+import { t } from "@lednacek/i18n";
+
+export function LegalLinks() {
+  return (
+    <nav>
+      <a href="/privacy">{t("legal:privacy.title")}</a>
+      <a href="/terms">{t("legal:terms.title")}</a>
+      <a href="/delete-account">{t("account:deletion.title")}</a>
+      <a href="/contact">{t("legal:contact.title")}</a>
+    </nav>
+  );
+}
