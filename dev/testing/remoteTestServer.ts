@@ -5,7 +5,13 @@ import { buffer } from "node:stream/consumers";
 
 import type { RawReply, TestRequest, TestServer } from "./testServer";
 
-export type RemoteTestServer = TestServer & { url: string };
+export type RemoteTestServer = TestServer & {
+  url: string;
+  /** Adds 500 members and 150 past sessions to the activity. */
+  growClub(activityId: string): Promise<void>;
+  /** The routes called since the last time that this was asked, as `GET /ranking`. */
+  takeRequests(): Promise<string[]>;
+};
 
 // Node's own client, because Jest's phone presets replace `fetch`.
 async function sendTo(
@@ -55,6 +61,8 @@ export async function startTestServer({
     url,
     send: (testRequest) => sendTo(url, testRequest),
     setClock: (time) => control("clock", time),
+    growClub: (activityId) => control("growClub", activityId),
+    takeRequests: () => control("takeRequests"),
     mails: () => control("mails"),
     pushes: () => control("pushes"),
     reset: () => control("reset"),

@@ -7,6 +7,7 @@ import { serveStatic } from "@hono/node-server/serve-static";
 import { Hono } from "hono";
 import { z } from "zod";
 
+import { growClub } from "./largeClub";
 import { makeLocalTestServer } from "./localTestServer";
 
 const [staticDirectory] = process.argv.slice(2);
@@ -28,6 +29,18 @@ const app = new Hono()
   .post("/test/reset", async (context) => {
     await server.reset();
     return context.json({});
+  })
+  .post("/test/growClub", async (context) => {
+    await growClub(server.dependencies.database, await context.req.text());
+    return context.json({});
+  })
+  .post("/test/takeRequests", (context) => {
+    const logged = server.logLines.splice(0).map((line) => JSON.parse(line));
+    return context.json(
+      logged
+        .filter(({ route }) => route)
+        .map(({ method, route }) => `${method} ${route}`),
+    );
   })
   .post("/test/mails", async (context) => context.json(await server.mails()))
   .post("/test/pushes", async (context) => context.json(await server.pushes()));

@@ -8,6 +8,7 @@ import {
 import { registerPerson } from "@lednacek/dev/testing/people";
 import { expect, it } from "vitest";
 
+import { countQueries } from "../../../test/countQueries";
 import { serverForTests } from "../../../test/serverForTests";
 
 const server = serverForTests();
@@ -108,4 +109,16 @@ it("keeps an archived activity, without sessions", async () => {
   expect(await activitiesOf(member)).toMatchObject([
     { archived: true, sessions: [] },
   ]);
+});
+
+it("takes five queries however many activities an organizer has", async () => {
+  const owner = await registerPerson(server);
+  await createActivity(owner);
+  const withOne = await countQueries(() => owner.get("/home"));
+  for (const name of ["Chodci", "Horalé", "Cyklisté"])
+    await createActivity(owner, { name });
+
+  const withFour = await countQueries(() => owner.get("/home"));
+
+  expect([withOne, withFour]).toEqual([5, 5]);
 });
