@@ -45,15 +45,13 @@ async function addMembers(
   await database.insert(users).values(people);
   await database.insert(memberships).values(members);
   await database.insert(membershipPeriods).values(members);
-  await database
-    .insert(signIns)
-    .values(
-      people.map(({ id, token }) => ({
-        userId: id,
-        tokenHash: hashToken(token),
-        lastUsedAt: joinedAt,
-      })),
-    );
+  await database.insert(signIns).values(
+    people.map(({ id, token }) => ({
+      userId: id,
+      tokenHash: hashToken(token),
+      lastUsedAt: joinedAt,
+    })),
+  );
   return people.map(({ token }) => token);
 }
 

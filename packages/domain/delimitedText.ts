@@ -12,8 +12,17 @@ function writeCell(cell: Cell): string {
   return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }
 
-/** A whole CSV or TSV file, quoted as RFC 4180 says, in which no text can become a formula. */
+/** Records quoted as RFC 4180 says, in which no text can become a formula. */
+export function toDelimitedLines(
+  rows: Cell[][],
+  delimiter: "," | "\t",
+): string {
+  return rows
+    .map((row) => `${row.map(writeCell).join(delimiter)}\r\n`)
+    .join("");
+}
+
+/** A whole CSV or TSV file, or the beginning of one. */
 export function toDelimitedText(rows: Cell[][], delimiter: "," | "\t"): string {
-  const lines = rows.map((row) => `${row.map(writeCell).join(delimiter)}\r\n`);
-  return BYTE_ORDER_MARK + lines.join("");
+  return BYTE_ORDER_MARK + toDelimitedLines(rows, delimiter);
 }
