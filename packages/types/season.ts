@@ -5,11 +5,7 @@ import {
   type WeeklyRule,
 } from "@lednacek/domain/season";
 import { t } from "@lednacek/i18n";
-import {
-  capitalize,
-  formatTime,
-  formatWeekday,
-} from "@lednacek/i18n/formatDate";
+import { formatRuleStart } from "@lednacek/i18n/formatActivity";
 import { z } from "zod";
 
 import { dateSchema, timeSchema } from "./dateFields";
@@ -21,12 +17,8 @@ const ruleSchema = z.object({
   durationMin: wholeNumberSchema({ min: 10, max: 600 }),
 });
 
-function nameOf({ weekday, startTime }: WeeklyRule): string {
-  return `${capitalize(formatWeekday(weekday))} ${formatTime(startTime)}`;
-}
-
 function refuseRepeats(rules: WeeklyRule[], context: z.RefinementCtx): void {
-  const names = rules.map(nameOf);
+  const names = rules.map(formatRuleStart);
   for (const [index, name] of names.entries()) {
     if (names.indexOf(name) === index) continue;
     context.addIssue({

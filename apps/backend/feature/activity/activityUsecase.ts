@@ -1,5 +1,6 @@
-import { needsGuardian } from "@lednacek/domain/age";
+import { mayDecideListing } from "@lednacek/domain/listing";
 import { toPragueDate } from "@lednacek/domain/pragueTime";
+import type { Role } from "@lednacek/domain/vocabulary";
 import { t } from "@lednacek/i18n";
 import type { ActivityFields } from "@lednacek/types/activity";
 import type { SeasonFields } from "@lednacek/types/season";
@@ -38,8 +39,8 @@ async function requireRoomForOneMore(
 }
 
 export function makeActivityUsecase({ database, clock }: Dependencies) {
-  const isChild = (caller: Caller): boolean =>
-    needsGuardian(caller.birthDate, toPragueDate(clock()));
+  const mayList = ({ birthDate }: Caller, role: Role): boolean =>
+    mayDecideListing({ role, birthDate }, toPragueDate(clock()));
 
   function whileLocked(
     caller: Caller,
@@ -58,7 +59,7 @@ export function makeActivityUsecase({ database, clock }: Dependencies) {
   return {
     /** Gives the new activity's id. */
     create(caller: Caller, fields: ActivityFields): Promise<string> {
-      const listed = !isChild(caller) && (fields.listed ?? true);
+      const listed = mayList(caller, "owner") && (fields.listed ?? true);
       return database.transaction(async (transaction) => {
         await requireRoomForOneMore(transaction, caller);
         const now = clock();
@@ -88,7 +89,7 @@ export function makeActivityUsecase({ database, clock }: Dependencies) {
         const { activity, role } = requireAdministrator(access);
         requireNotArchived(activity);
         const listed = fields.listed ?? activity.listed;
-        if (listed !== activity.listed && (role !== "owner" || isChild(caller)))
+        if (listed !== activity.listed && !mayList(caller, role))
           throw forbidden("listingLocked", t("activity:refusal.listingLocked"));
 
         const now = clock();

@@ -1,13 +1,22 @@
+import type { MembershipState } from "@lednacek/domain/vocabulary";
 import { memberships } from "@lednacek/drizzle/schema/memberships";
 import { attendances, sessions } from "@lednacek/drizzle/schema/sessions";
 import { users } from "@lednacek/drizzle/schema/users";
-import { and, eq, gte, sql } from "drizzle-orm";
+import { and, eq, gte, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
 import { once, onlyRow } from "../../infra/database/queryTools";
-import { isActiveUser } from "../account/userRepository";
+import { independentIfBornBy, isActiveUser } from "../account/userRepository";
 
 const NEXT_SESSIONS = 5;
+
+const ownerId: SQL<string | null> = sql`min(${memberships.userId}::text)
+  filter (where ${memberships.role} = 'owner')`;
+
+function countIn(state: MembershipState): SQL<number> {
+  return sql`count(*) filter (where ${memberships.state} = ${state}
+    and ${isActiveUser(sql.placeholder("bornBy"))})::int`;
+}
 
 export function makeDetailRepository(database: Database) {
   const nextSessionsQuery = once(() =>
@@ -32,26 +41,27 @@ export function makeDetailRepository(database: Database) {
       .prepare("list_next_sessions_of_activity"),
   );
 
+  const peopleQuery = once(() =>
+    database
+      .select({
+        memberCount: countIn("active"),
+        requestCount: countIn("pending"),
+        ownerId,
+      })
+      .from(memberships)
+      .innerJoin(users, eq(users.id, memberships.userId))
+      .where(eq(memberships.activityId, sql.placeholder("activityId")))
+      .prepare("count_people_of_activity"),
+  );
+
   return {
     nextSessions(activityId: string, userId: string, now: Date) {
       return nextSessionsQuery().execute({ activityId, userId, now });
     },
 
     people(activityId: string, now: Date) {
-      const { state, role, userId } = memberships;
-      const isShown = isActiveUser(now);
-      return database
-        .select({
-          memberCount: sql<number>`count(*) filter (where ${state} = 'active' and ${isShown})::int`,
-          requestCount: sql<number>`count(*) filter (where ${state} = 'pending' and ${isShown})::int`,
-          ownerId: sql<
-            string | null
-          >`min(${userId}::text) filter (where ${role} = 'owner')`,
-        })
-        .from(memberships)
-        .innerJoin(users, eq(users.id, userId))
-        .where(eq(memberships.activityId, activityId))
-        .then(onlyRow);
+      const bornBy = independentIfBornBy(now);
+      return peopleQuery().execute({ activityId, bornBy }).then(onlyRow);
     },
   };
 }

@@ -1,0 +1,60 @@
+import type { Activity } from "@lednacek/types/activity";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import { useTranslation } from "react-i18next";
+
+import { Note } from "../../components/Note";
+import type { Loadable } from "../../components/QueryState";
+import { Screen } from "../../components/Screen";
+import { SectionTitle } from "../../components/SectionTitle";
+import { Text } from "../../components/Text";
+import { ActivityCallouts } from "./ActivityCallouts";
+import { ActivityHeading } from "./ActivityHeading";
+import { ActivityLinks } from "./ActivityLinks";
+import { ActivityMenu } from "./ActivityMenu";
+import { MeetingCard } from "./MeetingCard";
+import { NextSessions } from "./NextSessions";
+import { Shortcuts } from "./Shortcuts";
+import { standingIn } from "./standing";
+import { useMainAction } from "./useMainAction";
+
+type ActivityDetailProps = {
+  activity: Activity;
+  invitation: string | undefined;
+  query: Loadable<Activity>;
+};
+
+/** A visitor reads the description first. A member knows it, and comes for the sessions. */
+export function ActivityDetail({
+  activity,
+  invitation,
+  query,
+}: ActivityDetailProps) {
+  const { t } = useTranslation("activity");
+  const mainAction = useMainAction(activity, invitation);
+  const { isMember } = standingIn(activity);
+  const description = activity.description !== "" && (
+    <Text selectable>{activity.description}</Text>
+  );
+
+  return (
+    <Screen refreshes={query} footer={mainAction}>
+      <ActivityMenu activity={activity} invitation={invitation} />
+      <ActivityHeading activity={activity} />
+      <ActivityCallouts activity={activity} />
+      {!isMember && description}
+      <MeetingCard activity={activity} />
+      {isMember && <Shortcuts activity={activity} />}
+      <NextSessions activity={activity} />
+      {activity.kind === "coldWater" && (
+        <Note icon={LifeBuoy} text={t("detail.safety")} />
+      )}
+      {isMember && description && (
+        <>
+          <SectionTitle title={t("detail.about")} />
+          {description}
+        </>
+      )}
+      {isMember && <ActivityLinks activity={activity} />}
+    </Screen>
+  );
+}

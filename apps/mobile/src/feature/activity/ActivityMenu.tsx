@@ -1,0 +1,56 @@
+import type { Activity } from "@lednacek/types/activity";
+import { useNavigation } from "@react-navigation/native";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Flag from "lucide-react-native/icons/flag";
+import LogOut from "lucide-react-native/icons/log-out";
+import Pencil from "lucide-react-native/icons/pencil";
+import { useTranslation } from "react-i18next";
+
+import { HeaderButtons } from "../../components/HeaderButtons";
+import { IconButton } from "../../components/IconButton";
+import { useMenu } from "../../components/MenuContext";
+import { standingIn } from "./standing";
+import { useLeaving } from "./useLeaving";
+
+type ActivityMenuProps = { activity: Activity; invitation: string | undefined };
+
+export function ActivityMenu({ activity, invitation }: ActivityMenuProps) {
+  const { t } = useTranslation(["activity", "common"]);
+  const navigation = useNavigation();
+  const showMenu = useMenu();
+  const { leave } = useLeaving(activity);
+  const { isMember, administers, owns } = standingIn(activity);
+  const activityId = activity.id;
+
+  const edit = () => navigation.navigate("ActivityEditor", { activityId });
+  const report = () =>
+    navigation.navigate("Report", {
+      activityId,
+      subject: "activity",
+      subjectId: activityId,
+      invitation,
+    });
+  const openMenu = () =>
+    showMenu({
+      title: activity.name,
+      actions: [
+        !owns && { label: t("detail.report"), icon: Flag, onPress: report },
+        isMember && {
+          label: t("leave.action"),
+          icon: LogOut,
+          danger: true,
+          saves: true,
+          onPress: leave,
+        },
+      ],
+    });
+
+  return (
+    <HeaderButtons>
+      {administers && !activity.archived && (
+        <IconButton icon={Pencil} label={t("detail.edit")} onPress={edit} />
+      )}
+      <IconButton icon={Ellipsis} label={t("common:more")} onPress={openMenu} />
+    </HeaderButtons>
+  );
+}

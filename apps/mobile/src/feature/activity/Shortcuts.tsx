@@ -1,0 +1,52 @@
+import type { Activity } from "@lednacek/types/activity";
+import { useNavigation } from "@react-navigation/native";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import ListOrdered from "lucide-react-native/icons/list-ordered";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import QrCode from "lucide-react-native/icons/qr-code";
+import { useTranslation } from "react-i18next";
+import { Pressable, useWindowDimensions, View } from "react-native";
+
+import { Icon } from "../../components/Icon";
+import { Text } from "../../components/Text";
+
+const TO_HISTORY = [
+  { screen: "Ranking", label: "detail.ranking", icon: ListOrdered },
+  { screen: "Notices", label: "detail.notices", icon: Megaphone },
+] as const;
+
+const TO_FUTURE = [
+  { screen: "Calendar", label: "detail.calendar", icon: CalendarPlus },
+  { screen: "Invitation", label: "detail.invite", icon: QrCode },
+] as const;
+
+const WIDTH_FOR_ONE_ROW = 360;
+
+export function Shortcuts({ activity }: { activity: Activity }) {
+  const { t } = useTranslation("activity");
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const share =
+    width / fontScale >= WIDTH_FOR_ONE_ROW ? "basis-1/5" : "basis-2/5";
+  const shortcuts = activity.archived
+    ? TO_HISTORY
+    : [...TO_HISTORY, ...TO_FUTURE];
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {shortcuts.map(({ screen, label, icon }) => (
+        <Pressable
+          key={screen}
+          role="button"
+          onPress={() =>
+            navigation.navigate(screen, { activityId: activity.id })
+          }
+          className={`grow items-center gap-1 rounded-card border border-line bg-surface py-3 active:bg-sunken ${share}`}
+        >
+          <Icon icon={icon} tone="brand" size={22} />
+          <Text variant="label">{t(label)}</Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

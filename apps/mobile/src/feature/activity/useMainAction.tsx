@@ -1,0 +1,29 @@
+import { sessionToOffer } from "@lednacek/domain/checkIn";
+import type { Activity } from "@lednacek/types/activity";
+import type { ReactNode } from "react";
+
+import { usePragueNow } from "../../api/usePragueNow";
+import { CheckInButton } from "../checkIn/CheckInButton";
+import { JoinButton } from "./JoinButton";
+import { PendingRequest } from "./PendingRequest";
+import { RestoreButton } from "./RestoreButton";
+import { standingIn } from "./standing";
+
+/** What belongs at the foot of the detail. Null when there is nothing to do now. */
+export function useMainAction(
+  activity: Activity,
+  invitation: string | undefined,
+): ReactNode {
+  const now = new Date(usePragueNow());
+  const { isApplicant, isMember, owns } = standingIn(activity);
+
+  if (isApplicant) return <PendingRequest activity={activity} />;
+  if (activity.archived)
+    return owns ? <RestoreButton activityId={activity.id} /> : null;
+  if (!isMember)
+    return <JoinButton activity={activity} invitation={invitation} />;
+
+  const session = sessionToOffer(activity.nextSessions, now);
+  if (!session || session.attended) return null;
+  return <CheckInButton sessionId={session.id} />;
+}

@@ -1,0 +1,38 @@
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../../components/Button";
+import { showFailure, showToast } from "../../components/toast";
+import { useDevice } from "../../device/DeviceContext";
+import { useRenewInvitation } from "./invitationQueries";
+
+export function RenewButton({ activityId }: { activityId: string }) {
+  const { t } = useTranslation("invitation");
+  const { dialogs } = useDevice();
+  const renew = useRenewInvitation(activityId);
+
+  async function askAndRenew(): Promise<void> {
+    const isSure = await dialogs.confirm({
+      title: t("renewQuestion"),
+      message: t("renewConsequences"),
+      confirmLabel: t("renewConfirm"),
+      destructive: true,
+    });
+    if (!isSure) return;
+    renew.mutate(undefined, {
+      onSuccess: () => showToast(t("renewed")),
+      onError: showFailure,
+    });
+  }
+
+  return (
+    <Button
+      saves
+      variant="quiet"
+      icon={RefreshCw}
+      label={t("renew")}
+      loading={renew.isPending}
+      onPress={askAndRenew}
+    />
+  );
+}
