@@ -16,9 +16,11 @@ export type Routes = {
   Register: undefined;
   GoogleRegister: { idToken: string; displayName: string };
   PasswordReset: { email: string };
+  NewPassword: { email: string };
 
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   PendingGuardian: undefined;
+  Blocked: undefined;
   Settings: undefined;
   EditName: undefined;
   GuardianContact: undefined;

@@ -1,16 +1,18 @@
+import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { DateField } from "../../components/form/DateField";
 import { EmailField } from "../../components/form/EmailField";
 import { PasswordField } from "../../components/form/PasswordField";
 import { SubmitButton } from "../../components/form/SubmitButton";
-import { TextField } from "../../components/form/TextField";
 import { Screen } from "../../components/Screen";
+import { TermsNotice } from "../legal/TermsNotice";
+import { AgeFields } from "./AgeFields";
+import { NameField } from "./NameField";
 import { useRegisterForm } from "./useRegisterForm";
 
 export function RegisterScreen() {
   const { t } = useTranslation("auth");
-  const { form, today, asksForGuardian, submission } = useRegisterForm();
+  const { form, submission } = useRegisterForm();
 
   return (
     <Screen
@@ -18,16 +20,7 @@ export function RegisterScreen() {
         <SubmitButton label={t("register.submit")} submission={submission} />
       }
     >
-      <TextField
-        form={form}
-        name="displayName"
-        label={t("register.name")}
-        hint={t("register.nameHint")}
-        autoComplete="name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        next="email"
-      />
+      <NameField form={form} name="displayName" next="email" />
       <EmailField
         form={form}
         name="email"
@@ -43,24 +36,10 @@ export function RegisterScreen() {
         autoComplete="new-password"
         returnKeyType="done"
       />
-      <DateField
-        form={form}
-        name="birthDate"
-        label={t("register.birthDate")}
-        hint={t("register.birthDateHint")}
-        max={today}
-      />
-      {asksForGuardian && (
-        <EmailField
-          form={form}
-          name="guardianContact"
-          label={t("register.guardianContact")}
-          hint={t("register.guardianContactHint")}
-          autoComplete="off"
-          returnKeyType="go"
-          onSubmitEditing={submission.submit}
-        />
-      )}
+      <FormProvider {...form}>
+        <AgeFields onSubmit={submission.submit} />
+      </FormProvider>
+      <TermsNotice />
     </Screen>
   );
 }

@@ -9,11 +9,15 @@ import { Mark } from "../../components/Mark";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/routes";
+import { useGoogleButton } from "./useGoogleButton";
 import { useSignInForm } from "./useSignInForm";
 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
   const { t } = useTranslation(["auth", "common"]);
   const { form, submission } = useSignInForm();
+  const google = useGoogleButton();
+  const resetPassword = () =>
+    navigation.navigate("PasswordReset", { email: form.getValues("email") });
 
   return (
     <Screen headerless>
@@ -41,9 +45,26 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
           autoComplete="current-password"
           returnKeyType="go"
           onSubmitEditing={submission.submit}
-          className="mb-2"
+        />
+        <Button
+          variant="link"
+          label={t("reset.title")}
+          onPress={resetPassword}
+          className="-my-3 self-end"
         />
         <SubmitButton label={t("signIn.submit")} submission={submission} />
+        {google && (
+          <>
+            <Text variant="caption" tone="muted" className="text-center">
+              {t("google.or")}
+            </Text>
+            <SubmitButton
+              variant="secondary"
+              label={t("google.submit")}
+              submission={google}
+            />
+          </>
+        )}
       </View>
       <View className="flex-row flex-wrap items-center justify-center pl-4">
         <Text tone="muted" className="-mr-2.5">

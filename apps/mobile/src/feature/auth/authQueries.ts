@@ -1,4 +1,6 @@
 import type {
+  GoogleNewcomer,
+  Newcomer,
   Registration,
   SignedIn,
   SignInRequest,
@@ -10,7 +12,7 @@ import { queryRoots } from "../../api/queryKeys";
 import { useApi } from "../../api/useApi";
 import { useAuth } from "./AuthContext";
 
-export function useUserQuery() {
+export function useUserQuery(polling?: { refetchInterval: number }) {
   const api = useApi();
   const { isSignedIn } = useAuth();
 
@@ -18,6 +20,7 @@ export function useUserQuery() {
     queryKey: queryRoots.me,
     queryFn: async () => (await api.get<User>("/me")).data,
     enabled: isSignedIn,
+    ...polling,
   });
 }
 
@@ -45,6 +48,19 @@ export function useRegister() {
     mutationFn: (registration: Registration) =>
       api.post<SignedIn>("/auth/register", registration),
     onSuccess: ({ data }) => signIn(data),
+  });
+}
+
+export function useGoogleSignIn() {
+  const api = useApi();
+  const { signIn } = useAuth();
+
+  return useMutation({
+    mutationFn: (request: { idToken: string } & Partial<Newcomer>) =>
+      api.post<SignedIn | GoogleNewcomer>("/auth/google", request),
+    async onSuccess({ data }) {
+      if ("token" in data) await signIn(data);
+    },
   });
 }
 

@@ -1,0 +1,45 @@
+import Trash from "lucide-react-native/icons/trash";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "../../components/EmptyState";
+import { SubmitButton } from "../../components/form/SubmitButton";
+import { QueryScreen } from "../../components/QueryScreen";
+import { Screen } from "../../components/Screen";
+import { SectionTitle } from "../../components/SectionTitle";
+import { useOwnedActivities } from "./accountQueries";
+import { OwnedActivityCard } from "./OwnedActivityCard";
+import { useAccountDeletion } from "./useAccountDeletion";
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation("account");
+  const owned = useOwnedActivities();
+  const submission = useAccountDeletion();
+  const footer = (
+    <SubmitButton
+      variant="danger"
+      label={t("deletion.submit")}
+      submission={submission}
+    />
+  );
+
+  return (
+    <QueryScreen query={owned}>
+      {(activities) => (
+        <Screen refreshes={owned} footer={footer}>
+          <EmptyState
+            tone="danger"
+            icon={Trash}
+            title={t("deletion.heading")}
+            text={t("deletion.whatGoes")}
+          />
+          {activities.length > 0 && (
+            <SectionTitle title={t("deletion.owned")} />
+          )}
+          {activities.map((activity) => (
+            <OwnedActivityCard key={activity.id} activity={activity} />
+          ))}
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+
+import { problemOf } from "../../api/apiProblem";
+import type { Submission } from "../../components/form/useSubmit";
+import { showToast } from "../../components/toast";
+import { useDevice } from "../../device/DeviceContext";
+import { useAuth } from "../auth/AuthContext";
+import { useDeleteAccount } from "./accountQueries";
+
+export function useAccountDeletion(): Submission {
+  const { t } = useTranslation(["account", "common"]);
+  const { dialogs } = useDevice();
+  const { forgetSignIn } = useAuth();
+  const deletion = useDeleteAccount(() => {
+    showToast(t("deletion.done"));
+    return forgetSignIn();
+  });
+
+  async function askAndDelete(): Promise<void> {
+    const isSure = await dialogs.confirm({
+      title: t("deletion.question"),
+      message: t("deletion.whatGoes"),
+      confirmLabel: t("common:delete"),
+      destructive: true,
+    });
+    if (isSure) deletion.mutate();
+  }
+
+  return {
+    submit: askAndDelete,
+    isSubmitting: deletion.isPending,
+    failure: deletion.error ? problemOf(deletion.error).message : undefined,
+  };
+}
