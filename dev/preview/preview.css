@@ -18,6 +18,11 @@
   outline: none;
 }
 
+/* react-native-web ignores `thumbColor` on a switch that is on. */
+.preview-phone div:has(+ input[role="switch"]) {
+  background-color: rgb(var(--on-deep)) !important;
+}
+
 .preview-controls {
   display: none;
 }

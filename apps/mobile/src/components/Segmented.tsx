@@ -27,7 +27,7 @@ export function Segmented<Value>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="flex-auto py-1 active:opacity-70"
+            className="shrink grow py-1 active:opacity-70"
           >
             <View
               className={`min-h-10 grow items-center justify-center rounded-lg border px-2 ${fill}`}

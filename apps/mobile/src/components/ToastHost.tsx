@@ -9,6 +9,8 @@ export function ToastHost() {
   return (
     <Toasts
       globalLimit={1}
+      // Below the header, whose buttons stay within reach.
+      extraInsets={{ top: 44 }}
       preventScreenReaderFromHiding
       defaultStyle={{
         pressable: { backgroundColor: colors.ink, borderRadius: 12 },
