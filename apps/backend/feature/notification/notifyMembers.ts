@@ -1,5 +1,5 @@
 import type { Database } from "../../infra/database/database";
-import type { Push } from "./push";
+import { type Push, userNamedIn } from "./push";
 import { pushJob } from "./pushJob";
 
 /** The push goes out only if the transaction commits, and a failed send never undoes that. */
@@ -10,6 +10,6 @@ export function notifyMembers(
   return pushJob.enqueue(
     transaction,
     { push },
-    { aboutUserId: push.onlyUserId },
+    { aboutUserId: userNamedIn(push) },
   );
 }

@@ -22,3 +22,8 @@ export const pushSchema = z.object({
 });
 
 export type Push = z.infer<typeof pushSchema>;
+
+/** A waiting push is dropped with the account of the user whose id it holds. */
+export function userNamedIn(push: Push): string | undefined {
+  return push.onlyUserId ?? push.exceptUserId;
+}

@@ -5,7 +5,7 @@ import { z } from "zod";
 import type { Dependencies } from "../../dependencies";
 import type { Database } from "../../infra/database/database";
 import { queuedJob } from "../../infra/jobs/job";
-import { type Push, pushSchema } from "./push";
+import { type Push, pushSchema, userNamedIn } from "./push";
 import { makePushTokenRepository } from "./pushTokenRepository";
 import { makeReminderRepository } from "./reminderRepository";
 
@@ -58,7 +58,7 @@ async function deliver(
     { push, retry: { count: retriesMade + 1, tokens: retryTokens } },
     {
       delaySeconds: delayMin * 60 + randomInt(MAX_JITTER_SECONDS),
-      aboutUserId: push.onlyUserId,
+      aboutUserId: userNamedIn(push),
     },
   );
 }

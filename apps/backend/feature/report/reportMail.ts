@@ -29,9 +29,6 @@ export function reportMail(
   return renderMail(to, {
     subject: t(`report:mail.subject.${report.subject}`),
     paragraphs: paragraphs.flatMap((paragraph) => paragraph || []),
-    note: t("report:mail.note", {
-      id: report.id,
-      reporterId: report.reporterId,
-    }),
+    note: t("report:mail.note", { id: report.id }),
   });
 }
