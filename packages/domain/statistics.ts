@@ -86,7 +86,10 @@ function pointsOf(
   return [...groups].map(([from, group]) => ({ from, ...basicFigures(group) }));
 }
 
-function feelingChangeOf({ feelBefore, feelAfter }: CountedEntry): Measured {
+export function feelingChangeOf({
+  feelBefore,
+  feelAfter,
+}: Pick<CountedEntry, "feelBefore" | "feelAfter">): Measured {
   return feelBefore === null || feelAfter === null
     ? null
     : feelAfter - feelBefore;

@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { makeExportRoute } from "./exportRoute";
 
-export const exportFeature: Feature = {};
+export const exportFeature: Feature = { routes: [makeExportRoute] };

@@ -1,3 +1,30 @@
+import { t } from "@lednacek/i18n";
+
+import { ExportScreen } from "../feature/export/ExportScreen";
+import { ShareImageScreen } from "../feature/share/ShareImageScreen";
+import { StatisticsScreen } from "../feature/statistics/StatisticsScreen";
 import { Stack } from "./navigators";
 
-export const statisticsScreens = <Stack.Group>{null}</Stack.Group>;
+export const statisticsScreens = (
+  <Stack.Group>
+    <Stack.Screen
+      name="Statistics"
+      component={StatisticsScreen}
+      // A swipe across a chart reads its values, so only the screen's edge goes back.
+      options={{
+        title: t("statistics:title"),
+        fullScreenGestureEnabled: false,
+      }}
+    />
+    <Stack.Screen
+      name="ShareImage"
+      component={ShareImageScreen}
+      options={{ title: t("share:title") }}
+    />
+    <Stack.Screen
+      name="Export"
+      component={ExportScreen}
+      options={{ title: t("export:title") }}
+    />
+  </Stack.Group>
+);

@@ -1,0 +1,38 @@
+import {
+  EXPORT_MIME_TYPES,
+  exportFileName,
+  exportQuerySchema,
+  exportRangeSchema,
+} from "@lednacek/types/export";
+import { Hono } from "hono";
+
+import type { Dependencies } from "../../dependencies";
+import type { SignedInContext } from "../../middleware/signedIn";
+import { validate } from "../../middleware/validate";
+import { makeExportUsecase } from "./exportUsecase";
+
+export function makeExportRoute(
+  dependencies: Dependencies,
+): Hono<SignedInContext> {
+  const exporter = makeExportUsecase(dependencies);
+
+  return new Hono<SignedInContext>()
+    .get("/export", validate("query", exportQuerySchema), async (context) => {
+      const query = context.req.valid("query");
+      const file = await exporter.write(context.var.caller.id, query);
+      const charset = query.format === "xls" ? "" : "; charset=utf-8";
+      return context.body(file, 200, {
+        "Content-Type": EXPORT_MIME_TYPES[query.format] + charset,
+        "Content-Disposition": `attachment; filename="${exportFileName(query)}"`,
+        "Cache-Control": "no-store",
+      });
+    })
+    .get(
+      "/export/count",
+      validate("query", exportRangeSchema),
+      async (context) => {
+        const range = context.req.valid("query");
+        return context.json(await exporter.count(context.var.caller.id, range));
+      },
+    );
+}

@@ -1,0 +1,60 @@
+import { pragueSpan } from "@lednacek/domain/pragueTime";
+import { t } from "@lednacek/i18n";
+import { formatNumber } from "@lednacek/i18n/formatNumber";
+import { EARLIEST_ENTRY_DATE } from "@lednacek/types/diary";
+import type {
+  ExportCount,
+  ExportQuery,
+  ExportRange,
+} from "@lednacek/types/export";
+
+import type { Dependencies } from "../../dependencies";
+import { makeRateLimit } from "../../rateLimit/rateLimit";
+import { notPossible } from "../../refusal";
+import { type ExportFilter, makeExportRepository } from "./exportRepository";
+import { streamTextFile } from "./textFile";
+import { makeWorkbookWriter } from "./workbookWriter";
+
+const MAX_XLS_ENTRIES = 15_000;
+const LATEST_DATE = "2099-12-31";
+
+function toFilter(userId: string, { from, to }: ExportRange): ExportFilter {
+  const range = { from: from ?? EARLIEST_ENTRY_DATE, to: to ?? LATEST_DATE };
+  return { userId, ...pragueSpan(range) };
+}
+
+export function makeExportUsecase({ database }: Dependencies) {
+  const entries = makeExportRepository(database);
+  const writeWorkbook = makeWorkbookWriter();
+  const exportLimit = makeRateLimit(database, {
+    name: "export",
+    times: 60,
+    perMinutes: 60,
+  });
+
+  return {
+    async count(userId: string, range: ExportRange): Promise<ExportCount> {
+      return { count: await entries.count(toFilter(userId, range)) };
+    },
+
+    async write(
+      userId: string,
+      { format, ...range }: ExportQuery,
+    ): Promise<ReadableStream> {
+      await exportLimit.spend(userId);
+      const filter = toFilter(userId, range);
+      if (format !== "xls")
+        return streamTextFile(entries.readInBatches(filter), format);
+
+      if ((await entries.count(filter)) > MAX_XLS_ENTRIES) {
+        const max = formatNumber(MAX_XLS_ENTRIES);
+        throw notPossible(
+          "tooManyForXls",
+          t("export:refusal.tooManyForXls", { max }),
+        );
+      }
+      const workbook = await writeWorkbook(entries.readInBatches(filter));
+      return workbook.stream();
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { pipeline } from "node:stream/promises";
+import { fileURLToPath } from "node:url";
+
+import { t } from "@lednacek/i18n";
+
+import { type EntryBatches, headerRow, toTableRow } from "./entryTable";
+
+const SCRIPT = fileURLToPath(new URL("./workbookProcess.ts", import.meta.url));
+const TIMEOUT_MS = 60_000;
+
+async function* writeRowsAsJson(batches: EntryBatches): AsyncGenerator<string> {
+  yield `[${JSON.stringify(headerRow)}`;
+  for await (const batch of batches)
+    yield batch
+      .map((entry) => `,${JSON.stringify(toTableRow(entry))}`)
+      .join("");
+  yield "]";
+}
+
+async function writeInOwnProcess(batches: EntryBatches): Promise<Blob> {
+  const child = spawn(
+    process.execPath,
+    ["--import", "tsx", SCRIPT, t("export:file.sheet")],
+    {
+      // Its error messages could quote a note, so they stay out of the log.
+      stdio: ["pipe", "pipe", "ignore"],
+      timeout: TIMEOUT_MS,
+    },
+  );
+  const [chunks, [exitCode]] = await Promise.all([
+    child.stdout.toArray(),
+    once(child, "close"),
+    pipeline(writeRowsAsJson(batches), child.stdin),
+  ]);
+  if (exitCode !== 0)
+    throw new Error(`The workbook's process ended with ${exitCode}`);
+  return new Blob(chunks);
+}
+
+/**
+ * xlsx writes a workbook in one go, which for a large diary takes seconds and more memory than the
+ * whole server. So it runs in a short-lived process, and only one at a time.
+ */
+export function makeWorkbookWriter() {
+  let queue: Promise<unknown> = Promise.resolve();
+
+  return (batches: EntryBatches): Promise<Blob> => {
+    const workbook = queue.then(() => writeInOwnProcess(batches));
+    queue = workbook.then(
+      () => undefined,
+      () => undefined,
+    );
+    return workbook;
+  };
+}

@@ -1,0 +1,35 @@
+import MapPin from "lucide-react-native/icons/map-pin";
+import { View } from "react-native";
+
+import type { ShareContent } from "../shareContent";
+import { CardText } from "./CardText";
+import { cardColors } from "./cardColors";
+import { points, TEXT_WIDTH } from "./cardMetrics";
+
+const MAX_HEADLINE_SIZE = 46;
+/** The width of an average bold letter, as a share of its size. */
+const LETTER_WIDTH = 0.54;
+
+export function CardHeading({ content }: { content: ShareContent }) {
+  const { overline, headline, placeName } = content;
+  const fittingSize = TEXT_WIDTH / (headline.length * LETTER_WIDTH);
+
+  return (
+    <View>
+      <CardText size={14} weight="semibold" tone="muted">
+        {overline}
+      </CardText>
+      <CardText size={Math.min(fittingSize, MAX_HEADLINE_SIZE)} weight="bold">
+        {headline}
+      </CardText>
+      {placeName !== null && (
+        <View className="flex-row items-center" style={{ gap: points(5) }}>
+          <MapPin color={cardColors.muted} size={points(15)} />
+          <CardText size={15} weight="semibold">
+            {placeName}
+          </CardText>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { Text } from "react-native";
+
+import { fonts } from "../../../theme/fonts";
+import { cardColors } from "./cardColors";
+import { points } from "./cardMetrics";
+
+type CardTextProps = {
+  size: number;
+  weight?: keyof typeof fonts;
+  tone?: "ink" | "muted";
+  children: string;
+};
+
+export function CardText({
+  size,
+  weight = "regular",
+  tone = "ink",
+  children,
+}: CardTextProps) {
+  return (
+    <Text
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={{
+        flexShrink: 1,
+        color: cardColors[tone],
+        fontFamily: fonts[weight],
+        fontSize: points(size),
+        lineHeight: points(size * 1.25),
+      }}
+    >
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,45 @@
+import type { BasicFigures } from "@lednacek/domain/statistics";
+import {
+  formatDuration,
+  formatNumber,
+  formatTemperature,
+} from "@lednacek/i18n/formatNumber";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Text } from "../../components/Text";
+import { orDash } from "./figureText";
+
+export function BasicFigureTiles({ figures }: { figures: BasicFigures }) {
+  const { t } = useTranslation("statistics");
+  const { count, totalDurationSec, averageWaterC } = figures;
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Tile value={formatNumber(count)} caption={t("basic.count", { count })} />
+      <Tile
+        value={orDash(totalDurationSec, formatDuration)}
+        caption={t("basic.duration")}
+      />
+      <Tile
+        value={orDash(averageWaterC, formatTemperature)}
+        caption={t("basic.water")}
+      />
+    </View>
+  );
+}
+
+function Tile({ value, caption }: { value: string; caption: string }) {
+  return (
+    <View
+      accessible
+      aria-label={`${value} ${caption}`}
+      className="grow rounded-card border border-line bg-surface p-3"
+    >
+      <Text variant="figure">{value}</Text>
+      <Text variant="caption" tone="muted">
+        {caption}
+      </Text>
+    </View>
+  );
+}

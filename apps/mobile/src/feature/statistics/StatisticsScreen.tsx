@@ -1,0 +1,69 @@
+import { ENTRY_TYPES } from "@lednacek/domain/vocabulary";
+import Share from "lucide-react-native/icons/share";
+import { useTranslation } from "react-i18next";
+
+import { ChipGroup } from "../../components/ChipGroup";
+import { HeaderButtons } from "../../components/HeaderButtons";
+import { IconButton } from "../../components/IconButton";
+import { QueryState } from "../../components/QueryState";
+import { Screen } from "../../components/Screen";
+import { Segmented } from "../../components/Segmented";
+import type { ScreenProps } from "../../navigation/routes";
+import { CustomPeriod } from "./CustomPeriod";
+import { PeriodReport } from "./PeriodReport";
+import { PeriodStepper } from "./PeriodStepper";
+import { PERIOD_CHOICES } from "./usePeriod";
+import { useStatisticsView } from "./useStatisticsView";
+
+export function StatisticsScreen({
+  route,
+  navigation,
+}: ScreenProps<"Statistics">) {
+  const { t } = useTranslation(["statistics", "diary"]);
+  const view = useStatisticsView(route.params?.type);
+  const { type, period, current } = view;
+
+  return (
+    <Screen refreshes={current}>
+      <HeaderButtons>
+        <IconButton
+          icon={Share}
+          label={t("share")}
+          disabled={!current.data?.count}
+          onPress={() =>
+            navigation.navigate("ShareImage", { type, range: period.range })
+          }
+        />
+      </HeaderButtons>
+      <Segmented
+        label={t("period.label")}
+        options={PERIOD_CHOICES.map((value) => ({
+          value,
+          label: t(`period.${value}`),
+        }))}
+        value={period.choice}
+        onChange={period.choose}
+      />
+      <ChipGroup
+        label={t("type")}
+        options={ENTRY_TYPES.map((value) => ({
+          value,
+          label: t(`diary:shortType.${value}`),
+        }))}
+        value={type}
+        onChange={view.setType}
+      />
+      {period.choice === "custom" && <CustomPeriod period={period} />}
+      <PeriodStepper period={period} />
+      <QueryState query={current}>
+        {(statistics) => (
+          <PeriodReport
+            key={`${type} ${statistics.from} ${statistics.to}`}
+            statistics={statistics}
+            view={view}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { type DateRange, datePart } from "@lednacek/domain/calendarDate";
+import { isWithin, periodOf, stepPeriod } from "@lednacek/domain/period";
+import { EARLIEST_ENTRY_DATE } from "@lednacek/types/diary";
+import { useState } from "react";
+
+import { usePragueNow } from "../../api/usePragueNow";
+
+export const PERIOD_CHOICES = ["week", "month", "year", "custom"] as const;
+type PeriodChoice = (typeof PERIOD_CHOICES)[number];
+
+export type Period = ReturnType<typeof usePeriod>;
+
+export function usePeriod() {
+  const today = datePart(usePragueNow());
+  const [choice, setChoice] = useState<PeriodChoice>("month");
+  const [range, setRange] = useState<DateRange>(() => periodOf("month", today));
+  const previous = stepPeriod(range, -1);
+  const next = stepPeriod(range, 1);
+
+  /** Stays around the time that is being looked at. */
+  function choose(newChoice: PeriodChoice): void {
+    setChoice(newChoice);
+    if (newChoice === "custom") return;
+    setRange(periodOf(newChoice, isWithin(range, today) ? today : range.to));
+  }
+
+  return {
+    today,
+    choice,
+    choose,
+    range,
+    setRange,
+    previous,
+    next,
+    hasPrevious: previous.to >= EARLIEST_ENTRY_DATE,
+    hasNext: next.from <= today,
+  };
+}

@@ -1,0 +1,44 @@
+import { t } from "@lednacek/i18n";
+import { z } from "zod";
+
+import { dateSchema } from "./dateFields";
+import { orEmpty } from "./fields";
+
+export const EXPORT_FORMATS = ["xls", "csv", "tsv", "json"] as const;
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+
+export const EXPORT_MIME_TYPES: Record<ExportFormat, string> = {
+  xls: "application/vnd.ms-excel",
+  csv: "text/csv",
+  tsv: "text/tab-separated-values",
+  json: "application/json",
+};
+
+/** An end that is left out is open, so no range at all is the whole diary. */
+export const exportRangeSchema = z
+  .object({ from: orEmpty(dateSchema), to: orEmpty(dateSchema) })
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    path: ["to"],
+    error: t("validation:dateOrder"),
+  });
+export type ExportRange = z.infer<typeof exportRangeSchema>;
+
+export const exportQuerySchema = exportRangeSchema.safeExtend({
+  format: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .pipe(z.enum(EXPORT_FORMATS, t("export:refusal.format"))),
+});
+export type ExportQuery = z.infer<typeof exportQuerySchema>;
+
+export type ExportCount = { count: number };
+
+export function exportFileName({ format, from, to }: ExportQuery): string {
+  const parts = [
+    t("export:file.name"),
+    from && t("export:file.from", { from }),
+    to && t("export:file.to", { to }),
+  ];
+  return `${parts.filter(Boolean).join("-")}.${format}`;
+}
