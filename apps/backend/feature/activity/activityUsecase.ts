@@ -7,6 +7,7 @@ import type { SeasonFields } from "@lednacek/types/season";
 
 import type { Dependencies } from "../../dependencies";
 import type { Database } from "../../infra/database/database";
+import { makeRateLimit } from "../../rateLimit/rateLimit";
 import { forbidden, notPossible } from "../../refusal";
 import { randomToken } from "../../secretToken";
 import type { Caller } from "../auth/signInUsecase";
@@ -39,6 +40,13 @@ async function requireRoomForOneMore(
 }
 
 export function makeActivityUsecase({ database, clock }: Dependencies) {
+  // The archive has no limit, so without this one an account could fill it without end.
+  const creations = makeRateLimit(database, {
+    name: "newActivity",
+    times: 60,
+    perMinutes: 24 * 60,
+  });
+
   const mayList = ({ birthDate }: Caller, role: Role): boolean =>
     mayDecideListing({ role, birthDate }, toPragueDate(clock()));
 
@@ -58,7 +66,8 @@ export function makeActivityUsecase({ database, clock }: Dependencies) {
 
   return {
     /** Gives the new activity's id. */
-    create(caller: Caller, fields: ActivityFields): Promise<string> {
+    async create(caller: Caller, fields: ActivityFields): Promise<string> {
+      await creations.spend(caller.id);
       const listed = mayList(caller, "owner") && (fields.listed ?? true);
       return database.transaction(async (transaction) => {
         await requireRoomForOneMore(transaction, caller);
