@@ -1,0 +1,78 @@
+import type { AttendanceGrid } from "@lednacek/types/attendance";
+import type { Session } from "@lednacek/types/session";
+import { FlashList } from "@shopify/flash-list";
+import CalendarSearch from "lucide-react-native/icons/calendar-search";
+import { useTranslation } from "react-i18next";
+import { Animated, ScrollView, View } from "react-native";
+
+import { Card } from "../../components/Card";
+import { EmptyState } from "../../components/EmptyState";
+import type { Loadable } from "../../components/QueryState";
+import { useRefreshControl } from "../../components/useRefreshControl";
+import { GridDates } from "./GridDates";
+import { GridLegend } from "./GridLegend";
+import { GridMember } from "./GridMember";
+import { COLUMN_WIDTH, NAME_WIDTH, useGridScroll } from "./useGridScroll";
+
+type GridProps = {
+  grid: AttendanceGrid;
+  refreshes: Loadable<unknown>;
+  onOpen: (session: Session) => void;
+};
+
+export function Grid({
+  grid: { sessions, rows },
+  refreshes,
+  onOpen,
+}: GridProps) {
+  const { t } = useTranslation("attendance");
+  const refreshControl = useRefreshControl(refreshes);
+  const { scrollProps, ...position } = useGridScroll(sessions);
+
+  if (sessions.length === 0) {
+    return (
+      <ScrollView
+        refreshControl={refreshControl}
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
+        <EmptyState
+          icon={CalendarSearch}
+          title={t("emptyTitle")}
+          text={t("emptyText")}
+        />
+      </ScrollView>
+    );
+  }
+
+  return (
+    <>
+      <Card variant="flush" className="flex-1">
+        <Animated.ScrollView
+          horizontal
+          bounces={false}
+          overScrollMode="never"
+          contentContainerStyle={{ flexGrow: 1 }}
+          {...scrollProps}
+        >
+          <View
+            className="grow"
+            style={{ width: NAME_WIDTH + sessions.length * COLUMN_WIDTH }}
+          >
+            <GridDates
+              memberCount={rows.length}
+              onOpen={onOpen}
+              {...position}
+            />
+            <FlashList
+              data={rows}
+              keyExtractor={(row) => row.userId}
+              renderItem={({ item }) => <GridMember row={item} {...position} />}
+              refreshControl={refreshControl}
+            />
+          </View>
+        </Animated.ScrollView>
+      </Card>
+      <GridLegend />
+    </>
+  );
+}

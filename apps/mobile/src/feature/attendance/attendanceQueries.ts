@@ -1,0 +1,42 @@
+import type { DateRange } from "@lednacek/domain/calendarDate";
+import { t } from "@lednacek/i18n";
+import type { AttendanceGrid } from "@lednacek/types/attendance";
+import { useMutation, useQuery } from "@tanstack/react-query";
+
+import { queryRoots } from "../../api/queryKeys";
+import { useApi } from "../../api/useApi";
+import { useDevice } from "../../device/DeviceContext";
+
+const pathOf = (activityId: string) => `/activities/${activityId}/attendance`;
+
+/** Without a range, the grid covers the present season. */
+export function useAttendanceGrid(
+  activityId: string,
+  range: DateRange | undefined,
+) {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...queryRoots.activities, activityId, "attendance", range],
+    queryFn: async () =>
+      (await api.get<AttendanceGrid>(pathOf(activityId), { params: range }))
+        .data,
+  });
+}
+
+export function useShareAttendance(activityId: string) {
+  const api = useApi();
+  const { share } = useDevice();
+  return useMutation({
+    async mutationFn(range: DateRange) {
+      const file = await api.get<ArrayBuffer>(`${pathOf(activityId)}.csv`, {
+        params: range,
+        responseType: "arraybuffer",
+      });
+      await share.file({
+        name: t("attendance:file.name", range),
+        mimeType: "text/csv",
+        bytes: new Uint8Array(file.data),
+      });
+    },
+  });
+}

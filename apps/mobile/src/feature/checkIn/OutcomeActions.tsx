@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { Button, type ButtonProps } from "../../components/Button";
+import { useDevice } from "../../device/DeviceContext";
+import type { ScreenProps } from "../../navigation/routes";
+import type { OutcomeProps } from "./OutcomeText";
+import type { Outcome } from "./useCheckIn";
+
+export function OutcomeActions({
+  state,
+  activity,
+  session,
+  onRetry,
+}: OutcomeProps & { onRetry: () => void }) {
+  const { t } = useTranslation("checkIn");
+  const navigation = useNavigation<ScreenProps<"CheckIn">["navigation"]>();
+  const { links } = useDevice();
+
+  const done = { label: t("done"), onPress: navigation.goBack };
+  const retry = { label: t("retry"), onPress: onRetry, saves: true };
+  const settings = { label: t("openSettings"), onPress: links.openSettings };
+  const diary = session && {
+    label: t("fillDiary"),
+    onPress: () => navigation.replace("EntryEditor", { sessionId: session.id }),
+  };
+  const place = activity &&
+    session && {
+      label: t("showPlace"),
+      onPress: () =>
+        navigation.replace("Session", {
+          activityId: activity.id,
+          sessionId: session.id,
+        }),
+    };
+  const afterSuccess = [
+    done,
+    activity?.kind === "coldWater" ? diary : undefined,
+  ];
+
+  const actions: Record<Outcome, (ButtonProps | undefined)[]> = {
+    checking: [],
+    confirmed: afterSuccess,
+    alreadyConfirmed: afterSuccess,
+    tooFar: [retry, place],
+    noSessionNow: [done],
+    denied: [settings, retry],
+    approximate: [settings, retry],
+    servicesOff: [retry],
+    timedOut: [retry],
+    offline: [retry],
+    failed: [retry],
+  };
+  const [main, other] = actions[state.outcome];
+
+  return (
+    <>
+      {main && <Button variant="onDeep" {...main} />}
+      {other && <Button variant="quietOnDeep" {...other} />}
+    </>
+  );
+}

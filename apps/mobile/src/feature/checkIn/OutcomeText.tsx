@@ -1,0 +1,67 @@
+import { datePart } from "@lednacek/domain/calendarDate";
+import { t } from "@lednacek/i18n";
+import { formatDayAndTime } from "@lednacek/i18n/formatDate";
+import { formatDistance } from "@lednacek/i18n/formatNumber";
+import type { HomeActivity } from "@lednacek/types/home";
+import type { OwnSession } from "@lednacek/types/session";
+import { View } from "react-native";
+
+import { usePragueNow } from "../../api/usePragueNow";
+import { Text } from "../../components/Text";
+import { type CheckInState, isSuccess } from "./useCheckIn";
+
+export type OutcomeProps = {
+  state: CheckInState;
+  activity: HomeActivity | undefined;
+  session: OwnSession | undefined;
+};
+
+function explain({ state, activity, session }: OutcomeProps): string {
+  switch (state.outcome) {
+    case "confirmed":
+    case "alreadyConfirmed":
+      // The score includes this session only once Home has reloaded.
+      if (!activity || !session?.attended) return "";
+      return t("checkIn:nthOfSeason", { number: activity.score.attended });
+    case "tooFar":
+      return t("checkIn:advice.tooFar", {
+        distance: formatDistance(state.distanceM),
+      });
+    case "failed":
+      return state.message;
+    default:
+      return t(`checkIn:advice.${state.outcome}`);
+  }
+}
+
+export function OutcomeText(props: OutcomeProps) {
+  const today = datePart(usePragueNow());
+  const { state, activity, session } = props;
+  const succeeded = isSuccess(state.outcome);
+
+  return (
+    <View className="max-w-80 items-center">
+      <Text
+        role="heading"
+        variant={state.outcome === "confirmed" ? "display" : "title"}
+        tone="onDeep"
+        className="mb-2 text-center"
+      >
+        {t(`checkIn:titles.${state.outcome}`)}
+      </Text>
+      {activity && session && (
+        <Text variant="lead" tone="mutedOnDeep" className="text-center">
+          {activity.name} ·{" "}
+          {formatDayAndTime(session.startsAt, today).toLowerCase()}
+        </Text>
+      )}
+      <Text
+        variant={succeeded ? "lead" : "body"}
+        tone={succeeded ? "mutedOnDeep" : "onDeep"}
+        className={`min-h-7 text-center ${succeeded ? "" : "mt-3"}`}
+      >
+        {explain(props)}
+      </Text>
+    </View>
+  );
+}

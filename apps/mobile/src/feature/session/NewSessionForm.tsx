@@ -1,0 +1,84 @@
+import { datePart } from "@lednacek/domain/calendarDate";
+import type { Activity } from "@lednacek/types/activity";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { usePragueNow } from "../../api/usePragueNow";
+import { ChoiceField } from "../../components/form/ChoiceField";
+import { DateField } from "../../components/form/DateField";
+import { SubmitButton } from "../../components/form/SubmitButton";
+import { TextField } from "../../components/form/TextField";
+import { TimeField } from "../../components/form/TimeField";
+import { Note } from "../../components/Note";
+import { Screen } from "../../components/Screen";
+import { PinField } from "../place/PinField";
+import { useNewSessionForm } from "./useNewSessionForm";
+
+export function NewSessionForm({ activity }: { activity: Activity }) {
+  const { t } = useTranslation("session");
+  const today = datePart(usePragueNow());
+  const { form, submission, isElsewhere } = useNewSessionForm(activity.id);
+  const lastDay = (activity.nextSeason ?? activity).seasonEnd;
+  const places = [
+    {
+      value: false,
+      label: t("new.usualPlace"),
+      description: activity.placeName,
+    },
+    {
+      value: true,
+      label: t("new.otherPlace"),
+      description: t("new.otherPlaceHint"),
+    },
+  ];
+
+  return (
+    <Screen
+      footer={<SubmitButton label={t("new.save")} submission={submission} />}
+    >
+      <DateField
+        form={form}
+        name="date"
+        label={t("new.date")}
+        min={today}
+        max={lastDay < today ? undefined : lastDay}
+      />
+      <View className="flex-row gap-3">
+        <TimeField
+          form={form}
+          name="startTime"
+          label={t("new.startTime")}
+          className="flex-1"
+        />
+        <TextField
+          form={form}
+          name="durationMin"
+          label={t("new.duration")}
+          inputMode="numeric"
+          returnKeyType="done"
+          selectTextOnFocus
+          className="flex-1"
+        />
+      </View>
+      <ChoiceField
+        form={form}
+        name="isElsewhere"
+        variant="list"
+        label={t("new.place")}
+        options={places}
+      />
+      {isElsewhere && (
+        <>
+          <TextField
+            form={form}
+            name="placeName"
+            label={t("new.placeName")}
+            returnKeyType="done"
+          />
+          <PinField form={form} name="pin" radiusM={activity.radiusM} />
+        </>
+      )}
+      <Note text={t("new.note")} />
+    </Screen>
+  );
+}

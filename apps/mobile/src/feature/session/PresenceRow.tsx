@@ -1,0 +1,40 @@
+import { t } from "@lednacek/i18n";
+import { formatAtTime } from "@lednacek/i18n/formatDate";
+import type { Presence, SessionMember } from "@lednacek/types/session";
+
+import { Row } from "../../components/Row";
+import { MarkTile } from "../attendance/MarkTile";
+import { CorrectionButton } from "./CorrectionButton";
+
+function describe({ source, confirmedAt, recordedBy }: Presence): string {
+  if (source === "checkIn")
+    return t("session:presence.checkedIn", { time: formatAtTime(confirmedAt) });
+  return recordedBy
+    ? t("session:presence.recordedBy", { name: recordedBy })
+    : t("session:presence.recorded");
+}
+
+type PresenceRowProps = {
+  sessionId: string;
+  member: SessionMember;
+  canCorrect: boolean;
+};
+
+export function PresenceRow({
+  sessionId,
+  member,
+  canCorrect,
+}: PresenceRowProps) {
+  const { displayName: name, isOwn, presence } = member;
+
+  return (
+    <Row
+      leading={<MarkTile mark={presence?.source ?? "missed"} />}
+      title={isOwn ? t("membership:you", { name }) : name}
+      subtitle={presence && describe(presence)}
+      trailing={
+        canCorrect && <CorrectionButton sessionId={sessionId} member={member} />
+      }
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import type { SessionDetail } from "@lednacek/types/session";
+import { useNavigation } from "@react-navigation/native";
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Trash from "lucide-react-native/icons/trash";
+import Undo from "lucide-react-native/icons/undo-2";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { HeaderButtons } from "../../components/HeaderButtons";
+import { IconButton } from "../../components/IconButton";
+import { useMenu } from "../../components/MenuContext";
+import { showFailure } from "../../components/toast";
+import { useDevice } from "../../device/DeviceContext";
+import { CancelSheet } from "./CancelSheet";
+import { useRemoveSession, useRestoreSession } from "./sessionQueries";
+
+export function SessionMenu({
+  session,
+  now,
+}: {
+  session: SessionDetail;
+  now: string;
+}) {
+  const { t } = useTranslation(["session", "common"]);
+  const navigation = useNavigation();
+  const { dialogs } = useDevice();
+  const showMenu = useMenu();
+  const restore = useRestoreSession(session.id);
+  const remove = useRemoveSession(session.id);
+  const [isCancelling, setIsCancelling] = useState(false);
+  const hasPassed = (time: string) => Date.parse(time) <= Date.parse(now);
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: t("detail.removeTitle"),
+      message: t("detail.removeText"),
+      confirmLabel: t("common:delete"),
+      destructive: true,
+    });
+    if (isConfirmed)
+      remove.mutate(undefined, {
+        onSuccess: navigation.goBack,
+        onError: showFailure,
+      });
+  }
+
+  const actions = [
+    session.cancelReason === null
+      ? {
+          label: t("detail.cancel"),
+          icon: CalendarX,
+          onPress: () => setIsCancelling(true),
+        }
+      : {
+          label: t("detail.restore"),
+          icon: Undo,
+          saves: true,
+          onPress: () => restore.mutate(undefined, { onError: showFailure }),
+        },
+    session.oneOff &&
+      !hasPassed(session.opensAt) && {
+        label: t("detail.remove"),
+        icon: Trash,
+        danger: true,
+        saves: true,
+        onPress: confirmRemoval,
+      },
+  ];
+
+  return (
+    <>
+      <HeaderButtons>
+        <IconButton
+          icon={Ellipsis}
+          label={t("detail.actions")}
+          onPress={() => showMenu({ title: t("detail.actions"), actions })}
+        />
+      </HeaderButtons>
+      {isCancelling && (
+        <CancelSheet
+          sessionId={session.id}
+          hasStarted={hasPassed(session.startsAt)}
+          onClose={() => setIsCancelling(false)}
+        />
+      )}
+    </>
+  );
+}

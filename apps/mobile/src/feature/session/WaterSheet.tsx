@@ -1,0 +1,44 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { formatNumber } from "@lednacek/i18n/formatNumber";
+import type { SessionDetail } from "@lednacek/types/session";
+import { waterReadingSchema } from "@lednacek/types/sessionChanges";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { SubmitButton } from "../../components/form/SubmitButton";
+import { TextField } from "../../components/form/TextField";
+import { useSubmit } from "../../components/form/useSubmit";
+import { Sheet } from "../../components/Sheet";
+import { useSaveWaterReading } from "./sessionQueries";
+
+type WaterSheetProps = { session: SessionDetail; onClose: () => void };
+
+export function WaterSheet({
+  session: { id, waterC },
+  onClose,
+}: WaterSheetProps) {
+  const { t } = useTranslation("session");
+  const save = useSaveWaterReading(id);
+  const form = useForm({
+    resolver: zodResolver(waterReadingSchema),
+    defaultValues: { waterC: waterC === null ? "" : formatNumber(waterC, 1) },
+  });
+  const submission = useSubmit(form, (reading) =>
+    save.mutateAsync(reading).then(onClose),
+  );
+
+  return (
+    <Sheet title={t("water.title")} onClose={onClose}>
+      <TextField
+        autoFocus
+        form={form}
+        name="waterC"
+        label={t("water.label")}
+        hint={t("water.hint")}
+        inputMode="decimal"
+        onSubmitEditing={submission.submit}
+      />
+      <SubmitButton label={t("water.save")} submission={submission} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { datePart } from "@lednacek/domain/calendarDate";
+import { isCheckInOpen } from "@lednacek/domain/checkIn";
+import { t } from "@lednacek/i18n";
+import type { SessionDetail, SessionMember } from "@lednacek/types/session";
+
+type RollCall = {
+  members: SessionMember[];
+  sectionOf: (member: SessionMember) => string;
+  canCorrect: boolean;
+  /** Why the list is empty or shorter than its count. */
+  remark: string | null;
+};
+
+function remarkOn(
+  session: SessionDetail,
+  namedCount: number,
+  now: string,
+): string | null {
+  const count = session.attendeeCount;
+  if (count > namedCount) return t("session:detail.namesHidden", { count });
+  if (count > 0 || session.cancelReason !== null) return null;
+  if (isCheckInOpen(session, new Date(now)))
+    return t("session:detail.nobodyYet");
+  return Date.parse(now) < Date.parse(session.opensAt)
+    ? t("session:detail.notOpenYet")
+    : t("session:detail.nobody");
+}
+
+/** Those present first. The absent follow once the session has started, where the server names them. */
+export function rollCallOf(session: SessionDetail, now: string): RollCall {
+  const isUnderWayOrOver =
+    session.cancelReason === null &&
+    Date.parse(session.startsAt) <= Date.parse(now);
+  const present = session.members.filter((member) => member.presence);
+  const absent = session.members.filter((member) => !member.presence);
+  const presentTitle =
+    datePart(session.startsAt) === datePart(now)
+      ? t("session:detail.hereToday")
+      : t("session:detail.attendance");
+
+  return {
+    members: isUnderWayOrOver ? [...present, ...absent] : present,
+    sectionOf: ({ presence }) =>
+      presence
+        ? `${presentTitle} · ${session.attendeeCount}`
+        : `${t("session:detail.absent")} · ${absent.length}`,
+    canCorrect: session.canManage && isUnderWayOrOver,
+    remark: remarkOn(session, present.length, now),
+  };
+}
