@@ -9,6 +9,8 @@ export type RemoteTestServer = TestServer & {
   url: string;
   /** Adds 500 members and 150 past sessions to the activity. */
   growClub(activityId: string): Promise<void>;
+  /** What the operator's command does. */
+  blockUser(userId: string): Promise<void>;
   /** The routes called since the last time that this was asked, as `GET /ranking`. */
   takeRequests(): Promise<string[]>;
 };
@@ -62,6 +64,7 @@ export async function startTestServer({
     send: (testRequest) => sendTo(url, testRequest),
     setClock: (time) => control("clock", time),
     growClub: (activityId) => control("growClub", activityId),
+    blockUser: (userId) => control("blockUser", userId),
     takeRequests: () => control("takeRequests"),
     mails: () => control("mails"),
     pushes: () => control("pushes"),

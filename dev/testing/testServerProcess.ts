@@ -4,6 +4,7 @@ import { createServer } from "node:http";
 
 import { getRequestListener } from "@hono/node-server";
 import { serveStatic } from "@hono/node-server/serve-static";
+import { makeModerationUsecase } from "@lednacek/backend/feature/report/moderationUsecase";
 import { Hono } from "hono";
 import { z } from "zod";
 
@@ -32,6 +33,11 @@ const app = new Hono()
   })
   .post("/test/growClub", async (context) => {
     await growClub(server.dependencies.database, await context.req.text());
+    return context.json({});
+  })
+  .post("/test/blockUser", async (context) => {
+    const moderation = makeModerationUsecase(server.dependencies);
+    await moderation.blockUser(await context.req.text());
     return context.json({});
   })
   .post("/test/takeRequests", (context) => {
