@@ -3,10 +3,12 @@ import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
 import { problemOf } from "./apiProblem";
 import { queryRoots } from "./queryKeys";
 
+const STOPPED_ACCOUNT_CODES = ["pendingGuardian", "blocked"];
+
 export function makeQueryClient(): QueryClient {
   const queryClient = new QueryClient({
-    queryCache: new QueryCache({ onError: noticeWithdrawnApproval }),
-    mutationCache: new MutationCache({ onError: noticeWithdrawnApproval }),
+    queryCache: new QueryCache({ onError: noticeChangedStatus }),
+    mutationCache: new MutationCache({ onError: noticeChangedStatus }),
     defaultOptions: {
       queries: {
         networkMode: "always",
@@ -20,10 +22,13 @@ export function makeQueryClient(): QueryClient {
     },
   });
 
-  /** A guardian can withdraw at any time. The reloaded user brings up the waiting screen. */
-  function noticeWithdrawnApproval(error: Error): void {
+  /** An account can be stopped at any time. The reloaded user brings up the screen that says so. */
+  function noticeChangedStatus(error: Error): void {
     const problem = problemOf(error);
-    if (problem.kind !== "refused" || problem.code !== "pendingGuardian")
+    if (
+      problem.kind !== "refused" ||
+      !STOPPED_ACCOUNT_CODES.includes(problem.code)
+    )
       return;
     queryClient.invalidateQueries(
       { queryKey: queryRoots.me, exact: true },

@@ -7,6 +7,7 @@ import { useUserQuery } from "../feature/auth/authQueries";
 import { LaunchFailure } from "../feature/auth/LaunchFailure";
 import {
   accountScreens,
+  blockedScreen,
   pendingGuardianScreens,
   signedOutScreens,
 } from "./accountScreens";
@@ -37,6 +38,12 @@ const screensOfStage = {
       {accountScreens}
     </>
   ),
+  blocked: (
+    <>
+      {blockedScreen}
+      {accountScreens}
+    </>
+  ),
   active: (
     <>
       <Stack.Screen
@@ -59,7 +66,7 @@ function stageOf(
   user: User | undefined,
 ): keyof typeof screensOfStage {
   if (!isSignedIn) return "signedOut";
-  return user?.status === "pendingGuardian" ? "pendingGuardian" : "active";
+  return user?.status ?? "active";
 }
 
 export function RootStack() {
