@@ -1,4 +1,8 @@
-import type { Device, PushToken } from "@lednacek/mobile/src/device/Device";
+import type {
+  Device,
+  PushToken,
+  TextStore,
+} from "@lednacek/mobile/src/device/Device";
 
 import { makeChannel, makeStore } from "./channel";
 import { TestMap } from "./TestMap";
@@ -7,6 +11,21 @@ import { type Answers, defaultAnswers, emptyRecords } from "./testDeviceState";
 function orThrow<Value>(answer: Value | Error): Value {
   if (answer instanceof Error) throw answer;
   return answer;
+}
+
+function storeIn(
+  answers: Answers,
+  key: "storedToken" | "storedInvitation",
+): TextStore {
+  return {
+    read: async () => answers[key],
+    async write(text) {
+      answers[key] = text;
+    },
+    async clear() {
+      answers[key] = null;
+    },
+  };
 }
 
 /**
@@ -52,15 +71,8 @@ export function makeTestDevice(firstAnswers: Partial<Answers> = {}) {
       },
     },
     Overlay: () => null,
-    tokenStore: {
-      read: async () => answers.storedToken,
-      async write(token) {
-        answers.storedToken = token;
-      },
-      async clear() {
-        answers.storedToken = null;
-      },
-    },
+    tokenStore: storeIn(answers, "storedToken"),
+    invitationStore: storeIn(answers, "storedInvitation"),
     network: { subscribe: online.subscribe },
     push: {
       getPermission: async () => answers.pushPermission,

@@ -23,6 +23,7 @@ export type Answers = {
   photos: PickedPhoto[] | Error;
   googleIdToken: string | null | Error;
   storedToken: string | null;
+  storedInvitation: string | null;
   initialLink: string | null;
   pushPermission: PushPermission;
   pushPermissionOnceAsked: PushPermission;
@@ -59,6 +60,7 @@ export function defaultAnswers(): Answers {
     photos: [],
     googleIdToken: null,
     storedToken: null,
+    storedInvitation: null,
     initialLink: null,
     pushPermission: "undetermined",
     pushPermissionOnceAsked: "granted",

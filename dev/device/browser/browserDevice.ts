@@ -3,6 +3,7 @@ import "./browserDevice.css";
 import type {
   Device,
   PushPermission,
+  TextStore,
 } from "@lednacek/mobile/src/device/Device";
 
 import { makeChannel, makeStore, type Store } from "../channel";
@@ -15,7 +16,7 @@ import {
   pickPhotos,
 } from "./browserFiles";
 import { getFix } from "./browserLocation";
-import { TOKEN_KEY } from "./storageKeys";
+import { INVITATION_KEY, TOKEN_KEY } from "./storageKeys";
 
 export type Controls = {
   online: Store<boolean>;
@@ -25,6 +26,14 @@ export type Controls = {
 };
 
 const doNothing = () => {};
+
+function makeLocalStore(key: string): TextStore {
+  return {
+    read: async () => localStorage.getItem(key),
+    write: async (text) => localStorage.setItem(key, text),
+    clear: async () => localStorage.removeItem(key),
+  };
+}
 
 export function makeBrowserDevice(): { device: Device; controls: Controls } {
   const online = makeStore(true);
@@ -49,11 +58,8 @@ export function makeBrowserDevice(): { device: Device; controls: Controls } {
         new URLSearchParams(window.location.search).get("link"),
       subscribe: links.subscribe,
     },
-    tokenStore: {
-      read: async () => localStorage.getItem(TOKEN_KEY),
-      write: async (token) => localStorage.setItem(TOKEN_KEY, token),
-      clear: async () => localStorage.removeItem(TOKEN_KEY),
-    },
+    tokenStore: makeLocalStore(TOKEN_KEY),
+    invitationStore: makeLocalStore(INVITATION_KEY),
     network: { subscribe: online.subscribe },
     push: {
       getPermission: async () => pushPermission.get(),

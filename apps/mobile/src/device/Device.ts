@@ -34,6 +34,13 @@ export type Confirmation = {
   destructive?: boolean;
 };
 
+/** One secret text that outlives the app's process. */
+export type TextStore = {
+  read: () => Promise<string | null>;
+  write: (text: string) => Promise<void>;
+  clear: () => Promise<void>;
+};
+
 /** After `denied` the system shows no question: only its settings can allow pushes. */
 export type PushPermission = "granted" | "denied" | "undetermined";
 
@@ -86,11 +93,9 @@ export type Device = {
   };
   /** Hosts the dialogs that need a place in the tree. `App` renders it once, last. */
   Overlay: ComponentType;
-  tokenStore: {
-    read: () => Promise<string | null>;
-    write: (token: string) => Promise<void>;
-    clear: () => Promise<void>;
-  };
+  tokenStore: TextStore;
+  /** Holds an invitation until the user can follow it, which may take a guardian days. */
+  invitationStore: TextStore;
   network: {
     /** The listener hears the present state first, then each change. */
     subscribe: (listener: (isOnline: boolean) => void) => Unsubscribe;

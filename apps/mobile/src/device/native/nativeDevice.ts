@@ -16,8 +16,8 @@ import { PickerSheet } from "./PickerSheet";
 import { pickPhotos } from "./photos";
 import { pickDate, pickTime } from "./pickers";
 import { makePush } from "./push";
+import { makeSecureStore } from "./secureStore";
 import { makeShare } from "./share";
-import { tokenStore } from "./tokenStore";
 
 export function makeNativeDevice({
   hasMapsKey,
@@ -31,7 +31,8 @@ export function makeNativeDevice({
     links,
     dialogs: { pickDate, pickTime, confirm },
     Overlay: PickerSheet,
-    tokenStore,
+    tokenStore: makeSecureStore("sign-in-token"),
+    invitationStore: makeSecureStore("invitation"),
     network: makeNetwork(),
     push: makePush(),
     google: googleClientId ? makeGoogle(googleClientId) : null,

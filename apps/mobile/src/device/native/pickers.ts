@@ -19,11 +19,11 @@ export async function pickDate({
   min = EARLIEST_DATE,
   max,
 }: DateQuestion): Promise<string | null> {
-  const last = max && later(min, max);
-  const start = last && value > last ? last : later(min, value);
+  // The library throws on a maximum before the minimum.
+  const last = max && max < min ? min : max;
   const picked = await openPicker(title, {
     mode: "date",
-    value: new Date(`${start}T12:00:00`),
+    value: new Date(`${value}T12:00:00`),
     minimumDate: new Date(`${min}T00:00:00`),
     maximumDate: last ? new Date(`${last}T23:59:59`) : undefined,
   });
@@ -60,10 +60,6 @@ function openPicker(title: string, picker: Picker): Promise<Date | null> {
       onError: reject,
     });
   });
-}
-
-function later(first: string, second: string): string {
-  return first > second ? first : second;
 }
 
 function join(numbers: number[], separator: string): string {
