@@ -15,6 +15,7 @@ import {
 
 export const MAX_ENTRY_PHOTOS = 4;
 export const MAX_DURATION_SEC = 7200;
+export const MAX_NOTE_LENGTH = 2000;
 export const EARLIEST_ENTRY_DATE = "1970-01-01";
 
 /** `2027-01-09T08:00`, which is Prague time unless it carries an offset. */
@@ -39,7 +40,7 @@ export const entryFieldsSchema = z.object({
   distanceM: orEmpty(wholeNumberSchema({ min: 0, max: 20_000 })),
   feelBefore: feelingSchema,
   feelAfter: feelingSchema,
-  note: orEmpty(paragraphsSchema({ min: 1, max: 2000 })),
+  note: orEmpty(paragraphsSchema({ min: 1, max: MAX_NOTE_LENGTH })),
   photoIds: z
     .array(idSchema)
     .max(MAX_ENTRY_PHOTOS, t("photo:tooManyInEntry", { max: MAX_ENTRY_PHOTOS }))

@@ -45,7 +45,8 @@ export function useDiaryStatus() {
 
 export function useEntries(type: EntryType | null) {
   const api = useApi();
-  return useInfiniteQuery({
+  const invalidate = useInvalidate("diary");
+  const list = useInfiniteQuery({
     queryKey: [...listKey, type],
     queryFn: async ({ pageParam: cursor }) =>
       (await api.get<EntryPage>("/diary/entries", { params: { type, cursor } }))
@@ -58,6 +59,13 @@ export function useEntries(type: EntryType | null) {
     refetchOnWindowFocus: true,
     refetchOnReconnect: true,
   });
+
+  /** A pull also reloads what stands above the list. */
+  function refetch() {
+    invalidate();
+    return list.refetch({ cancelRefetch: false });
+  }
+  return { ...list, refetch };
 }
 
 function entriesIn(list: InfiniteData<EntryPage> | undefined): DiaryEntry[] {

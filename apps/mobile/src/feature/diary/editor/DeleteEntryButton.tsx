@@ -1,0 +1,54 @@
+import type { DiaryEntry } from "@lednacek/types/diary";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import Trash from "lucide-react-native/icons/trash";
+import { useTranslation } from "react-i18next";
+
+import { HeaderButtons } from "../../../components/HeaderButtons";
+import { IconButton } from "../../../components/IconButton";
+import { showFailure, showToast } from "../../../components/toast";
+import { useDevice } from "../../../device/DeviceContext";
+import { useDeleteEntry } from "../diaryQueries";
+
+type DeleteEntryButtonProps = { entry: DiaryEntry; onDeleted: () => void };
+
+export function DeleteEntryButton({
+  entry,
+  onDeleted,
+}: DeleteEntryButtonProps) {
+  const { t } = useTranslation(["diary", "common"]);
+  const navigation = useNavigation();
+  const { dialogs } = useDevice();
+  const deletion = useDeleteEntry(entry.id);
+
+  function returnToDiary(): void {
+    onDeleted();
+    navigation.dispatch(StackActions.popTo("Home", { screen: "Diary" }));
+    showToast(t("editor.deleted"));
+  }
+
+  async function askAndDelete(): Promise<void> {
+    const isSure = await dialogs.confirm({
+      title: t("editor.deleteTitle"),
+      message: t(`editor.deleteText.${entry.source}`),
+      confirmLabel: t("common:delete"),
+      destructive: true,
+    });
+    if (isSure)
+      deletion.mutate(undefined, {
+        onSuccess: returnToDiary,
+        onError: showFailure,
+      });
+  }
+
+  return (
+    <HeaderButtons>
+      <IconButton
+        saves
+        icon={Trash}
+        label={t("editor.delete")}
+        disabled={deletion.isPending}
+        onPress={askAndDelete}
+      />
+    </HeaderButtons>
+  );
+}

@@ -1,0 +1,56 @@
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Field } from "../../../components/form/Field";
+import { Input } from "../../../components/form/Input";
+import type { EntryForm } from "./useEntryEditor";
+
+type DurationFieldProps = { form: EntryForm; className: string };
+
+export function DurationField({ form, className }: DurationFieldProps) {
+  const { t } = useTranslation("diary");
+  const { minutes, seconds } = form.formState.errors;
+
+  return (
+    <Field
+      label={t("field.durationSec")}
+      error={(minutes ?? seconds)?.message}
+      className={className}
+    >
+      <View className="flex-row gap-2">
+        <DurationPart form={form} name="minutes" next="seconds" />
+        <DurationPart form={form} name="seconds" next="distanceM" />
+      </View>
+    </Field>
+  );
+}
+
+type DurationPartProps = {
+  form: EntryForm;
+  name: "minutes" | "seconds";
+  next: "seconds" | "distanceM";
+};
+
+function DurationPart({ form, name, next }: DurationPartProps) {
+  const { t } = useTranslation("diary");
+  const { field, fieldState } = useController({ control: form.control, name });
+
+  return (
+    <View className={name === "minutes" ? "flex-[4]" : "flex-[3]"}>
+      <Input
+        ref={field.ref}
+        label={t(`field.${name}`)}
+        unit={t(`unit.${name}`)}
+        value={String(field.value)}
+        invalid={fieldState.invalid}
+        inputMode="numeric"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        onSubmitEditing={() => form.setFocus(next)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,100 @@
+import {
+  type DiaryEntry,
+  EARLIEST_ENTRY_DATE,
+  MAX_NOTE_LENGTH,
+} from "@lednacek/types/diary";
+import { Controller } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { DateField } from "../../../components/form/DateField";
+import { SubmitButton } from "../../../components/form/SubmitButton";
+import { TextField } from "../../../components/form/TextField";
+import { TimeField } from "../../../components/form/TimeField";
+import { Screen } from "../../../components/Screen";
+import { Segmented } from "../../../components/Segmented";
+import { PhotoPicker } from "../../photo/PhotoPicker";
+import { entryTypeOptions } from "../entryTypes";
+import { DeleteEntryButton } from "./DeleteEntryButton";
+import { DurationField } from "./DurationField";
+import { FeelingField } from "./FeelingField";
+import { PlaceField } from "./PlaceField";
+import { TemperatureFields } from "./TemperatureFields";
+import { useEntryEditor } from "./useEntryEditor";
+
+export function EntryEditor({ entry }: { entry?: DiaryEntry }) {
+  const { t } = useTranslation(["diary", "common"]);
+  const { form, photos, submission, allowLeaving, today } =
+    useEntryEditor(entry);
+
+  return (
+    <Screen
+      footer={
+        <SubmitButton
+          label={t(
+            photos.isUploading ? "editor.waitingForPhotos" : "common:save",
+          )}
+          disabled={photos.isUploading}
+          submission={submission}
+        />
+      }
+    >
+      {entry && <DeleteEntryButton entry={entry} onDeleted={allowLeaving} />}
+      <Controller
+        control={form.control}
+        name="type"
+        render={({ field }) => (
+          <Segmented
+            label={t("field.type")}
+            options={entryTypeOptions}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <View className="flex-row gap-3">
+        <DateField
+          form={form}
+          name="date"
+          label={t("field.date")}
+          min={EARLIEST_ENTRY_DATE}
+          max={today}
+          className="flex-[3]"
+        />
+        <TimeField
+          form={form}
+          name="time"
+          label={t("field.time")}
+          className="flex-[2]"
+        />
+      </View>
+      <PlaceField form={form} />
+      <TemperatureFields form={form} />
+      <View className="flex-row gap-3">
+        <DurationField form={form} className="flex-[3]" />
+        <TextField
+          form={form}
+          name="distanceM"
+          label={t("field.distanceM")}
+          unit={t("unit.metres")}
+          inputMode="numeric"
+          className="flex-[2]"
+        />
+      </View>
+      <FeelingField form={form} name="feelBefore" />
+      <FeelingField form={form} name="feelAfter" />
+      <TextField
+        multiline
+        form={form}
+        name="note"
+        label={t("field.note")}
+        placeholder={t("editor.notePlaceholder")}
+        counter={MAX_NOTE_LENGTH}
+      />
+      <PhotoPicker
+        picker={photos}
+        error={form.formState.errors.photoIds?.message}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import CloudSun from "lucide-react-native/icons/cloud-sun";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "../../../components/Button";
+import { ForecastCredit } from "../../forecast/ForecastCredit";
+import { TemperatureField } from "./TemperatureField";
+import type { EntryForm } from "./useEntryEditor";
+import { useForecastFill } from "./useForecastFill";
+
+export function TemperatureFields({ form }: { form: EntryForm }) {
+  const { t } = useTranslation("diary");
+  const forecast = useForecastFill(form);
+
+  return (
+    <View className="-mb-3">
+      <View className="flex-row gap-3">
+        <TemperatureField form={form} name="waterC" next="airC" />
+        <TemperatureField
+          form={form}
+          name="airC"
+          next="minutes"
+          onEdit={forecast.markAsTyped}
+        />
+      </View>
+      <View className="flex-row-reverse flex-wrap justify-between gap-x-3">
+        <Button
+          saves
+          variant="link"
+          icon={CloudSun}
+          label={t("forecast.fill")}
+          loading={forecast.isLoading}
+          onPress={forecast.fill}
+        />
+        {forecast.isShown && <ForecastCredit />}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { datePart } from "@lednacek/domain/calendarDate";
+import {
+  type DiaryEntry,
+  type EntryFields,
+  entryFieldsSchema,
+} from "@lednacek/types/diary";
+import {
+  type EntryFormValues,
+  entryFormSchema,
+  toFormValues,
+} from "@lednacek/types/entryForm";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+
+import { usePragueNow } from "../../../api/usePragueNow";
+import type { Form } from "../../../components/form/form";
+import { useLeaveGuard } from "../../../components/form/useLeaveGuard";
+import { useSubmit } from "../../../components/form/useSubmit";
+import { useDevice } from "../../../device/DeviceContext";
+import { usePhotoPicker } from "../../photo/usePhotoPicker";
+import { useSaveEntry } from "../diaryQueries";
+
+export type EntryForm = Form<EntryFormValues, EntryFields>;
+
+/** Without an entry it writes a new one. */
+export function useEntryEditor(entry: DiaryEntry | undefined) {
+  const navigation = useNavigation();
+  const { haptics, randomUuid } = useDevice();
+  const now = usePragueNow();
+  const [blank] = useState(() => ({
+    ...entryFieldsSchema.parse({ type: "outdoorSwim", at: now }),
+    id: randomUuid(),
+  }));
+  const { id, ...fields } = entry ?? blank;
+
+  // A fresher copy, say with the session's water temperature, fills only the untouched fields.
+  const form = useForm({
+    resolver: zodResolver(entryFormSchema),
+    values: toFormValues(fields),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { allowLeaving } = useLeaveGuard(form);
+
+  const photoIds = useWatch({ control: form.control, name: "photoIds" });
+  const photos = usePhotoPicker(photoIds ?? [], (change) =>
+    form.setValue("photoIds", change(form.getValues("photoIds") ?? []), {
+      shouldDirty: true,
+      shouldValidate: true,
+    }),
+  );
+
+  const save = useSaveEntry({ id, isNew: !entry });
+  const submission = useSubmit(form, async (values) => {
+    await save.mutateAsync(values);
+    haptics.success();
+    navigation.dispatch(StackActions.popTo("Entry", { entryId: id }));
+  });
+
+  return { form, photos, submission, allowLeaving, today: datePart(now) };
+}

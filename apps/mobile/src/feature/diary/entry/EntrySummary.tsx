@@ -1,0 +1,52 @@
+import { formatAtTime, formatFullDate } from "@lednacek/i18n/formatDate";
+import type { DiaryEntry } from "@lednacek/types/diary";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Card } from "../../../components/Card";
+import { Icon } from "../../../components/Icon";
+import { Text } from "../../../components/Text";
+import { entryTypeIcons } from "../entryTypes";
+import { formatMeasure } from "./measureText";
+
+const HEADLINE_MEASURES = ["waterC", "durationSec", "distanceM"] as const;
+
+export function EntrySummary({ entry }: { entry: DiaryEntry }) {
+  const { t } = useTranslation("diary");
+  const typeName = t(`type.${entry.type}`);
+  const figures = HEADLINE_MEASURES.flatMap((measure) => {
+    const value = entry[measure];
+    return value === null ? [] : { measure, value };
+  });
+
+  return (
+    <Card variant="deep" className="gap-1">
+      <View className="flex-row items-center gap-2">
+        <Icon icon={entryTypeIcons[entry.type]} tone="mutedOnDeep" />
+        {entry.placeName !== null && (
+          <Text variant="label" tone="mutedOnDeep" className="flex-1">
+            {typeName}
+          </Text>
+        )}
+      </View>
+      <Text role="heading" variant="title" tone="onDeep">
+        {entry.placeName ?? typeName}
+      </Text>
+      <Text tone="mutedOnDeep">{`${formatFullDate(entry.at)} ${formatAtTime(entry.at)}`}</Text>
+      {figures.length > 0 && (
+        <View className="mt-4 flex-row flex-wrap gap-x-6 gap-y-2">
+          {figures.map(({ measure, value }) => (
+            <View accessible key={measure}>
+              <Text variant="figure" tone="onDeep">
+                {formatMeasure(measure, value)}
+              </Text>
+              <Text variant="caption" tone="mutedOnDeep">
+                {t(`field.${measure}`)}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import Compass from "lucide-react-native/icons/compass";
+import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
+import Plus from "lucide-react-native/icons/plus";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../../../components/Button";
+import { EmptyState } from "../../../components/EmptyState";
+
+export function LockedDiary() {
+  const { t } = useTranslation("diary");
+  const { navigate } = useNavigation();
+
+  return (
+    <EmptyState
+      icon={LockKeyhole}
+      title={t("locked.title")}
+      text={t("locked.text")}
+    >
+      <Button
+        icon={Compass}
+        label={t("locked.discover")}
+        onPress={() => navigate("Discover")}
+      />
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label={t("locked.create")}
+        onPress={() => navigate("ActivityEditor")}
+      />
+    </EmptyState>
+  );
+}

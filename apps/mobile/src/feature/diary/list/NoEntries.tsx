@@ -1,0 +1,24 @@
+import type { EntryType } from "@lednacek/domain/vocabulary";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "../../../components/EmptyState";
+import { entryTypeIcons } from "../entryTypes";
+
+export function NoEntries({ type }: { type: EntryType | null }) {
+  const { t } = useTranslation("diary");
+
+  return type ? (
+    <EmptyState
+      icon={entryTypeIcons[type]}
+      title={t("list.emptyTypeTitle")}
+      text={t("list.emptyTypeText")}
+    />
+  ) : (
+    <EmptyState
+      icon={NotebookPen}
+      title={t("list.emptyTitle")}
+      text={t("list.emptyText")}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import Check from "lucide-react-native/icons/check";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../../../components/Button";
+import { Note } from "../../../components/Note";
+import { showFailure } from "../../../components/toast";
+import { useMarkSafetyNoteRead } from "../diaryQueries";
+
+export function SafetyNote() {
+  const { t } = useTranslation("diary");
+  const markRead = useMarkSafetyNoteRead();
+
+  return (
+    <Note
+      tone="brand"
+      icon={LifeBuoy}
+      title={t("safety.title")}
+      text={t("safety.text")}
+    >
+      <Button
+        saves
+        variant="link"
+        icon={Check}
+        label={t("safety.acknowledge")}
+        loading={markRead.isPending}
+        onPress={() => markRead.mutate(undefined, { onError: showFailure })}
+        className="-mb-2"
+      />
+    </Note>
+  );
+}
