@@ -1,24 +1,41 @@
-import { makeApp } from "@lednacek/backend/app";
 import type { Dependencies } from "@lednacek/backend/dependencies";
+import { makeUserRepository } from "@lednacek/backend/feature/account/userRepository";
+import { beginSignIn } from "@lednacek/backend/feature/auth/signInUsecase";
+import { users } from "@lednacek/drizzle/schema/users";
+import { inArray } from "drizzle-orm";
 
 import { makeClient } from "../testing/client";
-import { sendToApp } from "../testing/sendToApp";
-import { LOGINS, SEED_PASSWORD } from "./logins";
+import { seedDiary } from "./diary";
+import { LOGINS } from "./logins";
+import { openSessionNow } from "./openSession";
+import { seedOtherActivities } from "./otherActivities";
+import { registerCast, registerNewcomers } from "./people";
+import { seedSwimmingClub } from "./swimmingClub";
+import { makeTimeMachine, type TimeMachine } from "./timeMachine";
 
+async function seedHistory(world: TimeMachine): Promise<void> {
+  world.goToDay(-286);
+  const cast = await registerCast(world);
+  await seedSwimmingClub(world, cast);
+  await seedOtherActivities(world, cast);
+  await seedDiary(world, cast.member);
+  await registerNewcomers(world);
+}
+
+/** Adds the sample data once, and a session that is open now on every start. It removes nothing. */
 export async function seed(dependencies: Dependencies): Promise<void> {
-  const app = makeApp(dependencies);
-  const visitor = makeClient({ send: (request) => sendToApp(app, request) });
-  const names = [
-    [LOGINS.member.email, "Jana Nováková"],
-    [LOGINS.owner.email, "Věra Horáková"],
-    [LOGINS.newcomer.email, "Karel Beneš"],
-  ];
-  for (const [email, displayName] of names) {
-    await visitor.post("/auth/register", {
-      email,
-      displayName,
-      birthDate: "1988-04-12",
-      password: SEED_PASSWORD,
-    });
-  }
+  const { database } = dependencies;
+  const world = makeTimeMachine(dependencies);
+  const emails = Object.values(LOGINS).map(({ email }) => email);
+
+  const isSeeded =
+    (await database.$count(users, inArray(users.email, emails))) > 0;
+  if (!isSeeded) await seedHistory(world);
+
+  const owner = await makeUserRepository(database).findByEmail(
+    LOGINS.owner.email,
+  );
+  if (owner?.status !== "active") return;
+  const { token } = await beginSignIn(database, owner, world.present);
+  await openSessionNow(world, makeClient(world, token));
 }
