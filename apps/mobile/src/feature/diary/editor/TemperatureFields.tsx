@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "../../../components/Button";
+import { TemperatureField } from "../../../components/form/TemperatureField";
 import { ForecastCredit } from "../../forecast/ForecastCredit";
-import { TemperatureField } from "./TemperatureField";
 import type { EntryForm } from "./useEntryEditor";
 import { useForecastFill } from "./useForecastFill";
 
@@ -15,10 +15,16 @@ export function TemperatureFields({ form }: { form: EntryForm }) {
   return (
     <View className="-mb-3">
       <View className="flex-row gap-3">
-        <TemperatureField form={form} name="waterC" next="airC" />
+        <TemperatureField
+          form={form}
+          name="waterC"
+          label={t("field.waterC")}
+          next="airC"
+        />
         <TemperatureField
           form={form}
           name="airC"
+          label={t("field.airC")}
           next="minutes"
           onEdit={forecast.markAsTyped}
         />

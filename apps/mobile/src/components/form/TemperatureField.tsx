@@ -1,17 +1,10 @@
 import Diff from "lucide-react-native/icons/diff";
+import { type FieldValues, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { TextField } from "../../../components/form/TextField";
-import { Icon } from "../../../components/Icon";
-import type { EntryForm } from "./useEntryEditor";
-
-type TemperatureFieldProps = {
-  form: EntryForm;
-  name: "waterC" | "airC";
-  next: "airC" | "minutes";
-  onEdit?: () => void;
-};
+import { Icon } from "../Icon";
+import { TextField, type TextFieldProps } from "./TextField";
 
 const MINUS_SIGN = /^\s*[-−–]/;
 
@@ -22,33 +15,30 @@ function withOtherSign(typed: string): string {
 }
 
 /** It has a sign key of its own, because the phones' number pads have no minus. */
-export function TemperatureField({ onEdit, ...field }: TemperatureFieldProps) {
+export function TemperatureField<Values extends FieldValues, Output>({
+  onEdit,
+  ...props
+}: TextFieldProps<Values, Output> & { onEdit?: () => void }) {
   const { t } = useTranslation("diary");
-  const { form, name } = field;
-  const label = t(`field.${name}`);
+  const { form, name, label } = props;
+  const { field } = useController({ control: form.control, name });
 
   function edit(text: string): void {
-    form.setValue(name, text, {
-      shouldDirty: true,
-      shouldValidate: form.formState.isSubmitted,
-    });
+    field.onChange(text);
     onEdit?.();
   }
 
   function changeSign(): void {
-    const typed = String(form.getValues(name));
+    const typed = String(field.value ?? "");
     edit(withOtherSign(typed));
     if (typed === "") form.setFocus(name);
   }
 
   return (
     <TextField
-      {...field}
-      label={label}
       unit={t("unit.celsius")}
       inputMode="decimal"
       onChangeText={edit}
-      className="flex-1"
       leading={
         <Pressable
           role="button"
@@ -61,6 +51,7 @@ export function TemperatureField({ onEdit, ...field }: TemperatureFieldProps) {
           </View>
         </Pressable>
       }
+      {...props}
     />
   );
 }
