@@ -1,0 +1,91 @@
+import { createActivity } from "@lednacek/dev/testing/clubs";
+import { registerPerson } from "@lednacek/dev/testing/people";
+import { FlashList } from "@shopify/flash-list";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { fill, press } from "../../../test/gestures";
+import { openApp } from "../../../test/openApp";
+import { serverForScreens } from "../../../test/serverForScreens";
+
+const server = serverForScreens();
+
+async function openDiscover() {
+  const owner = await registerPerson(server);
+  await createActivity(owner);
+  await createActivity(owner, {
+    name: "Běžci Brno",
+    kind: "other",
+    lat: 49.2,
+    lng: 16.6,
+  });
+  await openApp(server, await registerPerson(server));
+  await press("Objevit aktivity");
+  await screen.findByText("Běžci Brno");
+}
+
+it("finds a name typed without accents", async () => {
+  await openDiscover();
+
+  await fill("Hledat aktivitu", "otuzilci");
+
+  await waitFor(() =>
+    expect(screen.queryByText("Běžci Brno")).not.toBeOnTheScreen(),
+  );
+  expect(screen.getByText("Otužilci Braník")).toBeOnTheScreen();
+});
+
+it("filters by type", async () => {
+  await openDiscover();
+
+  await press("Ostatní");
+
+  await waitFor(() =>
+    expect(screen.queryByText("Otužilci Braník")).not.toBeOnTheScreen(),
+  );
+  expect(screen.getByText("Běžci Brno")).toBeOnTheScreen();
+});
+
+it("offers to create an activity when none is found", async () => {
+  await openDiscover();
+
+  await fill("Hledat aktivitu", "sauna");
+
+  expect(
+    await screen.findByRole("button", { name: "Vytvořit aktivitu" }),
+  ).toBeOnTheScreen();
+});
+
+it("loads the next page at the end of the list", async () => {
+  const owner = await registerPerson(server);
+  await Promise.all(Array.from({ length: 30 }, () => createActivity(owner)));
+  await openDiscover();
+  const list = () => screen.UNSAFE_getAllByType(FlashList).at(-1);
+
+  fireEvent(list(), "endReached");
+
+  await waitFor(() => expect(list().props.data).toHaveLength(32));
+});
+
+it("pins only the activities in the map's visible region", async () => {
+  await openDiscover();
+  await press("Mapa");
+  await screen.findByText(/^2 aktivity/);
+  const brno = { north: 49.3, south: 49.1, east: 16.7, west: 16.4 };
+
+  fireEvent(screen.getByLabelText("Mapa aktivit"), "regionChange", brno);
+
+  await screen.findByText(/^1 aktivita/);
+  expect(screen.getByRole("button", { name: "Běžci Brno" })).toBeOnTheScreen();
+});
+
+it("opens an activity from its pin", async () => {
+  await openDiscover();
+  await press("Mapa");
+
+  await press("Běžci Brno");
+  await press(/Jiná aktivita · 1 člen/);
+
+  expect(
+    await screen.findByRole("heading", { name: "Běžci Brno" }),
+  ).toBeOnTheScreen();
+});
