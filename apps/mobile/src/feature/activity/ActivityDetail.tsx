@@ -33,7 +33,9 @@ export function ActivityDetail({
   const mainAction = useMainAction(activity, invitation);
   const { isMember } = standingIn(activity);
   const description = activity.description !== "" && (
-    <Text selectable>{activity.description}</Text>
+    <Text selectable className="pb-1">
+      {activity.description}
+    </Text>
   );
 
   return (

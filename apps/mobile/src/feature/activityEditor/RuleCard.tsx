@@ -29,19 +29,13 @@ export function RuleCard({ index, onRemove }: RuleCardProps) {
   const day = formatWeekday(Number(field.value));
   const label = t("schedule.weekday");
 
-  function setWeekday(weekday: number): void {
-    field.onChange(weekday);
-    // A repeated rule is pointed out at its time, which another day puts right too.
-    if (form.formState.isSubmitted) form.trigger("rules");
-  }
-
   const pickWeekday = () =>
     showMenu({
       title: label,
       actions: WEEKDAYS.map((weekday) => ({
         label: capitalize(formatWeekday(weekday)),
         selected: weekday === field.value,
-        onPress: () => setWeekday(weekday),
+        onPress: () => field.onChange(weekday),
       })),
     });
 

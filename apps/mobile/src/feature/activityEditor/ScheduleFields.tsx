@@ -1,7 +1,8 @@
 import { shiftDate } from "@lednacek/domain/calendarDate";
 import { MAX_SEASON_YEARS, MAX_WEEKLY_RULES } from "@lednacek/domain/season";
 import Plus from "lucide-react-native/icons/plus";
-import { useFieldArray, useWatch } from "react-hook-form";
+import { useEffect } from "react";
+import { useFieldArray, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -13,9 +14,16 @@ import { useScheduleForm } from "./useScheduleForm";
 export function ScheduleFields() {
   const { t } = useTranslation("activity");
   const form = useScheduleForm();
-  const { control } = form;
+  const { control, watch, trigger } = form;
+  const { isSubmitted } = useFormState({ control });
   const { fields, append, remove } = useFieldArray({ control, name: "rules" });
   const start = useWatch({ control, name: "seasonStart" });
+
+  // A clash is pointed out at one field, but changing the other puts it right too.
+  useEffect(() => {
+    if (isSubmitted)
+      return watch(() => trigger(["seasonEnd", "rules"])).unsubscribe;
+  }, [isSubmitted, watch, trigger]);
 
   /** Groups tend to keep their hour, so a new rule is the last one on the next day. */
   function addRule(): void {

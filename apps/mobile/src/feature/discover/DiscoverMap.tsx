@@ -1,31 +1,21 @@
-import type { Point } from "@lednacek/domain/distance";
 import { type ComponentType, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 
-import { Card } from "../../components/Card";
+import { RowGroup } from "../../components/RowGroup";
 import { ScreenFrame, useBottomInset } from "../../components/ScreenFrame";
-import type {
-  MapBounds,
-  MapCircle,
-  MapViewProps,
-} from "../../device/MapViewProps";
+import type { MapBounds, MapViewProps } from "../../device/MapViewProps";
 import { MyLocationButton } from "../place/MyLocationButton";
 import { WHOLE_COUNTRY } from "../place/mapFocus";
 import { useActivitiesInRegion } from "./discoverQueries";
 import type { DiscoverViewProps } from "./discoverView";
 import { FoundActivityRow } from "./FoundActivityRow";
+import { activitiesUnderPin, districtAround } from "./mapChoices";
 import { RegionSummary } from "./RegionSummary";
 
 type DiscoverMapProps = DiscoverViewProps & {
   MapView: ComponentType<MapViewProps>;
 };
-
-/** The region goes to the server, so it is centred on a coarse grid and not on the user. */
-function districtAround({ lat, lng }: Point): MapCircle {
-  const coarse = (degrees: number) => Math.round(degrees * 10) / 10;
-  return { lat: coarse(lat), lng: coarse(lng), radiusM: 15_000 };
-}
 
 export function DiscoverMap({
   MapView,
@@ -40,7 +30,7 @@ export function DiscoverMap({
   const [selectedId, setSelectedId] = useState<string>();
   const inRegion = useActivitiesInRegion(search, region);
   const activities = inRegion.data?.activities ?? [];
-  const selected = activities.find(({ id }) => id === selectedId);
+  const selected = activitiesUnderPin(activities, selectedId);
 
   function select(activityId?: string): void {
     Keyboard.dismiss();
@@ -67,7 +57,7 @@ export function DiscoverMap({
         />
         <View
           pointerEvents="box-none"
-          className="absolute inset-x-4 top-3 items-end gap-2"
+          className="absolute inset-x-4 top-3 items-start gap-2"
         >
           <MyLocationButton
             onFound={(point) => setFocus(districtAround(point))}
@@ -76,17 +66,18 @@ export function DiscoverMap({
         {/* The margin leaves the map's own logo in sight, as its terms ask. */}
         <View
           pointerEvents="box-none"
-          className="absolute inset-x-4 mb-8 items-end gap-3"
+          className="absolute inset-x-4 mb-8 gap-3"
           style={{ bottom }}
         >
-          {viewSwitch}
-          <Card variant="flush" className="w-full">
-            {selected ? (
-              <FoundActivityRow activity={selected} />
-            ) : (
-              <RegionSummary query={inRegion} />
-            )}
-          </Card>
+          <View pointerEvents="box-none" className="items-end">
+            {viewSwitch}
+          </View>
+          <RowGroup>
+            {selected.map((activity) => (
+              <FoundActivityRow key={activity.id} activity={activity} />
+            ))}
+            {selected.length === 0 && <RegionSummary query={inRegion} />}
+          </RowGroup>
         </View>
       </View>
     </ScreenFrame>

@@ -7,13 +7,12 @@ import { Row } from "../../components/Row";
 import { KindTile } from "../activity/KindTile";
 
 export function FoundActivityRow({ activity }: { activity: FoundActivity }) {
-  const { t } = useTranslation("activity");
+  const { t } = useTranslation(["activity", "discover"]);
   const navigation = useNavigation();
   const facts = [
     formatKind(activity),
     t("members", { count: activity.memberCount }),
-    activity.visibility === "approval" &&
-      t("visibility.approval").toLowerCase(),
+    activity.visibility === "approval" && t("discover:byApproval"),
   ];
 
   return (

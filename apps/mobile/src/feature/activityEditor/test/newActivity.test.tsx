@@ -92,6 +92,25 @@ it("saves a second day at the first one's hour", async () => {
   expect(await screen.findByText("Po, Ne 9:00–10:00")).toBeOnTheScreen();
 });
 
+it("names a repeated rule until either of the two is changed", async () => {
+  async function setWeekday(rule: number, day: string) {
+    fireEvent.press(
+      screen.getAllByRole("button", { name: "Den v týdnu" })[rule],
+    );
+    await press(day);
+  }
+  await openEditor();
+  await press("Přidat další den");
+  await setWeekday(0, "Pátek");
+  await setWeekday(1, "Pátek");
+  await press("Vytvořit aktivitu");
+  const error = await screen.findByText("Pátek 9:00 už v rozvrhu je.");
+
+  await setWeekday(0, "Sobota");
+
+  expect(error).not.toBeOnTheScreen();
+});
+
 it("does not offer a child to show the activity in Discover", async () => {
   const child = await registerChild(server);
   await guardianDecides(server, "approved");

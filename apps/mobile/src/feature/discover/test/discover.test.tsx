@@ -89,3 +89,13 @@ it("opens an activity from its pin", async () => {
     await screen.findByRole("heading", { name: "Běžci Brno" }),
   ).toBeOnTheScreen();
 });
+
+it("shows both groups that share a spot from either pin", async () => {
+  await createActivity(await registerPerson(server), { name: "Mroži" });
+  await openDiscover();
+  await press("Mapa");
+
+  await press("Otužilci Braník");
+
+  expect(screen.getByText("Mroži")).toBeOnTheScreen();
+});
