@@ -2,9 +2,6 @@ import type { Point } from "@lednacek/domain/distance";
 import type { LocationAnswer } from "@lednacek/mobile/src/device/Device";
 import { boundsAround } from "@lednacek/mobile/src/device/mapBounds";
 
-/** The pin of the seed's cold-water club. */
-export const BRANIK: Point = { lat: 50.0368, lng: 14.4118 };
-
 export function northOf({ lat, lng }: Point, metres: number): Point {
   return { lat: boundsAround({ lat, lng, radiusM: metres }).north, lng };
 }

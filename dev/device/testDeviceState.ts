@@ -11,7 +11,8 @@ import type {
 } from "@lednacek/mobile/src/device/Device";
 import { Platform } from "react-native";
 
-import { BRANIK, fixAt } from "./positions";
+import { BRANIK } from "../seed/places";
+import { fixAt } from "./positions";
 
 /** What the phone and its user will say. A test assigns to these. */
 export type Answers = {

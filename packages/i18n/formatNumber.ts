@@ -25,11 +25,6 @@ export function formatTemperature(celsius: number): string {
   return `${formatNumber(celsius, 1)}${SPACE}°C`;
 }
 
-/** `+0,6 °C` */
-export function formatTemperatureChange(celsius: number): string {
-  return `${formatChange(celsius)}${SPACE}°C`;
-}
-
 /** `3,4 až 6,8 °C` */
 export function formatTemperatureRange(min: number, max: number): string {
   if (min === max) return formatTemperature(max);
@@ -62,13 +57,6 @@ export function formatDuration(seconds: number): string {
   const minutes = Math.floor(total / 60) % 60;
   if (hours === 0) return `${minutes}:${twoDigits(total % 60)}`;
   return `${hours}:${twoDigits(minutes)}:${twoDigits(total % 60)}`;
-}
-
-/** `+0:25`, `−1:10` or `0:00`. */
-export function formatDurationChange(seconds: number): string {
-  const size = roundedSize(seconds, 0);
-  if (size === 0) return formatDuration(0);
-  return (seconds > 0 ? "+" : MINUS) + formatDuration(size);
 }
 
 // toFixed alone rounds 4.35 down, because it is stored as 4.3499….

@@ -1,7 +1,7 @@
 import type { MapCircle } from "@lednacek/mobile/src/device/MapViewProps";
 import { useId } from "react";
 
-import { BRANIK } from "../positions";
+import { BRANIK } from "../../seed/places";
 import type { Projection } from "./mapProjection";
 
 const TILE = 600;

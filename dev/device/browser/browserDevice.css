@@ -69,7 +69,7 @@
 .device-zoom {
   position: absolute;
   top: 8px;
-  right: 8px;
+  left: 8px;
   display: grid;
   gap: 4px;
 }

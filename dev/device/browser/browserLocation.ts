@@ -1,8 +1,9 @@
 import type { Point } from "@lednacek/domain/distance";
 import type { LocationAnswer } from "@lednacek/mobile/src/device/Device";
 
+import { BRANIK } from "../../seed/places";
 import { makeStore } from "../channel";
-import { BRANIK, fixAt, northOf } from "../positions";
+import { fixAt, northOf } from "../positions";
 import { WHEREABOUTS_KEY } from "./storageKeys";
 
 export type LocationMode =

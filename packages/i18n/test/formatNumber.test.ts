@@ -4,12 +4,10 @@ import {
   formatChange,
   formatDistance,
   formatDuration,
-  formatDurationChange,
   formatMetres,
   formatNumber,
   formatPercent,
   formatTemperature,
-  formatTemperatureChange,
   formatTemperatureRange,
 } from "../formatNumber";
 
@@ -50,10 +48,6 @@ describe("temperatures", () => {
     expect(formatTemperature(celsius)).toBe(unbroken(text));
   });
 
-  it("signs a rise", () => {
-    expect(formatTemperatureChange(0.6)).toBe(unbroken("+0,6 °C"));
-  });
-
   it("names the unit once in a range", () => {
     expect(formatTemperatureRange(3.4, 6.8)).toBe("3,4 až 6,8\u00a0°C");
   });
@@ -86,13 +80,5 @@ describe("durations", () => {
     [3900, "1:05:00"],
   ])("writes %d seconds as %s", (seconds, text) => {
     expect(formatDuration(seconds)).toBe(text);
-  });
-
-  it.each([
-    [25, "+0:25"],
-    [-70, "−1:10"],
-    [0.2, "0:00"],
-  ])("writes a change of %d seconds as %s", (seconds, text) => {
-    expect(formatDurationChange(seconds)).toBe(text);
   });
 });

@@ -1,6 +1,6 @@
 import type { Point } from "@lednacek/domain/distance";
 
-export type MapPin = Point & { id: string; label: string };
+type MapPin = Point & { id: string; label: string };
 
 export type MapCircle = Point & { radiusM: number };
 
