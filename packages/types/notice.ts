@@ -18,8 +18,12 @@ export const noticeSchema = z.object({
 });
 export type NewNotice = z.infer<typeof noticeSchema>;
 
+const HIGHEST_CURSOR = 2 ** 31 - 1;
+
 export const noticePageSchema = z.object({
-  cursor: wholeNumberSchema({ min: 1, max: 2 ** 31 - 1 }).optional(),
+  cursor: wholeNumberSchema({ min: 1, max: HIGHEST_CURSOR }).default(
+    HIGHEST_CURSOR,
+  ),
 });
 
 export const readMarkerSchema = z.object({ noticeId: idSchema });

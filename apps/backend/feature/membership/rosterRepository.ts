@@ -1,15 +1,15 @@
 import { memberships } from "@lednacek/drizzle/schema/memberships";
 import { users } from "@lednacek/drizzle/schema/users";
-import { and, eq, inArray, type SQL } from "drizzle-orm";
+import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
-import { inCzechOrder } from "../../infra/database/queryTools";
-import { isActiveUser } from "../account/userRepository";
+import { inCzechOrder, once } from "../../infra/database/queryTools";
+import { independentIfBornBy, isActiveUser } from "../account/userRepository";
 import type { MembershipKey } from "./membershipRepository";
 
 /** An activity's members and applicants, as far as others may see them. */
 export function makeRosterRepository(database: Database) {
-  function selectPeople(activityId: string, now: Date, condition?: SQL) {
+  function selectPeople(condition?: SQL) {
     return database
       .select({
         userId: users.id,
@@ -24,37 +24,36 @@ export function makeRosterRepository(database: Database) {
       .innerJoin(users, eq(users.id, memberships.userId))
       .where(
         and(
-          eq(memberships.activityId, activityId),
+          eq(memberships.activityId, sql.placeholder("activityId")),
           inArray(memberships.state, ["active", "pending"]),
-          isActiveUser(now),
+          isActiveUser(sql.placeholder("bornBy")),
           condition,
         ),
       );
   }
 
+  const listQuery = once(() =>
+    selectPeople()
+      .orderBy(inCzechOrder(users.displayName), users.id)
+      .prepare("list_members_and_applicants"),
+  );
+
+  async function findWhere(condition: SQL, activityId: string, now: Date) {
+    const [person] = await selectPeople(condition).execute({
+      activityId,
+      bornBy: independentIfBornBy(now),
+    });
+    return person;
+  }
+
   return {
     list: (activityId: string, now: Date) =>
-      selectPeople(activityId, now).orderBy(
-        inCzechOrder(users.displayName),
-        users.id,
-      ),
+      listQuery().execute({ activityId, bornBy: independentIfBornBy(now) }),
 
-    async find({ activityId, userId }: MembershipKey, now: Date) {
-      const [person] = await selectPeople(
-        activityId,
-        now,
-        eq(users.id, userId),
-      );
-      return person;
-    },
+    find: ({ activityId, userId }: MembershipKey, now: Date) =>
+      findWhere(eq(users.id, userId), activityId, now),
 
-    async findOwner(activityId: string, now: Date) {
-      const [owner] = await selectPeople(
-        activityId,
-        now,
-        eq(memberships.role, "owner"),
-      );
-      return owner;
-    },
+    findOwner: (activityId: string, now: Date) =>
+      findWhere(eq(memberships.role, "owner"), activityId, now),
   };
 }

@@ -1,10 +1,11 @@
 import { memberships } from "@lednacek/drizzle/schema/memberships";
 import { notices } from "@lednacek/drizzle/schema/notices";
 import { users } from "@lednacek/drizzle/schema/users";
-import { and, desc, eq, lt, type SQL } from "drizzle-orm";
+import { and, desc, eq, lt, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
-import { isActiveUser } from "../account/userRepository";
+import { once } from "../../infra/database/queryTools";
+import { independentIfBornBy, isActiveUser } from "../account/userRepository";
 import type { MembershipKey } from "../membership/membershipRepository";
 import { isShownNotice, isUnreadNotice } from "./readMarkerRepository";
 
@@ -19,11 +20,8 @@ export type ShownNotice = {
 };
 
 export function makeNoticeRepository(database: Database) {
-  function selectShown(
-    { activityId, userId }: MembershipKey,
-    now: Date,
-    condition: SQL | undefined,
-  ) {
+  function selectShown(condition: SQL) {
+    const activityId = sql.placeholder("activityId");
     return database
       .select({
         notice: notices,
@@ -35,24 +33,35 @@ export function makeNoticeRepository(database: Database) {
         memberships,
         and(
           eq(memberships.activityId, activityId),
-          eq(memberships.userId, userId),
+          eq(memberships.userId, sql.placeholder("userId")),
         ),
       )
-      .leftJoin(users, and(eq(users.id, notices.authorId), isActiveUser(now)))
+      .leftJoin(
+        users,
+        and(
+          eq(users.id, notices.authorId),
+          isActiveUser(sql.placeholder("bornBy")),
+        ),
+      )
       .where(and(eq(notices.activityId, activityId), isShownNotice, condition));
   }
+
+  const pageQuery = once(() =>
+    selectShown(lt(notices.serial, sql.placeholder("before")))
+      .orderBy(desc(notices.serial))
+      .limit(sql.placeholder("limit"))
+      .prepare("list_notices"),
+  );
 
   return {
     /** Newest first. */
     listShown(
       reader: MembershipKey,
-      page: { before?: number; limit: number },
+      page: { before: number; limit: number },
       now: Date,
     ): Promise<ShownNotice[]> {
-      const isOlder = page.before ? lt(notices.serial, page.before) : undefined;
-      return selectShown(reader, now, isOlder)
-        .orderBy(desc(notices.serial))
-        .limit(page.limit);
+      const bornBy = independentIfBornBy(now);
+      return pageQuery().execute({ ...reader, ...page, bornBy });
     },
 
     async findShown(
@@ -60,7 +69,10 @@ export function makeNoticeRepository(database: Database) {
       id: string,
       now: Date,
     ): Promise<ShownNotice | undefined> {
-      const [shown] = await selectShown(reader, now, eq(notices.id, id));
+      const [shown] = await selectShown(eq(notices.id, id)).execute({
+        ...reader,
+        bornBy: independentIfBornBy(now),
+      });
       return shown;
     },
 

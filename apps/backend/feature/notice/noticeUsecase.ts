@@ -74,7 +74,7 @@ export function makeNoticeUsecase({ database, clock }: Dependencies) {
   }
 
   return {
-    async list(key: MembershipKey, cursor?: number): Promise<NoticePage> {
+    async list(key: MembershipKey, cursor: number): Promise<NoticePage> {
       const reader = requireMember(
         await access.find(key.activityId, key.userId),
       );

@@ -1,4 +1,5 @@
 import { addMember, createClub } from "@lednacek/dev/testing/clubs";
+import { growClub } from "@lednacek/dev/testing/largeClub";
 import { memberPath, rolesByName } from "@lednacek/dev/testing/members";
 import { expect, it } from "vitest";
 
@@ -8,6 +9,7 @@ import {
   changeUser,
   PENDING_CHILD,
 } from "../../../test/changeUser";
+import { countQueries } from "../../../test/countQueries";
 import { serverForTests } from "../../../test/serverForTests";
 
 const server = serverForTests();
@@ -92,4 +94,11 @@ it("shows an ordinary member no requests", async () => {
   const list = await member.get(`/activities/${activity.id}/members`);
 
   expect(list.body.requests).toEqual([]);
+});
+
+it("lists 500 members with three queries", async () => {
+  const { owner, activity } = await createClub(server);
+  await growClub(server.dependencies.database, activity.id);
+
+  expect(await countQueries(() => rolesByName(owner, activity))).toBe(3);
 });

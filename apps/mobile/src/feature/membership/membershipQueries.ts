@@ -45,7 +45,7 @@ export function useLeave(activityId: string) {
  * Stays pending until the list is reloaded. It reloads after a refusal too, which usually means
  * that another administrator was quicker.
  */
-function useMemberChange<Change>(
+function useListMutation<Change>(
   mutationFn: (change: Change) => Promise<unknown>,
 ) {
   const queryClient = useQueryClient();
@@ -59,7 +59,7 @@ function useMemberChange<Change>(
 
 export function useDecideRequest(activityId: string) {
   const api = useApi();
-  return useMemberChange(
+  return useListMutation(
     ({
       userId,
       decision,
@@ -72,21 +72,21 @@ export function useDecideRequest(activityId: string) {
 
 export function useChangeRole(activityId: string) {
   const api = useApi();
-  return useMemberChange(({ userId, role }: RoleChange & { userId: string }) =>
+  return useListMutation(({ userId, role }: RoleChange & { userId: string }) =>
     api.put(`/activities/${activityId}/members/${userId}/role`, { role }),
   );
 }
 
 export function useRemoveMember(activityId: string) {
   const api = useApi();
-  return useMemberChange((userId: string) =>
+  return useListMutation((userId: string) =>
     api.delete(`/activities/${activityId}/members/${userId}`),
   );
 }
 
 export function useTransferOwnership(activityId: string) {
   const api = useApi();
-  return useMemberChange((userId: string) =>
+  return useListMutation((userId: string) =>
     api.post(`/activities/${activityId}/transfer`, { userId }),
   );
 }

@@ -11,50 +11,37 @@ import {
 
 type Change = "promote" | "demote" | "transfer" | "remove";
 
-export function useMemberChanges(
-  activityId: string,
-): Record<Change, (member: Member) => void> {
+/** Asks first where the change takes something away, and says how it went. */
+export function useMemberChanges(activityId: string) {
   const { t } = useTranslation("membership");
   const { dialogs } = useDevice();
   const changeRole = useChangeRole(activityId);
   const transferOwnership = useTransferOwnership(activityId);
   const removeMember = useRemoveMember(activityId);
 
-  const confirm = (change: Exclude<Change, "promote">, member: Member) =>
+  const requests: Record<Change, (userId: string) => Promise<unknown>> = {
+    promote: (userId) => changeRole.mutateAsync({ userId, role: "admin" }),
+    demote: (userId) => changeRole.mutateAsync({ userId, role: "member" }),
+    transfer: transferOwnership.mutateAsync,
+    remove: removeMember.mutateAsync,
+  };
+
+  const confirm = (change: Exclude<Change, "promote">, name: string) =>
     dialogs.confirm({
       title: t(`${change}.title`),
-      message: t(`${change}.message`, { name: member.displayName }),
+      message: t(`${change}.message`, { name }),
       confirmLabel: t(`${change}.confirm`),
       destructive: true,
     });
 
-  const feedback = (change: Change, member: Member) => ({
-    onSuccess: () =>
-      showToast(t(`${change}.done`, { name: member.displayName })),
-    onError: showFailure,
-  });
-
-  return {
-    promote(member) {
-      changeRole.mutate(
-        { userId: member.userId, role: "admin" },
-        feedback("promote", member),
-      );
-    },
-    async demote(member) {
-      if (!(await confirm("demote", member))) return;
-      changeRole.mutate(
-        { userId: member.userId, role: "member" },
-        feedback("demote", member),
-      );
-    },
-    async transfer(member) {
-      if (!(await confirm("transfer", member))) return;
-      transferOwnership.mutate(member.userId, feedback("transfer", member));
-    },
-    async remove(member) {
-      if (!(await confirm("remove", member))) return;
-      removeMember.mutate(member.userId, feedback("remove", member));
-    },
+  return async (change: Change, member: Member): Promise<void> => {
+    const name = member.displayName;
+    if (change !== "promote" && !(await confirm(change, name))) return;
+    try {
+      await requests[change](member.userId);
+      showToast(t(`${change}.done`, { name }));
+    } catch (error) {
+      showFailure(error);
+    }
   };
 }

@@ -20,7 +20,7 @@ export function useMemberMenu(
   const { t } = useTranslation(["membership", "report"]);
   const navigation = useNavigation();
   const showMenu = useMenu();
-  const changes = useMemberChanges(activityId);
+  const makeChange = useMemberChanges(activityId);
   const ownId = useUser()?.id;
 
   function actionsFor(
@@ -36,7 +36,7 @@ export function useMemberMenu(
           description: t("promote.description"),
           icon: ShieldCheck,
           saves: true,
-          onPress: () => changes.promote(member),
+          onPress: () => makeChange("promote", member),
         },
       canManage &&
         member.role === "admin" && {
@@ -44,7 +44,7 @@ export function useMemberMenu(
           description: t("demote.description"),
           icon: ShieldOff,
           saves: true,
-          onPress: () => changes.demote(member),
+          onPress: () => makeChange("demote", member),
         },
       role === "owner" &&
         isOther && {
@@ -52,25 +52,28 @@ export function useMemberMenu(
           description: t("transfer.description"),
           icon: KeyRound,
           saves: true,
-          onPress: () => changes.transfer(member),
+          onPress: () => makeChange("transfer", member),
         },
       isOther && {
         label: t("report:title.member"),
+        description: t("report:goesToOperator"),
         icon: Flag,
         onPress: () =>
           navigation.navigate("Report", {
             activityId,
             subject: "member",
             subjectId: member.userId,
+            subjectName: member.displayName,
           }),
       },
       canManage &&
         isOther && {
           label: t("remove.label"),
+          description: t("remove.description"),
           icon: UserMinus,
           danger: true,
           saves: true,
-          onPress: () => changes.remove(member),
+          onPress: () => makeChange("remove", member),
         },
     ];
   }

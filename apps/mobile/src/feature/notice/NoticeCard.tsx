@@ -39,7 +39,6 @@ export function NoticeCard({ notice, today, onOpenMenu }: NoticeCardProps) {
             {formatDayAndTime(notice.sentAt, today)}
           </Text>
         </View>
-        {notice.unread && <Badge tone="attention" label={t("unread")} />}
         {onOpenMenu && (
           <IconButton
             icon={Ellipsis}
@@ -51,9 +50,12 @@ export function NoticeCard({ notice, today, onOpenMenu }: NoticeCardProps) {
         )}
       </View>
       <View className="gap-1">
-        <Text role="heading" variant="lead" weight="bold">
-          {title}
-        </Text>
+        <View className="flex-row items-start gap-3">
+          <Text role="heading" variant="lead" weight="bold" className="flex-1">
+            {title}
+          </Text>
+          {notice.unread && <Badge tone="attention" label={t("unread")} />}
+        </View>
         <Text selectable>{notice.body}</Text>
       </View>
     </Card>

@@ -7,12 +7,16 @@ import { SubmitButton } from "../../components/form/SubmitButton";
 import { TextField } from "../../components/form/TextField";
 import { Note } from "../../components/Note";
 import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/routes";
+import { useActivity } from "../activity/activityQueries";
 import { useNoticeForm } from "./useNoticeForm";
 
 export function NoticeComposerScreen({ route }: ScreenProps<"NoticeComposer">) {
   const { t } = useTranslation("notice");
-  const { form, submission } = useNoticeForm(route.params.activityId);
+  const { activityId } = route.params;
+  const { data: activity } = useActivity(activityId);
+  const { form, submission } = useNoticeForm(activityId);
 
   return (
     <Screen
@@ -24,6 +28,11 @@ export function NoticeComposerScreen({ route }: ScreenProps<"NoticeComposer">) {
         />
       }
     >
+      {activity && (
+        <Text role="heading" variant="heading">
+          {activity.name}
+        </Text>
+      )}
       <TextField
         form={form}
         name="title"

@@ -43,6 +43,7 @@ export function useNoticeMenu(activityId: string, isAdministrator: boolean) {
             activityId,
             subject: "notice",
             subjectId: notice.id,
+            subjectName: notice.title,
           }),
       },
       isAdministrator && {

@@ -12,12 +12,7 @@ export function PushOffer() {
   if (usePushPermission() !== "undetermined") return null;
 
   return (
-    <Note
-      tone="brand"
-      icon={BellRing}
-      title={t("offer.title")}
-      text={t("offer.text")}
-    >
+    <Note tone="brand" icon={BellRing} text={t("offer.text")}>
       <Button
         variant="link"
         label={t("offer.allow")}

@@ -9,10 +9,12 @@ import { SubmitButton } from "../../components/form/SubmitButton";
 import { TextField } from "../../components/form/TextField";
 import { Note } from "../../components/Note";
 import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/routes";
 import { useReportForm } from "./useReportForm";
 
 export function ReportScreen({ route }: ScreenProps<"Report">) {
+  const { subjectName } = route.params;
   const { t } = useTranslation("report");
   const { form, submission } = useReportForm(route.params);
   const reasons = REPORT_REASONS.map((value) => ({
@@ -23,6 +25,11 @@ export function ReportScreen({ route }: ScreenProps<"Report">) {
 
   return (
     <Screen footer={<SubmitButton label={t("send")} submission={submission} />}>
+      {subjectName && (
+        <Text role="heading" variant="heading">
+          {subjectName}
+        </Text>
+      )}
       <Note tone="brand" icon={LockKeyhole} text={t("intro")} />
       <ChoiceField
         form={form}

@@ -10,13 +10,24 @@ import { showToast } from "../../components/toast";
 import type { Routes } from "../../navigation/routes";
 import { useSendReport } from "./reportQueries";
 
-export function useReportForm({ activityId, ...reported }: Routes["Report"]) {
+export function useReportForm({
+  activityId,
+  subject,
+  subjectId,
+  invitation,
+}: Routes["Report"]) {
   const { t } = useTranslation("report");
   const navigation = useNavigation();
   const sendReport = useSendReport(activityId);
   const form = useForm({
     resolver: zodResolver(reportSchema),
-    defaultValues: { ...reported, reason: undefined, details: "" },
+    defaultValues: {
+      subject,
+      subjectId,
+      invitation,
+      reason: undefined,
+      details: "",
+    },
   });
   useLeaveGuard(form);
 
