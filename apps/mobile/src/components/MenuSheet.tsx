@@ -7,7 +7,7 @@ import { type Glyph, Icon } from "./Icon";
 import { ROW_LAYOUT, RowContent } from "./Row";
 import { SheetPanel } from "./SheetPanel";
 
-export type MenuAction = {
+type MenuAction = {
   label: string;
   onPress: () => void;
   description?: string;
