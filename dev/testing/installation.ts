@@ -1,0 +1,47 @@
+import { randomUUID } from "node:crypto";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+import { connect } from "@lednacek/backend/infra/database/database";
+import { migrateDatabase } from "@lednacek/backend/infra/database/migrateDatabase";
+import { pino } from "pino";
+
+import {
+  createDatabase,
+  dropDatabase,
+  siblingDatabaseUrl,
+} from "../server/databases";
+import { startMailbox } from "../services/mailbox";
+
+/** What an operator prepares for the production server: a database, a folder and a mail server. */
+export async function prepareInstallation({ migrated = true } = {}) {
+  const databaseUrl = siblingDatabaseUrl(
+    `lednacek_test_${randomUUID().slice(0, 8)}`,
+  );
+  const logger = pino({ enabled: false });
+  const database = connect(databaseUrl, logger);
+  await createDatabase(databaseUrl);
+  if (migrated) await migrateDatabase(database, logger);
+
+  const photoDirectory = await mkdtemp(join(tmpdir(), "lednacek-photos-"));
+  const mailbox = await startMailbox({ smtpPort: 0, webPort: 0 });
+
+  return {
+    database,
+    settings: {
+      DATABASE_URL: databaseUrl,
+      HOST: "127.0.0.1",
+      PORT: "0",
+      PUBLIC_URL: "https://lednacek.example",
+      SMTP_URL: mailbox.smtpUrl,
+      MAIL_FROM: "lednacek@example.com",
+      PHOTO_DIR: photoDirectory,
+    },
+    async remove(): Promise<void> {
+      await Promise.all([mailbox.close(), database.$client.end()]);
+      await dropDatabase(databaseUrl);
+      await rm(photoDirectory, { recursive: true });
+    },
+  };
+}
