@@ -5,8 +5,8 @@ import { invalid } from "../../refusal";
 
 type EncodedPhoto = { bytes: Uint8Array; width: number; height: number };
 
-const MAX_MEGAPIXELS = 16;
-const LONGER_SIDE = 2048;
+// The app sends at most 1920 × 1920. Unpacking a camera's original can take hundreds of megabytes.
+const MAX_MEGAPIXELS = 4;
 // JPEG, PNG and WebP. sharp reads more, SVG for one, so nothing else is shown to it.
 const PHOTO_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 
@@ -29,12 +29,9 @@ async function reencode(original: Buffer): Promise<EncodedPhoto> {
 
   const { data, info } = await image
     .rotate()
-    .resize(LONGER_SIDE, LONGER_SIDE, {
-      fit: "inside",
-      withoutEnlargement: true,
-    })
     .flatten({ background: "white" })
-    .jpeg({ quality: 82 })
+    // Optimised coding would hold the whole photo in memory.
+    .jpeg({ quality: 82, optimiseCoding: false })
     .toBuffer({ resolveWithObject: true })
     .catch(refuseAsNoPhoto);
   return { bytes: data, width: info.width, height: info.height };

@@ -10,7 +10,7 @@ import type { SignedInContext } from "../../middleware/signedIn";
 import { validate } from "../../middleware/validate";
 import { makePhotoUsecase } from "./photoUsecase";
 
-const MAX_MEGABYTES = 6;
+const MAX_MEGABYTES = 4;
 
 const uploadSchema = z.object({ [PHOTO_PART]: z.file(t("photo:missing")) });
 

@@ -3,6 +3,7 @@ import {
   EARLIEST_ENTRY_DATE,
   MAX_NOTE_LENGTH,
 } from "@lednacek/types/diary";
+import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -22,7 +23,9 @@ import { PlaceField } from "./PlaceField";
 import { TemperatureFields } from "./TemperatureFields";
 import { useEntryEditor } from "./useEntryEditor";
 
-export function EntryEditor({ entry }: { entry?: DiaryEntry }) {
+type EntryEditorProps = { entry?: DiaryEntry; header?: ReactNode };
+
+export function EntryEditor({ entry, header }: EntryEditorProps) {
   const { t } = useTranslation(["diary", "common"]);
   const { form, photos, submission, allowLeaving, today } =
     useEntryEditor(entry);
@@ -40,6 +43,7 @@ export function EntryEditor({ entry }: { entry?: DiaryEntry }) {
       }
     >
       {entry && <DeleteEntryButton entry={entry} onDeleted={allowLeaving} />}
+      {header}
       <Controller
         control={form.control}
         name="type"

@@ -1,6 +1,7 @@
 import { QueryScreen } from "../../../components/QueryScreen";
 import type { ScreenProps } from "../../../navigation/routes";
 import { useEntry, useImportedEntry } from "../diaryQueries";
+import { SafetyNote } from "../SafetyNote";
 import { EntryEditor } from "./EntryEditor";
 
 export function EntryEditorScreen({
@@ -20,11 +21,12 @@ function SavedEntryEditor({ entryId }: { entryId: string }) {
   );
 }
 
+/** Opened straight after a check-in, which can be somebody's first use of the diary. */
 function SessionEntryEditor({ sessionId }: { sessionId: string }) {
   const query = useImportedEntry(sessionId);
   return (
     <QueryScreen query={query}>
-      {(entry) => <EntryEditor entry={entry} />}
+      {(entry) => <EntryEditor entry={entry} header={<SafetyNote />} />}
     </QueryScreen>
   );
 }

@@ -20,6 +20,7 @@ export function TemperatureFields({ form }: { form: EntryForm }) {
           name="waterC"
           label={t("field.waterC")}
           next="airC"
+          className="flex-1"
         />
         <TemperatureField
           form={form}
@@ -27,6 +28,7 @@ export function TemperatureFields({ form }: { form: EntryForm }) {
           label={t("field.airC")}
           next="minutes"
           onEdit={forecast.markAsTyped}
+          className="flex-1"
         />
       </View>
       <View className="flex-row-reverse flex-wrap justify-between gap-x-3">

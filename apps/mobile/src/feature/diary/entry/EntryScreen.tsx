@@ -6,6 +6,7 @@ import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { HeaderButtons } from "../../../components/HeaderButtons";
 import { IconButton } from "../../../components/IconButton";
+import { LoadFailure } from "../../../components/LoadFailure";
 import { QueryScreen } from "../../../components/QueryScreen";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
@@ -58,6 +59,9 @@ export function EntryScreen({ route, navigation }: ScreenProps<"Entry">) {
             <PhotoGallery photoIds={entry.photoIds} />
           )}
           <EntryMeasures entry={entry} comparison={entry.comparison} />
+          {query.error && !entry.comparison && (
+            <LoadFailure error={query.error} onRetry={query.refetch} />
+          )}
         </Screen>
       )}
     </QueryScreen>

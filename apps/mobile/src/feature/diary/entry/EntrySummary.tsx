@@ -23,11 +23,9 @@ export function EntrySummary({ entry }: { entry: DiaryEntry }) {
     <Card variant="deep" className="gap-1">
       <View className="flex-row items-center gap-2">
         <Icon icon={entryTypeIcons[entry.type]} tone="mutedOnDeep" />
-        {entry.placeName !== null && (
-          <Text variant="label" tone="mutedOnDeep" className="flex-1">
-            {typeName}
-          </Text>
-        )}
+        <Text variant="label" tone="mutedOnDeep" className="flex-1">
+          {entry.placeName ? typeName : t("entry.noPlace")}
+        </Text>
       </View>
       <Text role="heading" variant="title" tone="onDeep">
         {entry.placeName ?? typeName}

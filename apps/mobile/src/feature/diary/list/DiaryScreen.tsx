@@ -26,7 +26,7 @@ export function DiaryScreen() {
             <LockedDiary />
           </Screen>
         ) : (
-          <EntryList status={status} />
+          <EntryList canWrite={status.access === "open"} />
         )
       }
     </QueryScreen>

@@ -1,7 +1,7 @@
 import { datePart } from "@lednacek/domain/calendarDate";
 import type { EntryType } from "@lednacek/domain/vocabulary";
 import { formatMonth } from "@lednacek/i18n/formatDate";
-import type { DiaryEntry, DiaryStatus } from "@lednacek/types/diary";
+import type { DiaryEntry } from "@lednacek/types/diary";
 import { useNavigation } from "@react-navigation/native";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
@@ -15,20 +15,19 @@ import { SectionTitle } from "../../../components/SectionTitle";
 import { StreakCard } from "../../statistics/StreakCard";
 import { useEntries } from "../diaryQueries";
 import { entryTypeOptions } from "../entryTypes";
+import { SafetyNote } from "../SafetyNote";
 import { DiaryHeaderButtons } from "./DiaryHeaderButtons";
 import { EntryRow } from "./EntryRow";
 import { NoEntries } from "./NoEntries";
 import { ReadOnlyNote } from "./ReadOnlyNote";
 import { RecheckButton } from "./RecheckButton";
-import { SafetyNote } from "./SafetyNote";
 
-export function EntryList({ status }: { status: DiaryStatus }) {
+export function EntryList({ canWrite }: { canWrite: boolean }) {
   const { t } = useTranslation("diary");
   const { navigate } = useNavigation();
   const today = datePart(usePragueNow());
   const [type, setType] = useState<EntryType | null>(null);
   const entries = useEntries(type);
-  const canWrite = status.access === "open";
 
   // The newest month's title stands in the header, beside the re-check button.
   const newestMonth = formatMonth(entries.data?.[0]?.at ?? today);
@@ -52,7 +51,7 @@ export function EntryList({ status }: { status: DiaryStatus }) {
         header={
           <>
             {!canWrite && <ReadOnlyNote />}
-            {!status.safetyNoteRead && <SafetyNote />}
+            <SafetyNote />
             <StreakCard type={type ?? undefined} />
             <ChipGroup<EntryType | null>
               scrolls

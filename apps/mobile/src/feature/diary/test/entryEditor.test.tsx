@@ -1,3 +1,4 @@
+import { testPhoto } from "@lednacek/dev/device/testPhoto";
 import { checkIn, createClub } from "@lednacek/dev/testing/clubs";
 import {
   addEntry,
@@ -120,9 +121,11 @@ it("takes a feeling back with a second tap", async () => {
 it("adds a water temperature recorded meanwhile to what is being typed", async () => {
   const { owner, member, session } = await createClub(server);
   await checkIn(member, session);
-  await openDiary(server, member);
+  await openDiary(server, member, { photos: [testPhoto()] });
   await press(/Doplnit/);
   await fill("Poznámka", "Mlha");
+  await press("Přidat fotku");
+  await screen.findByLabelText("Odebrat fotku 1");
 
   await owner.put(`/sessions/${session.id}/water`, { waterC: 2.8 });
   await returnFromBackground();
@@ -130,7 +133,7 @@ it("adds a water temperature recorded meanwhile to what is being typed", async (
   await saveEntry();
 
   expect(await entriesOf(member)).toMatchObject([
-    { waterC: 2.8, note: "Mlha" },
+    { waterC: 2.8, note: "Mlha", photoIds: [expect.any(String)] },
   ]);
 });
 

@@ -2,21 +2,24 @@ import Check from "lucide-react-native/icons/check";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../../components/Button";
-import { Note } from "../../../components/Note";
-import { showFailure } from "../../../components/toast";
-import { useMarkSafetyNoteRead } from "../diaryQueries";
+import { Button } from "../../components/Button";
+import { Note } from "../../components/Note";
+import { showFailure } from "../../components/toast";
+import { useDiaryStatus, useMarkSafetyNoteRead } from "./diaryQueries";
 
+/** Shown until the user has acknowledged it, on any of their phones. */
 export function SafetyNote() {
-  const { t } = useTranslation("diary");
+  const { t } = useTranslation(["diary", "activity"]);
   const markRead = useMarkSafetyNoteRead();
+  const status = useDiaryStatus().data;
+  if (!status || status.safetyNoteRead) return null;
 
   return (
     <Note
       tone="brand"
       icon={LifeBuoy}
       title={t("safety.title")}
-      text={t("safety.text")}
+      text={t("activity:detail.safety")}
     >
       <Button
         saves
