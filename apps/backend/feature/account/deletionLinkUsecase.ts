@@ -20,10 +20,11 @@ export function makeDeletionLinkUsecase({
   return {
     async send(email: string, network: string): Promise<void> {
       await limit.spend(email, network);
-      const user = await makeUserRepository(database).findByEmail(email);
-      if (!user) return;
-
       await database.transaction(async (transaction) => {
+        const users = makeUserRepository(transaction);
+        const user = await users.lockAndFindByEmail(email);
+        if (!user) return;
+
         const links = makeMailedLinkRepository(transaction);
         const expiresAt = addMinutes(clock(), LINK_LIFETIME_MIN);
         const token = await links.issue(user.id, "deletion", expiresAt);

@@ -30,6 +30,15 @@ export function makeUserRepository(database: Database) {
     return user;
   }
 
+  async function lockWhere(condition: SQL): Promise<UserRow | undefined> {
+    const [user] = await database
+      .select()
+      .from(users)
+      .where(condition)
+      .for("update");
+    return user;
+  }
+
   const findByIdQuery = once(() =>
     database
       .select()
@@ -49,14 +58,8 @@ export function makeUserRepository(database: Database) {
       findWhere(eq(users.googleSubject, subject)),
 
     /** Changes to one account take turns: call this first in each transaction that makes one. */
-    async lockAndFind(id: string): Promise<UserRow | undefined> {
-      const [user] = await database
-        .select()
-        .from(users)
-        .where(eq(users.id, id))
-        .for("update");
-      return user;
-    },
+    lockAndFind: (id: string) => lockWhere(eq(users.id, id)),
+    lockAndFindByEmail: (email: string) => lockWhere(eq(users.email, email)),
 
     async update(id: string, changes: Partial<UserRow>): Promise<void> {
       await database.update(users).set(changes).where(eq(users.id, id));

@@ -39,8 +39,8 @@ async function resetIfCodeMatches(
 ): Promise<SignedIn | undefined> {
   const users = makeUserRepository(transaction);
   const codes = makeResetCodeRepository(transaction);
-  const user = await users.findByEmail(email);
-  if (!user || !(await users.lockAndFind(user.id))) return undefined;
+  const user = await users.lockAndFindByEmail(email);
+  if (!user) return undefined;
   if ((await codes.spendTry(user.id, now)) !== hashToken(code))
     return undefined;
 
@@ -61,11 +61,12 @@ export function makeResetUsecase({ database, clock }: Dependencies) {
   return {
     async sendCode(email: string, network: string): Promise<void> {
       await mailLimit.spend(email, network);
-      const user = await makeUserRepository(database).findByEmail(email);
-      if (!user) return;
-
-      const code = randomCode();
       await database.transaction(async (transaction) => {
+        const users = makeUserRepository(transaction);
+        const user = await users.lockAndFindByEmail(email);
+        if (!user) return;
+
+        const code = randomCode();
         await makeResetCodeRepository(transaction).replace({
           userId: user.id,
           codeHash: hashToken(code),

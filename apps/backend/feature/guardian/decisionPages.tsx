@@ -43,7 +43,7 @@ export function closedLinkPage({ state }: ClosedLink): Page {
     content: (
       <>
         <p>{t(`guardian:closed.${state}.body`)}</p>
-        <p class="card">{t("guardian:closed.next")}</p>
+        <p class="card">{t(`guardian:closed.${state}.next`)}</p>
       </>
     ),
   };

@@ -58,5 +58,9 @@ export function runDueJobs(
   jobs: Job[],
   dependencies: Dependencies,
 ): Promise<void> {
-  return runOnce(workerOptions(jobs, dependencies));
+  return runOnce({
+    ...workerOptions(jobs, dependencies),
+    // Only with batching does the worker wait until each job's outcome is written down.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  });
 }

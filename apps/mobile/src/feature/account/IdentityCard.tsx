@@ -21,7 +21,12 @@ export function IdentityCard({ user }: { user: User }) {
         <Avatar name={user.displayName} large />
         <View className="flex-1">
           <Text variant="heading">{user.displayName}</Text>
-          <Text variant="caption" tone="muted">
+          <Text
+            variant="caption"
+            tone="muted"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
             {user.email}
           </Text>
         </View>

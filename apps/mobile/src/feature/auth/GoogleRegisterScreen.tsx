@@ -20,7 +20,9 @@ export function GoogleRegisterScreen({ route }: ScreenProps<"GoogleRegister">) {
         <SubmitButton label={t("register.submit")} submission={submission} />
       }
     >
-      <Text tone="muted">{t("google.lastStep")}</Text>
+      <Text tone="muted" className="mb-2">
+        {t("google.lastStep")}
+      </Text>
       <NameField form={form} name="displayName" returnKeyType="done" />
       <FormProvider {...form}>
         <AgeFields onSubmit={submission.submit} />

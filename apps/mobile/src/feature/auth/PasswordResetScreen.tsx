@@ -30,7 +30,9 @@ export function PasswordResetScreen({
     <Screen
       footer={<SubmitButton label={t("reset.send")} submission={submission} />}
     >
-      <Text tone="muted">{t("reset.intro")}</Text>
+      <Text tone="muted" className="mb-2">
+        {t("reset.intro")}
+      </Text>
       <EmailField
         form={form}
         name="email"

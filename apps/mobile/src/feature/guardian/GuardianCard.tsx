@@ -29,7 +29,7 @@ export function GuardianCard({ user }: { user: User }) {
           label={t(`state.${guardianState}`)}
         />
       </View>
-      <Text variant="strong">{guardianContact}</Text>
+      <Text>{guardianContact}</Text>
     </Card>
   );
 }
