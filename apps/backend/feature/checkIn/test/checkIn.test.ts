@@ -10,6 +10,7 @@ import { registerPerson } from "@lednacek/dev/testing/people";
 import { attendances } from "@lednacek/drizzle/schema/sessions";
 import { expect, it } from "vitest";
 
+import { countQueries } from "../../../test/countQueries";
 import { serverForTests } from "../../../test/serverForTests";
 
 const server = serverForTests();
@@ -153,4 +154,23 @@ it("answers 404 for an address that is no session's", async () => {
   const { member } = await createClub(server);
 
   expect((await member.post("/sessions/sobota/checkin", PIN)).status).toBe(404);
+});
+
+it("keeps a check-in that races an edit of the schedule", async () => {
+  const { owner, member, activity, session } = await createClub(server);
+  const rules = [{ weekday: 3, startTime: "17:30", durationMin: 60 }];
+
+  const [edit, result] = await Promise.all([
+    owner.put(`/activities/${activity.id}`, activityFields({ rules })),
+    checkIn(member, session),
+  ]);
+
+  expect([edit.status, result.outcome]).toEqual([200, "confirmed"]);
+  expect(await countAttendances()).toBe(1);
+});
+
+it("takes three queries, the sign-in and the diary draft included", async () => {
+  const { member, session } = await createClub(server);
+
+  expect(await countQueries(() => checkIn(member, session))).toBe(3);
 });

@@ -28,7 +28,7 @@ export function GridMember({ row, columns, offset }: GridMemberProps) {
           accessible
           aria-label={t("spokenRow", { name, attended, held })}
           accessibilityHint={isFormer ? t("former") : undefined}
-          className="flex-row items-center gap-1"
+          className="flex-row items-center gap-2"
         >
           <View className="flex-1">
             <Text

@@ -25,7 +25,7 @@ export function CheckInCard({ activity, now }: CheckInCardProps) {
   const session = sessionToOffer(activity.sessions, new Date(now));
   if (!session) return null;
   if (session.attended)
-    return <ConfirmedCard activityId={activity.id} session={session} />;
+    return <ConfirmedCard activityId={activity.id} sessionId={session.id} />;
 
   const { startsAt, endsAt, closesAt, placeName } = session;
   const day = formatRelativeDay(startsAt, datePart(now));

@@ -2,13 +2,15 @@ import { percentOf } from "@lednacek/domain/consistency";
 import { formatFraction, formatScore } from "@lednacek/i18n/formatScore";
 import type { RankingRow } from "@lednacek/types/ranking";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Avatar } from "../../components/Avatar";
 import { Text } from "../../components/Text";
 
 export function RankedMember({ row }: { row: RankingRow }) {
   const { t } = useTranslation(["ranking", "membership"]);
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForAvatar = width / fontScale >= 360;
   const { place, displayName, isOwn, attended, held } = row;
   const name = isOwn ? t("membership:you", { name: displayName }) : displayName;
   const spoken = [
@@ -27,7 +29,7 @@ export function RankedMember({ row }: { row: RankingRow }) {
       <Text tone="muted" className="min-w-6">
         {place}.
       </Text>
-      <Avatar name={displayName} />
+      {hasRoomForAvatar && <Avatar name={displayName} />}
       <View className="flex-1 gap-2">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Text variant="strong" className="min-w-16 flex-1">

@@ -17,7 +17,7 @@ import { useNewSessionForm } from "./useNewSessionForm";
 export function NewSessionForm({ activity }: { activity: Activity }) {
   const { t } = useTranslation("session");
   const today = datePart(usePragueNow());
-  const { form, submission, isElsewhere } = useNewSessionForm(activity.id);
+  const { form, submission, isElsewhere } = useNewSessionForm(activity);
   const lastDay = (activity.nextSeason ?? activity).seasonEnd;
   const places = [
     {

@@ -1,7 +1,9 @@
 import { t } from "@lednacek/i18n";
 import { formatAtTime } from "@lednacek/i18n/formatDate";
 import type { Presence, SessionMember } from "@lednacek/types/session";
+import { View } from "react-native";
 
+import { Avatar } from "../../components/Avatar";
 import { Row } from "../../components/Row";
 import { MarkTile } from "../attendance/MarkTile";
 import { CorrectionButton } from "./CorrectionButton";
@@ -29,7 +31,16 @@ export function PresenceRow({
 
   return (
     <Row
-      leading={<MarkTile mark={presence?.source ?? "missed"} />}
+      leading={
+        <View>
+          <Avatar name={name} />
+          {presence && (
+            <View className="absolute -bottom-1.5 -right-2 rounded-lg bg-surface p-0.5">
+              <MarkTile small mark={presence.source} />
+            </View>
+          )}
+        </View>
+      }
       title={isOwn ? t("membership:you", { name }) : name}
       subtitle={presence && describe(presence)}
       trailing={

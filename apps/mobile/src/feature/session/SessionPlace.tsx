@@ -10,7 +10,6 @@ import { Card } from "../../components/Card";
 import { Text } from "../../components/Text";
 import { PlaceMap } from "../place/PlaceMap";
 
-/** Members know the usual place, so only another one gets a map. */
 export function SessionPlace({ session }: { session: SessionDetail }) {
   const { t } = useTranslation("session");
   const { placeName, lat, lng, radiusM, hasOwnPin, opensAt, closesAt } =
@@ -18,17 +17,15 @@ export function SessionPlace({ session }: { session: SessionDetail }) {
 
   return (
     <Card variant="flush">
-      {hasOwnPin && <PlaceMap lat={lat} lng={lng} radiusM={radiusM} />}
-      <View className="gap-0.5 px-4 py-3">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <PlaceMap lat={lat} lng={lng} radiusM={radiusM} />
+      <View className="gap-1 px-4 py-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text variant="strong">{placeName}</Text>
           {hasOwnPin && <Badge tone="attention" label={t("detail.ownPlace")} />}
         </View>
-        {hasOwnPin && (
-          <Text selectable variant="caption" tone="muted">
-            {writeCoordinates({ lat, lng })}
-          </Text>
-        )}
+        <Text selectable variant="caption" tone="muted">
+          {writeCoordinates({ lat, lng })}
+        </Text>
         <Text variant="caption" tone="muted">
           {t("detail.window", {
             times: formatTimeRange(opensAt, closesAt),

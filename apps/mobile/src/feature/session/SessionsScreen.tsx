@@ -27,7 +27,7 @@ export function SessionsScreen({ route, navigation }: ScreenProps<"Sessions">) {
         onChange={setTense}
       />
       {season.seasons.length > 1 && (
-        <SeasonPicker choice={season} onChange={({ id }) => pickSeason(id)} />
+        <SeasonPicker choice={season} onChange={pickSeason} />
       )}
     </>
   );

@@ -6,7 +6,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { SubmitButton } from "../../components/form/SubmitButton";
-import { TextField } from "../../components/form/TextField";
+import { TemperatureField } from "../../components/form/TemperatureField";
 import { useSubmit } from "../../components/form/useSubmit";
 import { Sheet } from "../../components/Sheet";
 import { useSaveWaterReading } from "./sessionQueries";
@@ -29,13 +29,12 @@ export function WaterSheet({
 
   return (
     <Sheet title={t("water.title")} onClose={onClose}>
-      <TextField
+      <TemperatureField
         autoFocus
         form={form}
         name="waterC"
         label={t("water.label")}
         hint={t("water.hint")}
-        inputMode="decimal"
         onSubmitEditing={submission.submit}
       />
       <SubmitButton label={t("water.save")} submission={submission} />

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { activitySchema } from "@lednacek/types/activity";
+import { type Activity, activitySchema } from "@lednacek/types/activity";
 import { pinSchema } from "@lednacek/types/pin";
 import { newSessionSchema } from "@lednacek/types/sessionChanges";
 import { useNavigation } from "@react-navigation/native";
@@ -28,16 +28,16 @@ const formSchema = z.discriminatedUnion("isElsewhere", [
   }),
 ]);
 
-export function useNewSessionForm(activityId: string) {
+export function useNewSessionForm({ id, rules: [usual] }: Activity) {
   const { t } = useTranslation("session");
   const navigation = useNavigation();
-  const addSession = useAddSession(activityId);
+  const addSession = useAddSession(id);
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       date: "",
-      startTime: "",
-      durationMin: "60",
+      startTime: usual?.startTime ?? "",
+      durationMin: usual?.durationMin ?? "",
       isElsewhere: false,
       placeName: "",
       pin: "",

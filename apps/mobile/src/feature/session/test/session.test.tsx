@@ -86,7 +86,7 @@ it("takes the water's temperature with a decimal comma", async () => {
   await openToday(owner);
 
   await press(/Teplota vody/);
-  await fill("Voda ve °C", "3,5");
+  await fill("Naměřeno", "3,5");
   await press("Uložit teplotu");
 
   expect(await screen.findByText("3,5 °C")).toBeOnTheScreen();
