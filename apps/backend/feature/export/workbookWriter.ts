@@ -8,7 +8,7 @@ import { t } from "@lednacek/i18n";
 import { type EntryBatches, headerRow, toTableRow } from "./entryTable";
 
 const SCRIPT = fileURLToPath(new URL("./workbookProcess.ts", import.meta.url));
-const TIMEOUT_MS = 60_000;
+const TIMEOUT_MS = 30_000;
 
 async function* writeRowsAsJson(batches: EntryBatches): AsyncGenerator<string> {
   yield `[${JSON.stringify(headerRow)}`;

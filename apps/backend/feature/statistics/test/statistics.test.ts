@@ -1,3 +1,4 @@
+import { checkIn, createClub } from "@lednacek/dev/testing/clubs";
 import { addEntry, registerDiarist } from "@lednacek/dev/testing/diary";
 import { expect, it } from "vitest";
 
@@ -52,6 +53,15 @@ it("gives every figure of a month, and a point for each day with an entry", asyn
       { from: "2027-01-06", count: 1, totalDurationSec: 200, averageWaterC: 5 },
     ],
   });
+});
+
+it("counts a draft from a check-in as an entry", async () => {
+  const { member, session } = await createClub(server);
+  await checkIn(member, session);
+
+  const { body } = await member.get(JANUARY_SWIMS);
+
+  expect(body.count).toBe(1);
 });
 
 it("leaves out entries of another type", async () => {

@@ -10,9 +10,11 @@ const MIN_HEIGHT = 280;
 /** Shrinks the card for the eye only. What is captured keeps its full size and square corners. */
 export function CardPreview({
   format,
+  description,
   children,
 }: {
   format: ImageFormat;
+  description: string;
   children: ReactNode;
 }) {
   const window = useWindowDimensions();
@@ -27,6 +29,7 @@ export function CardPreview({
     <View
       accessible
       role="img"
+      aria-label={description}
       className="self-center overflow-hidden rounded-card"
       style={{ width: card.width * scale, height: card.height * scale }}
     >

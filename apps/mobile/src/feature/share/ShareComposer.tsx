@@ -16,7 +16,7 @@ import {
 } from "./card/cardMetrics";
 import { ShareCard } from "./card/ShareCard";
 import { PhotoChoices } from "./PhotoChoices";
-import type { ShareContent } from "./shareContent";
+import { describeContent, type ShareContent } from "./shareContent";
 import { useBackdropPhoto } from "./useBackdropPhoto";
 import { useImageActions } from "./useImageActions";
 import { useShownParts } from "./useShownParts";
@@ -62,7 +62,7 @@ export function ShareComposer({
 
   return (
     <Screen footer={footer}>
-      <CardPreview format={format}>
+      <CardPreview format={format} description={describeContent(shown)}>
         <ShareCard
           ref={cardRef}
           format={format}

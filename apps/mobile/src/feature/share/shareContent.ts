@@ -142,3 +142,21 @@ export function periodContent(
     placeName,
   };
 }
+
+/** The image in words, for a screen reader. */
+export function describeContent({
+  overline,
+  headline,
+  placeName,
+  chart,
+  figures,
+}: ShareContent): string {
+  const parts = [
+    overline,
+    headline,
+    placeName,
+    chart && t("share:chartOf", { title: chart.title }),
+    ...(figures ?? []).map(({ value, caption }) => `${value} ${caption}`),
+  ];
+  return parts.filter(Boolean).join(", ");
+}

@@ -5,10 +5,12 @@ import {
   formatTemperature,
 } from "@lednacek/i18n/formatNumber";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Text } from "../../components/Text";
 import { orDash } from "./figureText";
+
+const USUAL_PHONE_WIDTH = 360;
 
 export function BasicFigureTiles({ figures }: { figures: BasicFigures }) {
   const { t } = useTranslation("statistics");
@@ -30,13 +32,15 @@ export function BasicFigureTiles({ figures }: { figures: BasicFigures }) {
 }
 
 function Tile({ value, caption }: { value: string; caption: string }) {
+  const isNarrow = useWindowDimensions().width < USUAL_PHONE_WIDTH;
+
   return (
     <View
       accessible
       aria-label={`${value} ${caption}`}
       className="grow rounded-card border border-line bg-surface p-3"
     >
-      <Text variant="figure">{value}</Text>
+      <Text variant={isNarrow ? "heading" : "figure"}>{value}</Text>
       <Text variant="caption" tone="muted">
         {caption}
       </Text>

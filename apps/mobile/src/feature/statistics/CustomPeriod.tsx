@@ -3,6 +3,7 @@ import { kindOfPeriod, winterOf } from "@lednacek/domain/period";
 import { EARLIEST_ENTRY_DATE } from "@lednacek/types/diary";
 import Snowflake from "lucide-react-native/icons/snowflake";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Chip } from "../../components/Chip";
 import { DateRangeInput } from "../../components/form/DateRangeInput";
@@ -20,13 +21,15 @@ export function CustomPeriod({ period }: { period: Period }) {
         min={EARLIEST_ENTRY_DATE}
         max={shiftDate(today, 1, "year")}
       />
-      <Chip
-        role="radio"
-        icon={Snowflake}
-        label={t("period.winter")}
-        selected={kindOfPeriod(range) === "winter"}
-        onPress={() => setRange(winterOf(today))}
-      />
+      <View className="flex-row">
+        <Chip
+          role="radio"
+          icon={Snowflake}
+          label={t("period.winter")}
+          selected={kindOfPeriod(range) === "winter"}
+          onPress={() => setRange(winterOf(today))}
+        />
+      </View>
     </>
   );
 }

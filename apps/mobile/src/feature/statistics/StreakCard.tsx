@@ -13,8 +13,10 @@ import { useStreaks } from "./statisticsQueries";
 export function StreakCard({ type }: { type?: EntryType | null }) {
   const { t } = useTranslation(["statistics", "diary"]);
   const navigation = useNavigation();
-  const streaks = useStreaks().data;
+  const { data: streaks, isPending } = useStreaks();
   const streak = streaks?.find((each) => !type || each.type === type);
+  // Holds the place, so that the list does not jump under a finger.
+  if (isPending) return <View className="h-[113px] rounded-card bg-sunken" />;
   if (!streak) return null;
 
   const { weeks, recentWeeks } = streak;

@@ -6,11 +6,16 @@ import { CardText } from "./CardText";
 import { cardColors } from "./cardColors";
 import { points, TEXT_WIDTH } from "./cardMetrics";
 
-const MAX_HEADLINE_SIZE = 46;
 /** The width of an average bold letter, as a share of its size. */
 const LETTER_WIDTH = 0.54;
 
-export function CardHeading({ content }: { content: ShareContent }) {
+export function CardHeading({
+  content,
+  maxSize,
+}: {
+  content: ShareContent;
+  maxSize: number;
+}) {
   const { overline, headline, placeName } = content;
   const fittingSize = TEXT_WIDTH / (headline.length * LETTER_WIDTH);
 
@@ -19,7 +24,7 @@ export function CardHeading({ content }: { content: ShareContent }) {
       <CardText size={14} weight="semibold" tone="muted">
         {overline}
       </CardText>
-      <CardText size={Math.min(fittingSize, MAX_HEADLINE_SIZE)} weight="bold">
+      <CardText size={Math.min(fittingSize, maxSize)} weight="bold">
         {headline}
       </CardText>
       {placeName !== null && (

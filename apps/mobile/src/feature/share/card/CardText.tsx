@@ -26,7 +26,7 @@ export function CardText({
         color: cardColors[tone],
         fontFamily: fonts[weight],
         fontSize: points(size),
-        lineHeight: points(size * 1.25),
+        lineHeight: points(Math.round(size * 1.25)),
       }}
     >
       {children}

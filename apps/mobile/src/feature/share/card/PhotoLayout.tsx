@@ -12,16 +12,21 @@ import { cardColors } from "./cardColors";
 import { EDGE, type ImageFormat, MARGINS, points } from "./cardMetrics";
 import { Gradient } from "./Gradient";
 
+const color = cardColors.bottom;
 // Dark enough for white text on a photo of snow.
-const SHADE = [
-  { offset: 0, color: cardColors.bottom, opacity: 0 },
-  { offset: 0.08, color: cardColors.bottom, opacity: 0.18 },
-  { offset: 0.2, color: cardColors.bottom, opacity: 0.62 },
-  { offset: 0.32, color: cardColors.bottom, opacity: 0.76 },
-  { offset: 1, color: cardColors.bottom, opacity: 0.94 },
+const SHADE_OPACITY = 0.72;
+const FADE = [
+  { offset: 0, color, opacity: 0 },
+  { offset: 0.3, color, opacity: 0.12 },
+  { offset: 0.75, color, opacity: 0.58 },
+  { offset: 1, color, opacity: SHADE_OPACITY },
 ];
-const CHART_HEIGHTS = { post: 96, story: 116 };
-const FADE_HEIGHT = 72;
+const SHADE = [
+  { offset: 0, color, opacity: SHADE_OPACITY },
+  { offset: 1, color },
+];
+const FADE_HEIGHT = 56;
+const CHART_HEIGHTS = { post: 92, story: 112 };
 
 type PhotoLayoutProps = {
   format: ImageFormat;
@@ -29,38 +34,43 @@ type PhotoLayoutProps = {
   photo: BackdropPhoto;
 };
 
+/** With a chart the photo ends above it, so that no text covers whoever is in its middle. */
 export function PhotoLayout({ format, content, photo }: PhotoLayoutProps) {
+  const { chart, figures } = content;
   const margin = points(MARGINS[format]);
+  const edges = { paddingHorizontal: points(EDGE), gap: points(6) };
+  const figureRow = figures && <CardFigures figures={figures} />;
 
   return (
-    <View className="flex-1 justify-between">
-      <Image
-        key={photo.chosen?.uri}
-        source={photo.chosen}
-        accessibilityLabel={t("share:photo.backdrop")}
-        cachePolicy="memory"
-        onLoad={photo.onLoad}
-        onError={photo.onError}
-        style={StyleSheet.absoluteFill}
-      />
-      <View style={{ paddingLeft: points(EDGE), paddingTop: margin }}>
-        <CardSignature />
+    <>
+      <View className="flex-1">
+        <Image
+          key={photo.chosen?.uri}
+          source={photo.chosen}
+          accessibilityLabel={t("share:photo.backdrop")}
+          cachePolicy="memory"
+          onLoad={photo.onLoad}
+          onError={photo.onError}
+          style={StyleSheet.absoluteFill}
+        />
+        <View className="flex-1" style={[edges, { paddingTop: margin }]}>
+          <CardSignature />
+        </View>
+        <View style={{ height: points(FADE_HEIGHT) }}>
+          <Gradient stops={FADE} />
+        </View>
+        <View style={[edges, { paddingBottom: chart ? 0 : margin }]}>
+          <Gradient stops={SHADE} />
+          <CardHeading content={content} maxSize={36} />
+          {!chart && figureRow}
+        </View>
       </View>
-      <View
-        style={{
-          paddingHorizontal: points(EDGE),
-          paddingTop: points(FADE_HEIGHT),
-          paddingBottom: margin,
-          gap: points(content.chart ? 0 : 10),
-        }}
-      >
-        <Gradient stops={SHADE} />
-        <CardHeading content={content} />
-        {content.chart && (
-          <CardChart chart={content.chart} height={CHART_HEIGHTS[format]} />
-        )}
-        {content.figures && <CardFigures figures={content.figures} />}
-      </View>
-    </View>
+      {chart && (
+        <View style={[edges, { paddingBottom: margin }]}>
+          <CardChart chart={chart} height={CHART_HEIGHTS[format]} />
+          {figureRow}
+        </View>
+      )}
+    </>
   );
 }

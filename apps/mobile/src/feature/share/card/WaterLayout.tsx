@@ -37,7 +37,7 @@ export function WaterLayout({
     >
       <Gradient stops={WATER} />
       <View className="z-10">
-        <CardHeading content={content} />
+        <CardHeading content={content} maxSize={46} />
       </View>
       {chart ? <CardChart chart={chart} height={chartHeight} /> : <Ripples />}
       <View style={{ gap: points(16) }}>

@@ -72,8 +72,7 @@ const Plot = memo(function Plot({ layout, colors }: PlotProps) {
       )}
       {shape === "line" && points.length > 1 && (
         <VictoryLine
-          data={points}
-          interpolation="monotoneX"
+          data={series.line}
           style={{ data: { stroke: colors.brand, strokeWidth: 2.5 } }}
           groupComponent={<G />}
         />

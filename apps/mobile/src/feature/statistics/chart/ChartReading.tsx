@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { View } from "react-native";
 
 import { Text } from "../../../components/Text";
@@ -5,8 +6,9 @@ import type { ChartLayout } from "./chartLayout";
 import type { ChartPoint } from "./series";
 
 const ABOVE_POINT = 12;
+const USUAL_WIDTH = 110;
 
-/** The bubble over a point. The spacers let it follow the point and never leave the chart. */
+/** The bubble over a point. It never leaves the chart sideways. */
 export function ChartReading({
   layout,
   point,
@@ -14,21 +16,22 @@ export function ChartReading({
   layout: ChartLayout;
   point: ChartPoint;
 }) {
-  const left = layout.leftOf(point.x);
-  const bottom = layout.height - layout.topOf(point.y) + ABOVE_POINT;
+  const [width, setWidth] = useState(USUAL_WIDTH);
+  const centred = layout.leftOf(point.x) - width / 2;
+  const left = Math.max(0, Math.min(centred, layout.width - width));
 
   return (
     <View
-      className="pointer-events-none absolute inset-x-0 flex-row"
-      style={{ bottom }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      className="absolute left-0 rounded-lg bg-ink px-3 py-1"
+      style={{
+        bottom: layout.height - layout.topOf(point.y) + ABOVE_POINT,
+        transform: [{ translateX: left }],
+      }}
     >
-      <View style={{ flexGrow: left }} />
-      <View className="shrink rounded-lg bg-ink px-3 py-1">
-        <Text variant="label" tone="background" maxFontSizeMultiplier={1.4}>
-          {point.reading}
-        </Text>
-      </View>
-      <View style={{ flexGrow: layout.width - left }} />
+      <Text variant="label" tone="background" maxFontSizeMultiplier={1.4}>
+        {point.reading}
+      </Text>
     </View>
   );
 }

@@ -25,12 +25,17 @@ export type Series = {
   /** One for each day, week, month or year, whether or not it has a point. */
   slotLabels: string[];
   points: ChartPoint[];
+  /** The points again, with a null wherever the line breaks. */
+  line: { x: number; y: number | null }[];
   ticks: number[];
   tickLabels: string[];
 };
 
 /** Time is charted in minutes. */
 const DIVISORS = { count: 1, totalDurationSec: 60, averageWaterC: 1 };
+/** A lone entry should not fill the whole height. */
+const LOWEST_TOP = 2;
+const LONGEST_JOINED_GAPS = { day: 31, week: 4, month: 1, year: 1 };
 
 const yearOf = (date: string) => date.slice(0, 4);
 
@@ -51,6 +56,19 @@ function axisLabels(slots: DateRange[], statistics: Statistics): string[] {
   return dates.map((date) => `${formatShortMonth(date)} ${yearOf(date)}`);
 }
 
+/** A line across a summer without entries would make up its temperatures. */
+function lineThrough(points: ChartPoint[], unit: PeriodUnit): Series["line"] {
+  return points.flatMap(({ x, y }, index) => {
+    const gap = (points[index + 1]?.x ?? x) - x;
+    return gap > LONGEST_JOINED_GAPS[unit]
+      ? [
+          { x, y },
+          { x: x + 1, y: null },
+        ]
+      : [{ x, y }];
+  });
+}
+
 export function seriesOf(statistics: Statistics, figure: BasicFigure): Series {
   const slots = slotsOf(statistics, statistics.pointUnit);
   const points = slots.flatMap((slot, x) => {
@@ -64,12 +82,15 @@ export function seriesOf(statistics: Statistics, figure: BasicFigure): Series {
   const shape = figure === "averageWaterC" ? "line" : "bars";
   const heights = points.map((point) => point.y);
   const startsAtZero = shape === "bars" || points.length === 0;
-  const ticks = valueTicks(startsAtZero ? [0, 1, ...heights] : heights);
+  const ticks = valueTicks(
+    startsAtZero ? [0, LOWEST_TOP, ...heights] : heights,
+  );
 
   return {
     shape,
     slotLabels: axisLabels(slots, statistics),
     points,
+    line: lineThrough(points, statistics.pointUnit),
     ticks,
     tickLabels: ticks.map((tick) =>
       t(`statistics:chart.tick.${figure}`, { value: formatNumber(tick) }),
