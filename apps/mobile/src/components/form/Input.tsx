@@ -1,4 +1,5 @@
 import { type ReactNode, type Ref, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps, View } from "react-native";
 
 import { useColors } from "../../theme/useColors";
@@ -32,6 +33,7 @@ export function Input({
   onBlur,
   ...props
 }: InputProps) {
+  const { t } = useTranslation();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   // The padding gives way to the thicker border, so that the text does not move.
@@ -53,6 +55,10 @@ export function Input({
         cursorColor={colors.brand}
         maxFontSizeMultiplier={2}
         textAlignVertical={props.multiline ? "top" : "center"}
+        // iOS puts this key above its number pads, and would name it in English.
+        inputAccessoryViewButtonLabel={
+          props.returnKeyType === "next" ? t("form.next") : undefined
+        }
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

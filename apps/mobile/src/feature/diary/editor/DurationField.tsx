@@ -6,18 +6,12 @@ import { Field } from "../../../components/form/Field";
 import { Input } from "../../../components/form/Input";
 import type { EntryForm } from "./useEntryEditor";
 
-type DurationFieldProps = { form: EntryForm; className: string };
-
-export function DurationField({ form, className }: DurationFieldProps) {
+export function DurationField({ form }: { form: EntryForm }) {
   const { t } = useTranslation("diary");
   const { minutes, seconds } = form.formState.errors;
 
   return (
-    <Field
-      label={t("field.durationSec")}
-      error={(minutes ?? seconds)?.message}
-      className={className}
-    >
+    <Field label={t("field.durationSec")} error={(minutes ?? seconds)?.message}>
       <View className="flex-row gap-2">
         <DurationPart form={form} name="minutes" next="seconds" />
         <DurationPart form={form} name="seconds" next="distanceM" />

@@ -6,7 +6,6 @@ import {
 import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { DateField } from "../../../components/form/DateField";
 import { SubmitButton } from "../../../components/form/SubmitButton";
@@ -19,6 +18,7 @@ import { entryTypeOptions } from "../entryTypes";
 import { DeleteEntryButton } from "./DeleteEntryButton";
 import { DurationField } from "./DurationField";
 import { FeelingField } from "./FeelingField";
+import { FieldPair } from "./FieldPair";
 import { PlaceField } from "./PlaceField";
 import { TemperatureFields } from "./TemperatureFields";
 import { useEntryEditor } from "./useEntryEditor";
@@ -56,35 +56,28 @@ export function EntryEditor({ entry, header }: EntryEditorProps) {
           />
         )}
       />
-      <View className="flex-row gap-3">
+      <FieldPair widerFirst>
         <DateField
           form={form}
           name="date"
           label={t("field.date")}
           min={EARLIEST_ENTRY_DATE}
           max={today}
-          className="flex-[3]"
         />
-        <TimeField
-          form={form}
-          name="time"
-          label={t("field.time")}
-          className="flex-[2]"
-        />
-      </View>
+        <TimeField form={form} name="time" label={t("field.time")} />
+      </FieldPair>
       <PlaceField form={form} />
       <TemperatureFields form={form} />
-      <View className="flex-row gap-3">
-        <DurationField form={form} className="flex-[3]" />
+      <FieldPair widerFirst>
+        <DurationField form={form} />
         <TextField
           form={form}
           name="distanceM"
           label={t("field.distanceM")}
           unit={t("unit.metres")}
           inputMode="numeric"
-          className="flex-[2]"
         />
-      </View>
+      </FieldPair>
       <FeelingField form={form} name="feelBefore" />
       <FeelingField form={form} name="feelAfter" />
       <TextField

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Button } from "../../../components/Button";
 import { TemperatureField } from "../../../components/form/TemperatureField";
 import { ForecastCredit } from "../../forecast/ForecastCredit";
+import { FieldPair } from "./FieldPair";
 import type { EntryForm } from "./useEntryEditor";
 import { useForecastFill } from "./useForecastFill";
 
@@ -14,13 +15,12 @@ export function TemperatureFields({ form }: { form: EntryForm }) {
 
   return (
     <View className="-mb-3">
-      <View className="flex-row gap-3">
+      <FieldPair>
         <TemperatureField
           form={form}
           name="waterC"
           label={t("field.waterC")}
           next="airC"
-          className="flex-1"
         />
         <TemperatureField
           form={form}
@@ -28,9 +28,8 @@ export function TemperatureFields({ form }: { form: EntryForm }) {
           label={t("field.airC")}
           next="minutes"
           onEdit={forecast.markAsTyped}
-          className="flex-1"
         />
-      </View>
+      </FieldPair>
       <View className="flex-row-reverse flex-wrap justify-between gap-x-3">
         <Button
           saves
