@@ -14,7 +14,7 @@ export function ActivityHeading({ activity }: { activity: Activity }) {
 
   return (
     <View className="gap-2">
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="figure">
         {activity.name}
       </Text>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">

@@ -57,7 +57,7 @@ export function DiscoverMap({
         />
         <View
           pointerEvents="box-none"
-          className="absolute inset-x-4 top-3 items-start gap-2"
+          className="absolute inset-x-4 top-3 items-end gap-2"
         >
           <MyLocationButton
             onFound={(point) => setFocus(districtAround(point))}

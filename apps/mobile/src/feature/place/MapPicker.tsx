@@ -83,7 +83,7 @@ export function MapPicker({
           />
           <View
             pointerEvents="box-none"
-            className="absolute inset-x-4 top-3 items-start gap-2"
+            className="absolute inset-x-4 top-3 items-end gap-2"
           >
             <MyLocationButton onFound={moveTo} />
           </View>
