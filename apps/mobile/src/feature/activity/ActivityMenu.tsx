@@ -28,6 +28,7 @@ export function ActivityMenu({ activity, invitation }: ActivityMenuProps) {
       activityId,
       subject: "activity",
       subjectId: activityId,
+      subjectName: activity.name,
       invitation,
     });
   const openMenu = () =>
