@@ -24,7 +24,7 @@ function fileSetting<Content>(read: (text: string) => Content) {
 const serviceAccountSchema = z.object({
   project_id: z.string(),
   client_email: z.string(),
-  private_key: z.string(),
+  private_key: z.string().refine(createPrivateKey),
   token_uri: webAddress,
 });
 
@@ -41,6 +41,8 @@ const SETTINGS_THAT_GO_TOGETHER = [
 
 export const configSchema = databaseConfigSchema
   .extend({
+    // A request can wait this long for a connection and again for an answer. Phones wait 15 s.
+    DATABASE_TIMEOUT_MS: z.coerce.number().int().min(100).default(6000),
     PORT: z.coerce.number().int().min(0).max(65_535),
     HOST: z.string().optional(),
     PUBLIC_URL: webAddress,
@@ -98,6 +100,15 @@ export function readConfig<Values>(schema: z.ZodType<Values>): Values {
   for (const { path, message } of result.error.issues)
     console.error(`${path.join(".")}: ${message}`);
   return process.exit(1);
+}
+
+/** For a setting that looks right and fails when it is tried: names it and ends the process. */
+export function blameSetting(...names: (keyof Config)[]) {
+  return (error: NodeJS.ErrnoException): never => {
+    // A host with several addresses fails with a code and no message.
+    console.error(`${names.join(" or ")}: ${error.message || error.code}`);
+    return process.exit(1);
+  };
 }
 
 /** Where no operator is named, the pages name the server's host and the sender of its mails. */

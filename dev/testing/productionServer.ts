@@ -21,7 +21,13 @@ export function launch(
 ) {
   const { PATH, HOME, TMPDIR } = process.env;
   const child = spawn(program, parameters, {
-    env: { PATH, HOME, TMPDIR, ...settings },
+    env: {
+      PATH,
+      HOME,
+      TMPDIR,
+      npm_config_update_notifier: "false",
+      ...settings,
+    },
   });
   let output = "";
   for (const stream of [child.stdout, child.stderr])

@@ -1,5 +1,6 @@
 import type { Job } from "../infra/jobs/job";
 import { mailJob } from "../infra/jobs/mailJob";
+import { releaseAbandonedJob } from "../infra/jobs/releaseAbandonedJob";
 import { accountFeature } from "./account";
 import { activityFeature } from "./activity";
 import { attendanceFeature } from "./attendance";
@@ -51,5 +52,6 @@ export const features: Feature[] = [
 
 export const jobs: Job[] = [
   mailJob,
+  releaseAbandonedJob,
   ...features.flatMap((feature) => feature.jobs ?? []),
 ];
