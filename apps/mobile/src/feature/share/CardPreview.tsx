@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from "react-native";
 import { cardSize, type ImageFormat } from "./card/cardMetrics";
 
 const SCREEN_EDGES = 32;
-const ROOM_FOR_CONTROLS = 410;
+const ROOM_FOR_CONTROLS = 380;
 const MIN_HEIGHT = 280;
 
 /** Shrinks the card for the eye only. What is captured keeps its full size and square corners. */

@@ -38,7 +38,7 @@ function Tile({ value, caption }: { value: string; caption: string }) {
     <View
       accessible
       aria-label={`${value} ${caption}`}
-      className="grow rounded-card border border-line bg-surface p-3"
+      className={`grow rounded-card border border-line bg-surface py-3 ${isNarrow ? "px-2.5" : "px-3"}`}
     >
       <Text variant={isNarrow ? "heading" : "figure"}>{value}</Text>
       <Text variant="caption" tone="muted">

@@ -20,7 +20,7 @@ async function openImageOfEntry(fields: object = {}, answers = {}) {
   const diarist = await registerDiarist(server);
   await addEntry(diarist, { ...SWIM, ...fields });
   const phone = await openDiary(server, diarist, answers);
-  await press(/Branická pláž.*3,5/);
+  await press(/3,5/);
   await press("Sdílet jako obrázek");
   await preview();
   return phone;

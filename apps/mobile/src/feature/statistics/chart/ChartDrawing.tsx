@@ -58,7 +58,7 @@ const Plot = memo(function Plot({ layout, colors }: PlotProps) {
         crossAxis={false}
         offsetX={padding.left}
         tickValues={series.ticks}
-        tickFormat={series.tickLabels}
+        tickFormat={layout.valueLabels}
         style={{ ...axisStyle, grid: { stroke: colors.line } }}
       />
       {shape === "bars" && (
