@@ -31,6 +31,7 @@ export const memberships = pgTable(
   (table) => [
     primaryKey({ columns: [table.activityId, table.userId] }),
     index().on(table.userId),
+    index().on(table.activityId, table.state, table.userId),
     uniqueIndex("memberships_one_owner")
       .on(table.activityId)
       .where(sql`role = 'owner'`),

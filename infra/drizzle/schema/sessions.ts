@@ -45,7 +45,8 @@ export const sessions = pgTable(
   (table) => [
     index().on(table.activityId, table.closesAt),
     index().on(table.seasonId, table.startsAt),
-    index().on(table.startsAt),
+    // Partial, or the planner walks every activity's past along it to find one's next sessions.
+    index().on(table.startsAt).where(sql`reminded_at is null`),
   ],
 );
 

@@ -2,7 +2,13 @@ import { INDEPENDENT_AGE, latestBirthDateForAge } from "@lednacek/domain/age";
 import type { CalendarDate } from "@lednacek/domain/calendarDate";
 import { toPragueDate } from "@lednacek/domain/pragueTime";
 import { users } from "@lednacek/drizzle/schema/users";
-import { eq, type Placeholder, type SQL, sql } from "drizzle-orm";
+import {
+  eq,
+  type Placeholder,
+  type SQL,
+  type SQLWrapper,
+  sql,
+} from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
 import { once } from "../../infra/database/queryTools";
@@ -22,6 +28,14 @@ export function isActiveUser(now: Date | Placeholder): SQL {
   const bornBy = now instanceof Date ? independentIfBornBy(now) : now;
   return sql`(${users.status} = 'active'
     or (${users.status} = 'pendingGuardian' and ${users.birthDate} <= ${bornBy}))`;
+}
+
+/** For counting people: it reads the few who are not active, where a join reads everybody. */
+export function isActiveUserId(
+  userId: SQLWrapper,
+  now: Date | Placeholder,
+): SQL {
+  return sql`${userId} not in (select id from ${users} where not ${isActiveUser(now)})`;
 }
 
 export function makeUserRepository(database: Database) {

@@ -1,21 +1,21 @@
 import type { MembershipState } from "@lednacek/domain/vocabulary";
 import { memberships } from "@lednacek/drizzle/schema/memberships";
 import { attendances, sessions } from "@lednacek/drizzle/schema/sessions";
-import { users } from "@lednacek/drizzle/schema/users";
 import { and, eq, gte, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
 import { once, onlyRow } from "../../infra/database/queryTools";
-import { independentIfBornBy, isActiveUser } from "../account/userRepository";
+import { independentIfBornBy, isActiveUserId } from "../account/userRepository";
 
 const NEXT_SESSIONS = 5;
 
-const ownerId: SQL<string | null> = sql`min(${memberships.userId}::text)
-  filter (where ${memberships.role} = 'owner')`;
+const isOfActivity = eq(memberships.activityId, sql.placeholder("activityId"));
+
+const ownerId: SQL<string | null> = sql`(
+  select user_id from ${memberships} where ${isOfActivity} and role = 'owner')`;
 
 function countIn(state: MembershipState): SQL<number> {
-  return sql`count(*) filter (where ${memberships.state} = ${state}
-    and ${isActiveUser(sql.placeholder("bornBy"))})::int`;
+  return sql`count(*) filter (where ${memberships.state} = ${state})::int`;
 }
 
 export function makeDetailRepository(database: Database) {
@@ -49,8 +49,12 @@ export function makeDetailRepository(database: Database) {
         ownerId,
       })
       .from(memberships)
-      .innerJoin(users, eq(users.id, memberships.userId))
-      .where(eq(memberships.activityId, sql.placeholder("activityId")))
+      .where(
+        and(
+          isOfActivity,
+          isActiveUserId(memberships.userId, sql.placeholder("bornBy")),
+        ),
+      )
       .prepare("count_people_of_activity"),
   );
 

@@ -1,13 +1,12 @@
 import { toSearchText } from "@lednacek/domain/searchText";
 import { activities } from "@lednacek/drizzle/schema/activities";
 import { memberships } from "@lednacek/drizzle/schema/memberships";
-import { users } from "@lednacek/drizzle/schema/users";
 import type { DiscoverPage, DiscoverQuery } from "@lednacek/types/discover";
 import { and, between, eq, like, not, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
 import { inCzechOrder } from "../../infra/database/queryTools";
-import { isActiveUser } from "../account/userRepository";
+import { isActiveUserId } from "../account/userRepository";
 
 const isDiscoverable = and(
   eq(activities.listed, true),
@@ -33,12 +32,11 @@ export function makeDiscoverRepository(database: Database) {
     const members = database
       .select({ count: sql`count(*)::int` })
       .from(memberships)
-      .innerJoin(users, eq(users.id, memberships.userId))
       .where(
         and(
           eq(memberships.activityId, activities.id),
           eq(memberships.state, "active"),
-          isActiveUser(now),
+          isActiveUserId(memberships.userId, now),
         ),
       );
     return sql`${members}`;
