@@ -1,6 +1,6 @@
 import CircleUserRound from "lucide-react-native/icons/circle-user-round";
 import Hourglass from "lucide-react-native/icons/hourglass";
-import MessagesSquare from "lucide-react-native/icons/messages-square";
+import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "../../components/EmptyState";
@@ -36,7 +36,7 @@ export function PendingGuardianScreen({
         />
       </HeaderButtons>
       <EmptyState
-        icon={isWaiting ? Hourglass : MessagesSquare}
+        icon={isWaiting ? Hourglass : LockKeyhole}
         title={t(`pending.${user.guardianState}.title`)}
         text={t(`pending.${user.guardianState}.text`)}
       />
