@@ -54,7 +54,7 @@ const dependencies: Dependencies = {
 };
 
 await seed(dependencies);
-await startWorker(jobs, dependencies);
+startWorker(jobs, dependencies);
 serve(
   {
     fetch: withCors(makeApp(dependencies)).fetch,

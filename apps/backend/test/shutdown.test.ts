@@ -2,8 +2,9 @@ import { Agent, get } from "node:http";
 
 import { GUARDIAN, registerChild } from "@lednacek/dev/testing/guardians";
 import { registerPerson } from "@lednacek/dev/testing/people";
+import { startProductionServer } from "@lednacek/dev/testing/productionServer";
 import { Hono } from "hono";
-import { expect, it } from "vitest";
+import { expect, it, onTestFailed } from "vitest";
 
 import { listen } from "../listen";
 import { eventually } from "./eventually";
@@ -59,6 +60,17 @@ it("finishes the job in hand and writes that down, and then exits", async () => 
   expect(await server.exitCode).toBe(0);
   expect(mail.recipients).toEqual([GUARDIAN]);
   expect(await countMailJobs(database)).toBe(0);
+});
+
+it("stops in the same way when the signal goes to `npm start`", async () => {
+  const { settings } = await installationForTest();
+  const npm = await startProductionServer(settings, ["npm", "start"]);
+  const serverId = Number(npm.output().match(/"pid":(\d+)/)[1]);
+  onTestFailed(() => void process.kill(serverId, "SIGKILL"));
+
+  await tellToStop(npm);
+
+  expect(await npm.exitCode).toBe(0);
 });
 
 it("sends away a client that keeps its connection busy", async () => {

@@ -98,9 +98,5 @@ export function runDueJobs(
   jobs: Job[],
   dependencies: Dependencies,
 ): Promise<void> {
-  return runOnce({
-    ...workerOptions(jobs, dependencies),
-    // Only with batching does the worker wait until each job's outcome is written down.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-  });
+  return runOnce(workerOptions(jobs, dependencies));
 }

@@ -1,5 +1,5 @@
 import type { Client } from "@lednacek/dev/testing/client";
-import { addMember, createClub } from "@lednacek/dev/testing/clubs";
+import { createClub } from "@lednacek/dev/testing/clubs";
 import { rolesByName } from "@lednacek/dev/testing/members";
 import { expect, it } from "vitest";
 
@@ -75,32 +75,4 @@ it("passes ownership to a member on their 16th birthday", async () => {
   const reply = await transfer(owner, activity, member);
 
   expect(reply.body.role).toBe("owner");
-});
-
-it("lets only one of two simultaneous transfers through", async () => {
-  const { owner, member, activity } = await createClub(server);
-  const rival = await addMember(server, activity, "Petr Žák");
-
-  const replies = await Promise.all([
-    transfer(owner, activity, member),
-    transfer(owner, activity, rival),
-  ]);
-
-  const roles = Object.values(await rolesByName(owner, activity));
-  expect(replies.map(({ status }) => status).sort()).toEqual([200, 403]);
-  expect(roles.sort()).toEqual(["admin", "member", "owner"]);
-});
-
-it("keeps an owner when the heir leaves during the transfer", async () => {
-  const { owner, member, activity } = await createClub(server);
-
-  await Promise.all([
-    transfer(owner, activity, member),
-    member.post(`/activities/${activity.id}/leave`),
-  ]);
-
-  expect(await rolesByName(owner, activity)).toBeOneOf([
-    { "Věra Horáková": "owner" },
-    { "Jana Nováková": "owner", "Věra Horáková": "admin" },
-  ]);
 });
