@@ -87,3 +87,18 @@ it("lets the same guardian approve anew", async () => {
 
   expect((await child.get("/me")).body.status).toBe("active");
 });
+
+it("stops the child's pushes", async () => {
+  const { owner, activity } = await createClub(server);
+  const child = await approvedChild();
+  await child.post(`/activities/${activity.id}/join`);
+  await child.put("/me/push-token", { token: "phone", platform: "ios" });
+  const announce = (title) =>
+    owner.post(`/activities/${activity.id}/notices`, { title, body: "Sraz" });
+  await announce("Předtím");
+
+  await guardianDecides(server, "withdrawn");
+  await announce("Potom");
+
+  expect(await server.pushes()).toHaveLength(1);
+});
