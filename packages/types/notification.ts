@@ -21,4 +21,3 @@ export const pushScreenSchema = z.union([
     sessionId: z.string(),
   }),
 ]);
-export type PushScreen = z.infer<typeof pushScreenSchema>;

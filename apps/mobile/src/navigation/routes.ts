@@ -47,7 +47,7 @@ export type Routes = {
   Report: OfActivity & {
     subject: "activity" | "notice" | "member";
     subjectId: string;
-    subjectName?: string;
+    subjectName: string;
     invitation?: string;
   };
 

@@ -14,7 +14,6 @@ import type { ScreenProps } from "../../navigation/routes";
 import { useReportForm } from "./useReportForm";
 
 export function ReportScreen({ route }: ScreenProps<"Report">) {
-  const { subjectName } = route.params;
   const { t } = useTranslation("report");
   const { form, submission } = useReportForm(route.params);
   const reasons = REPORT_REASONS.map((value) => ({
@@ -25,11 +24,9 @@ export function ReportScreen({ route }: ScreenProps<"Report">) {
 
   return (
     <Screen footer={<SubmitButton label={t("send")} submission={submission} />}>
-      {subjectName && (
-        <Text role="heading" variant="heading">
-          {subjectName}
-        </Text>
-      )}
+      <Text role="heading" variant="heading">
+        {route.params.subjectName}
+      </Text>
       <Note tone="brand" icon={LockKeyhole} text={t("intro")} />
       <ChoiceField
         form={form}
