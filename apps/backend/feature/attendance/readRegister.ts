@@ -12,6 +12,7 @@ import type { SessionRow } from "../session/sessionRepository";
 import {
   makeRegisterRepository,
   type SessionFilter,
+  sourceAt,
 } from "./registerRepository";
 import { spanOf } from "./seasonChoice";
 
@@ -52,7 +53,7 @@ export async function readRegister(
     return sessions.map((session, index) =>
       markOf(
         session,
-        sources[index] ?? null,
+        sourceAt(sources, index),
         periodBySeason.get(session.seasonId),
         now,
       ),

@@ -1,5 +1,8 @@
 import type { DateRange } from "@lednacek/domain/calendarDate";
-import type { AttendanceSource } from "@lednacek/domain/vocabulary";
+import {
+  ATTENDANCE_SOURCES,
+  type AttendanceSource,
+} from "@lednacek/domain/vocabulary";
 import { memberships } from "@lednacek/drizzle/schema/memberships";
 import { attendances, sessions } from "@lednacek/drizzle/schema/sessions";
 import { users } from "@lednacek/drizzle/schema/users";
@@ -13,8 +16,18 @@ import { periodsOfMembership } from "./periodRepository";
 
 export type SessionFilter = { seasonId: string } | DateRange;
 
-/** One user's attendance, keyed by the session's index in the list that was asked about. */
-type Sources = Record<number, AttendanceSource>;
+/** One user's attendance, with a digit for each session: `{ checkIn: "110", administrator: "001" }`. */
+type Sources = Partial<Record<AttendanceSource, string>>;
+
+export function sourceAt(
+  sources: Sources,
+  index: number,
+): AttendanceSource | null {
+  return (
+    ATTENDANCE_SOURCES.find((source) => sources[source]?.[index] === "1") ??
+    null
+  );
+}
 
 export function makeRegisterRepository(database: Database) {
   return {
@@ -57,13 +70,18 @@ export function makeRegisterRepository(database: Database) {
 
     /** One row a user and not one an attendance, of which a large club has 75,000. */
     async sourcesByUser(sessionIds: string[]): Promise<Map<string, Sources>> {
+      const zeros = "0".repeat(sessionIds.length);
       const { rows } = await database.execute<{
         userId: string;
         sources: Sources;
       }>(sql`
-        select user_id as "userId", json_object_agg(asked.position - 1, source) as sources
-        from unnest(${sql.param(sessionIds)}::text[]) with ordinality as asked(id, position)
-        join ${attendances} on session_id = asked.id
+        select user_id as "userId", json_object_agg(source, digits) as sources
+        from (
+          select user_id, source, bit_or(set_bit(${zeros}::varbit, asked.position::int - 1, 1)) as digits
+          from unnest(${sql.param(sessionIds)}::text[]) with ordinality as asked(id, position)
+          join ${attendances} on session_id = asked.id
+          group by user_id, source
+        ) as attended
         group by user_id`);
       return new Map(rows.map((row) => [row.userId, row.sources]));
     },
