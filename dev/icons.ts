@@ -6,7 +6,10 @@ import sharp from "sharp";
 
 const ASSETS = join(import.meta.dirname, "../apps/mobile/assets");
 
-const mark = await readFile(join(ASSETS, "mark.svg"), "utf8");
+const mark = await readFile(
+  new URL(import.meta.resolve("@lednacek/brand/mark.svg")),
+  "utf8",
+);
 const bird = mark.replace(/<rect [^>]+>/, "");
 // Android may cut an adaptive icon down to a circle of 61 % of its width.
 const adaptiveBird = reframe(bird, "-154 -128 820 820");

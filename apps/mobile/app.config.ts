@@ -4,6 +4,7 @@ import "tsx/cjs";
 import { existsSync } from "node:fs";
 import { join } from "node:path";
 
+import { lightColors } from "@lednacek/brand/colors";
 import type { ConfigContext, ExpoConfig } from "expo/config";
 
 import {
@@ -11,7 +12,6 @@ import {
   permissionPlugins,
 } from "./app.permissions";
 import type { Services } from "./src/device/Services";
-import { lightColors } from "./src/theme/colors";
 
 const { env } = process;
 const appId = env.APP_ID || "cz.lednacek.app";

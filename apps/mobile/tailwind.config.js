@@ -1,6 +1,6 @@
 const path = require("node:path");
 
-const { darkColors, lightColors } = require("./src/theme/colors");
+const { darkColors, lightColors } = require("@lednacek/brand/colors");
 const { fonts } = require("./src/theme/fonts");
 
 const kebabCase = (name) => name.replace(/[A-Z]/g, "-$&").toLowerCase();

@@ -1,3 +1,4 @@
+import { lightColors as colors } from "@lednacek/brand/colors";
 import { t } from "@lednacek/i18n";
 
 export type MailContent = {
@@ -13,18 +14,16 @@ export type MailContent = {
 
 // Mail programs drop style sheets and variables, so each element carries its own colours.
 const styles = {
-  body: "margin:0;padding:24px 16px;background:#fafaf9;color:#1c1917;font:16px/1.5 Figtree,-apple-system,Segoe UI,Roboto,Arial,sans-serif",
-  card: "max-width:520px;margin:0 auto;background:#ffffff;border:1px solid #e7e5e4;border-radius:16px;overflow:hidden",
-  banner:
-    "padding:16px 24px;background:#0b4f5c;color:#ffffff;font-size:20px;font-weight:700",
+  body: `margin:0;padding:24px 16px;background:${colors.background};color:${colors.ink};font:16px/1.5 Figtree,-apple-system,Segoe UI,Roboto,Arial,sans-serif`,
+  card: `max-width:520px;margin:0 auto;background:${colors.surface};border:1px solid ${colors.line};border-radius:16px;overflow:hidden`,
+  banner: `padding:16px 24px;background:${colors.deep};color:${colors.onBrand};font-size:20px;font-weight:700`,
   content: "padding:24px 24px 8px;overflow-wrap:anywhere",
   heading: "margin:0 0 16px;font-size:24px;line-height:1.25",
   paragraph: "margin:0 0 16px;white-space:pre-line",
-  code: "margin:0 0 16px;padding:16px;border-radius:12px;background:#e0f4f7;color:#0b4f5c;font-size:30px;font-weight:700;letter-spacing:3px;text-align:center",
-  button:
-    "display:block;margin:24px 0;padding:12px 24px;border-radius:12px;background:#0e6776;color:#ffffff;font-weight:600;text-align:center;text-decoration:none",
-  note: "margin:0 0 16px;color:#57534e;font-size:14px",
-  motto: "margin:16px 0 0;color:#57534e;font-size:14px;text-align:center",
+  code: `margin:0 0 16px;padding:16px;border-radius:12px;background:${colors.brandSoft};color:${colors.deep};font-size:30px;font-weight:700;letter-spacing:3px;text-align:center`,
+  button: `display:block;margin:24px 0;padding:12px 24px;border-radius:12px;background:${colors.brand};color:${colors.onBrand};font-weight:600;text-align:center;text-decoration:none`,
+  note: `margin:0 0 16px;color:${colors.muted};font-size:14px`,
+  motto: `margin:16px 0 0;color:${colors.muted};font-size:14px;text-align:center`,
 };
 
 export function MailLayout({

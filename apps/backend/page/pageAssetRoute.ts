@@ -6,7 +6,11 @@ import { Hono } from "hono";
 const { resolve } = createRequire(import.meta.url);
 
 const ASSETS = [
-  { name: "mark.svg", type: "image/svg+xml", source: "./mark.svg" },
+  {
+    name: "mark.svg",
+    type: "image/svg+xml",
+    source: "@lednacek/brand/mark.svg",
+  },
   {
     name: "regular.ttf",
     type: "font/ttf",

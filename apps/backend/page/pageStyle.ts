@@ -1,16 +1,15 @@
+import { type Colors, darkColors, lightColors } from "@lednacek/brand/colors";
+
+function variables(colors: Colors): string {
+  return Object.entries(colors)
+    .map(([name, value]) => `--${name}: ${value};`)
+    .join(" ");
+}
+
 /** Pages use plain elements, and the classes `card`, `muted`, `error`, `button`, `secondary` and `danger`. */
 export const pageStyle = `
-:root {
-  color-scheme: light dark;
-  --background: #fafaf9; --surface: #ffffff; --line: #e7e5e4; --field-line: #8c857f;
-  --ink: #1c1917; --muted: #57534e; --brand: #0e6776; --on-brand: #ffffff; --danger: #b91c1c;
-}
-@media (prefers-color-scheme: dark) {
-  :root {
-    --background: #0c0a09; --surface: #1c1917; --line: #35302d; --field-line: #78716c;
-    --ink: #f5f5f4; --muted: #a8a29e; --brand: #5ed0de; --on-brand: #06282f; --danger: #fca5a5;
-  }
-}
+:root { color-scheme: light dark; ${variables(lightColors)} }
+@media (prefers-color-scheme: dark) { :root { ${variables(darkColors)} } }
 @font-face { font-family: Figtree; font-weight: 400; font-display: swap; src: url(/page/regular.ttf); }
 @font-face { font-family: Figtree; font-weight: 700; font-display: swap; src: url(/page/bold.ttf); }
 * { box-sizing: border-box; }
@@ -30,14 +29,14 @@ nav a { padding: 12px 0; }
 label { display: block; margin: 16px 0 4px; font-size: 14px; font-weight: 700; }
 input {
   width: 100%; min-height: 52px; padding: 0 12px; font: inherit; color: inherit;
-  background: var(--surface); border: 1px solid var(--field-line); border-radius: 12px;
+  background: var(--surface); border: 1px solid var(--fieldLine); border-radius: 12px;
 }
 button, .button {
   display: block; width: 100%; margin-top: 12px; padding: 13px 16px; cursor: pointer;
   font: inherit; font-weight: 700; text-align: center; text-decoration: none;
-  background: var(--brand); color: var(--on-brand); border: 1px solid transparent; border-radius: 12px;
+  background: var(--brand); color: var(--onBrand); border: 1px solid transparent; border-radius: 12px;
 }
-.secondary, .danger { background: var(--surface); color: var(--ink); border-color: var(--field-line); }
+.secondary, .danger { background: var(--surface); color: var(--ink); border-color: var(--fieldLine); }
 .danger, .error { color: var(--danger); }
 .muted { color: var(--muted); }
 .card { margin: 16px 0; padding: 16px; background: var(--surface); border: 1px solid var(--line); border-radius: 16px; }

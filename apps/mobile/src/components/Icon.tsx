@@ -1,7 +1,7 @@
+import type { Colors } from "@lednacek/brand/colors";
 import type Check from "lucide-react-native/icons/check";
 import { View } from "react-native";
 
-import type { Colors } from "../theme/colors";
 import { useColors } from "../theme/useColors";
 
 /** Any Lucide icon. */

@@ -1,7 +1,7 @@
+import type { Colors } from "@lednacek/brand/colors";
 import { Pressable } from "react-native";
 
 import { useOnline } from "../api/useOnline";
-import type { Colors } from "../theme/colors";
 import type { ButtonProps } from "./Button";
 import { type Glyph, Icon } from "./Icon";
 

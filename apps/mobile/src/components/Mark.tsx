@@ -1,11 +1,10 @@
+import { darkColors, lightColors } from "@lednacek/brand/colors";
 import { View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 
-import { darkColors, lightColors } from "../theme/colors";
-
 const { background: white, accent, deep } = lightColors;
 
-/** The kingfisher of assets/mark.svg, the same in light and dark. */
+/** The kingfisher of mark.svg, the same in light and dark. */
 export function Mark({ size }: { size: number }) {
   return (
     <View

@@ -1,7 +1,7 @@
+import { darkColors } from "@lednacek/brand/colors";
 import type { Theme } from "@react-navigation/native";
 import { useMemo } from "react";
 
-import { darkColors } from "../theme/colors";
 import { fonts } from "../theme/fonts";
 import { useColors } from "../theme/useColors";
 

@@ -1,6 +1,5 @@
+import { type Colors, darkColors, lightColors } from "@lednacek/brand/colors";
 import { useColorScheme } from "react-native";
-
-import { type Colors, darkColors, lightColors } from "./colors";
 
 /** For what takes no class name: icons, charts, native controls. */
 export function useColors(): Colors {

@@ -1,3 +1,4 @@
+import type { Colors } from "@lednacek/brand/colors";
 import type { Mark } from "@lednacek/domain/consistency";
 import Check from "lucide-react-native/icons/check";
 import Minus from "lucide-react-native/icons/minus";
@@ -6,7 +7,6 @@ import { memo } from "react";
 import { View } from "react-native";
 
 import { type Glyph, Icon } from "../../components/Icon";
-import type { Colors } from "../../theme/colors";
 
 const looks: Record<Mark, { fill: string; icon?: Glyph; tone?: keyof Colors }> =
   {

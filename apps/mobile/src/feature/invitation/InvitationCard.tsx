@@ -1,10 +1,10 @@
+import { lightColors } from "@lednacek/brand/colors";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 
 import { Card } from "../../components/Card";
 import { Text } from "../../components/Text";
-import { lightColors } from "../../theme/colors";
 
 export function InvitationCard({ name, url }: { name: string; url: string }) {
   const { t } = useTranslation("invitation");

@@ -1,4 +1,4 @@
-import { darkColors, lightColors } from "../../../theme/colors";
+import { darkColors, lightColors } from "@lednacek/brand/colors";
 
 const FAINT = "2e";
 

@@ -1,3 +1,4 @@
+import type { Colors } from "@lednacek/brand/colors";
 import { memo } from "react";
 import Svg, { Circle, G } from "react-native-svg";
 import { VictoryAxis } from "victory-native/lib/components/victory-axis";
@@ -6,7 +7,6 @@ import { VictoryChart } from "victory-native/lib/components/victory-chart";
 import { VictoryLine } from "victory-native/lib/components/victory-line";
 import { VictoryScatter } from "victory-native/lib/components/victory-scatter";
 
-import type { Colors } from "../../../theme/colors";
 import { fonts } from "../../../theme/fonts";
 import { type ChartLayout, LABEL_SIZE } from "./chartLayout";
 import type { ChartPoint } from "./series";
