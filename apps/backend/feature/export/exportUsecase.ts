@@ -12,7 +12,7 @@ import type { Dependencies } from "../../dependencies";
 import { makeRateLimit } from "../../rateLimit/rateLimit";
 import { notPossible } from "../../refusal";
 import { type ExportFilter, makeExportRepository } from "./exportRepository";
-import { streamTextFile } from "./textFile";
+import { writeTextFile } from "./textFile";
 import { makeWorkbookWriter } from "./workbookWriter";
 
 const MAX_XLS_ENTRIES = 15_000;
@@ -21,6 +21,21 @@ const LATEST_DATE = "2099-12-31";
 function toFilter(userId: string, { from, to }: ExportRange): ExportFilter {
   const range = { from: from ?? EARLIEST_ENTRY_DATE, to: to ?? LATEST_DATE };
   return { userId, ...pragueSpan(range) };
+}
+
+/** Takes a piece only when the last one has been sent. A failure breaks the download off. */
+function toDownload(
+  pieces: AsyncIterator<string> | Iterator<Buffer>,
+): ReadableStream {
+  return new ReadableStream({
+    async pull(controller) {
+      const { done, value } = await pieces.next();
+      if (done) return controller.close();
+      controller.enqueue(
+        typeof value === "string" ? Buffer.from(value) : value,
+      );
+    },
+  });
 }
 
 export function makeExportUsecase({ database }: Dependencies) {
@@ -44,7 +59,7 @@ export function makeExportUsecase({ database }: Dependencies) {
       await exportLimit.spend(userId);
       const filter = toFilter(userId, range);
       if (format !== "xls")
-        return streamTextFile(entries.readInBatches(filter), format);
+        return toDownload(writeTextFile(entries.readInBatches(filter), format));
 
       if ((await entries.count(filter)) > MAX_XLS_ENTRIES) {
         const max = formatNumber(MAX_XLS_ENTRIES);
@@ -54,7 +69,7 @@ export function makeExportUsecase({ database }: Dependencies) {
         );
       }
       const workbook = await writeWorkbook(entries.readInBatches(filter));
-      return workbook.stream();
+      return toDownload(workbook.values());
     },
   };
 }

@@ -29,21 +29,11 @@ async function* writeJson(batches: EntryBatches): AsyncGenerator<string> {
   yield "\n]}\n";
 }
 
-/** Reads only as fast as the file is downloaded. A failure breaks the download off. */
-export function streamTextFile(
+export function writeTextFile(
   batches: EntryBatches,
   format: Exclude<ExportFormat, "xls">,
-): ReadableStream {
-  const pieces =
-    format === "json"
-      ? writeJson(batches)
-      : writeDelimited(batches, DELIMITERS[format]);
-
-  return new ReadableStream({
-    async pull(controller) {
-      const piece = await pieces.next();
-      if (piece.done) controller.close();
-      else controller.enqueue(Buffer.from(piece.value));
-    },
-  });
+): AsyncGenerator<string> {
+  return format === "json"
+    ? writeJson(batches)
+    : writeDelimited(batches, DELIMITERS[format]);
 }

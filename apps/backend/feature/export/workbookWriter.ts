@@ -19,7 +19,7 @@ async function* writeRowsAsJson(batches: EntryBatches): AsyncGenerator<string> {
   yield "]";
 }
 
-async function writeInOwnProcess(batches: EntryBatches): Promise<Blob> {
+async function writeInOwnProcess(batches: EntryBatches): Promise<Buffer[]> {
   const child = spawn(
     process.execPath,
     ["--import", "tsx", SCRIPT, t("export:file.sheet")],
@@ -36,7 +36,7 @@ async function writeInOwnProcess(batches: EntryBatches): Promise<Blob> {
   ]);
   if (exitCode !== 0)
     throw new Error(`The workbook's process ended with ${exitCode}`);
-  return new Blob(chunks);
+  return chunks;
 }
 
 /**
@@ -46,7 +46,7 @@ async function writeInOwnProcess(batches: EntryBatches): Promise<Blob> {
 export function makeWorkbookWriter() {
   let queue: Promise<unknown> = Promise.resolve();
 
-  return (batches: EntryBatches): Promise<Blob> => {
+  return (batches: EntryBatches): Promise<Buffer[]> => {
     const workbook = queue.then(() => writeInOwnProcess(batches));
     queue = workbook.then(
       () => undefined,

@@ -10,23 +10,10 @@ import { CardHeading } from "./CardHeading";
 import { CardSignature } from "./CardSignature";
 import { cardColors } from "./cardColors";
 import { EDGE, type ImageFormat, MARGINS, points } from "./cardMetrics";
-import { Gradient } from "./Gradient";
+import { Shade } from "./Shade";
 
-const color = cardColors.bottom;
-// Dark enough for white text on a photo of snow.
-const SHADE_OPACITY = 0.72;
-const FADE = [
-  { offset: 0, color, opacity: 0 },
-  { offset: 0.3, color, opacity: 0.12 },
-  { offset: 0.75, color, opacity: 0.58 },
-  { offset: 1, color, opacity: SHADE_OPACITY },
-];
-const SHADE = [
-  { offset: 0, color, opacity: SHADE_OPACITY },
-  { offset: 1, color },
-];
-const FADE_HEIGHT = 56;
 const CHART_HEIGHTS = { post: 92, story: 112 };
+const SEAM_OVERLAP = 2;
 
 type PhotoLayoutProps = {
   format: ImageFormat;
@@ -56,17 +43,22 @@ export function PhotoLayout({ format, content, photo }: PhotoLayoutProps) {
         <View className="flex-1" style={[edges, { paddingTop: margin }]}>
           <CardSignature />
         </View>
-        <View style={{ height: points(FADE_HEIGHT) }}>
-          <Gradient stops={FADE} />
-        </View>
-        <View style={[edges, { paddingBottom: chart ? 0 : margin }]}>
-          <Gradient stops={SHADE} />
+        <Shade style={[edges, { paddingBottom: chart ? 0 : margin }]}>
           <CardHeading content={content} maxSize={36} />
           {!chart && figureRow}
-        </View>
+        </Shade>
       </View>
       {chart && (
-        <View style={[edges, { paddingBottom: margin }]}>
+        <View
+          style={[
+            edges,
+            {
+              paddingBottom: margin,
+              marginTop: -points(SEAM_OVERLAP),
+              backgroundColor: cardColors.bottom,
+            },
+          ]}
+        >
           <CardChart chart={chart} height={CHART_HEIGHTS[format]} />
           {figureRow}
         </View>
