@@ -14,7 +14,7 @@ export type MapBounds = {
 /** The map fills its parent, so give the parent a size. */
 export type MapViewProps = {
   accessibilityLabel: string;
-  /** The area to show. The map moves there whenever these numbers change. */
+  /** The area to show. Each new object moves the map, so keep it in state. */
   focus: MapCircle;
   pins: MapPin[];
   selectedPinId?: string;

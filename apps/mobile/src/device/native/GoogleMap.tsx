@@ -33,11 +33,9 @@ export function GoogleMap({
   const map = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
 
-  const { lat, lng, radiusM } = focus;
   useEffect(() => {
-    if (isReady)
-      map.current?.animateToRegion(regionAround({ lat, lng, radiusM }));
-  }, [isReady, lat, lng, radiusM]);
+    if (isReady) map.current?.animateToRegion(regionAround(focus));
+  }, [isReady, focus]);
 
   function pressAt({ latitude, longitude }: LatLng) {
     onPress?.({ lat: latitude, lng: longitude });

@@ -31,11 +31,13 @@ export function MapPicker({
 }: MapPickerProps) {
   const { t } = useTranslation(["activity", "common"]);
   const [pin, setPin] = useState(start);
-  const [centre, setCentre] = useState(start);
+  const [focus, setFocus] = useState(
+    start ? surroundingsOf({ ...start, radiusM }) : WHOLE_COUNTRY,
+  );
 
   function moveTo(point: Point): void {
     setPin(point);
-    setCentre(point);
+    setFocus(surroundingsOf({ ...point, radiusM }));
   }
 
   return (
@@ -74,9 +76,7 @@ export function MapPicker({
         <View className="flex-1 bg-sunken">
           <MapView
             accessibilityLabel={t("pin.map")}
-            focus={
-              centre ? surroundingsOf({ ...centre, radiusM }) : WHOLE_COUNTRY
-            }
+            focus={focus}
             pins={pin ? [{ id: "place", label: t("pin.title"), ...pin }] : []}
             circle={pin ? { ...pin, radiusM } : undefined}
             onPress={setPin}

@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -9,16 +10,19 @@ import { surroundingsOf } from "./mapFocus";
 export function PlaceMap({ lat, lng, radiusM }: MapCircle) {
   const { t } = useTranslation("activity");
   const { MapView } = useDevice();
+  const focus = useMemo(
+    () => surroundingsOf({ lat, lng, radiusM }),
+    [lat, lng, radiusM],
+  );
   if (!MapView) return null;
 
-  const circle = { lat, lng, radiusM };
   return (
     <View className="h-36 bg-sunken">
       <MapView
         accessibilityLabel={t("pin.preview")}
         interactive={false}
-        focus={surroundingsOf(circle)}
-        circle={circle}
+        focus={focus}
+        circle={{ lat, lng, radiusM }}
         pins={[{ id: "place", label: t("pin.title"), lat, lng }]}
       />
     </View>
