@@ -32,7 +32,10 @@ async function removeTraces(
   await limits.forget(user.email);
 }
 
-export function makeDeletionUsecase({ database, clock }: Dependencies) {
+export function makeDeletionUsecase({
+  database,
+  clock,
+}: Pick<Dependencies, "database" | "clock">) {
   return {
     listOwned: (userId: string) =>
       makeDeletionRepository(database).listOwned(userId, clock()),

@@ -20,6 +20,8 @@ export type DateQuestion = {
   value: CalendarDate;
   min?: CalendarDate;
   max?: CalendarDate;
+  /** For a date many years away, which nobody wants to reach month by month. */
+  yearFirst?: boolean;
 };
 
 /** `value` is a wall-clock time such as `17:30`. */
@@ -144,6 +146,7 @@ export type Device = {
     /** Nothing is collected until this is called. */
     enable: (userId: string) => void;
     disable: () => void;
+    /** Sends the kind of error and where it arose, never its message. */
     record: (error: Error) => void;
   };
   randomUuid: () => string;

@@ -13,6 +13,7 @@ export type Picker = {
   value: Date;
   minimumDate?: Date;
   maximumDate?: Date;
+  startOnYearSelection?: boolean;
 };
 
 type Question = {
@@ -45,6 +46,8 @@ export function PickerSheet() {
 
   if (!question) return null;
   const { title, picker } = question;
+  // Only the wheels offer the year at once.
+  const isCalendar = picker.mode === "date" && !picker.startOnYearSelection;
 
   // A Modal at the root cannot open over a screen that is itself modal.
   return (
@@ -52,7 +55,7 @@ export function PickerSheet() {
       <SheetPanel title={title} onClose={() => answer(null)}>
         <DateTimePicker
           {...picker}
-          display={picker.mode === "date" ? "inline" : "spinner"}
+          display={isCalendar ? "inline" : "spinner"}
           locale="cs-CZ"
           accentColor={colors.brand}
           style={{ alignSelf: "center" }}

@@ -1,6 +1,15 @@
 import type { Device } from "../Device";
+import { withoutData } from "./withoutData";
 
 type Firebase = typeof import("@react-native-firebase/crashlytics");
+
+/** Crashlytics' handler for uncaught errors sends whatever it is given. */
+function stripUncaughtErrors(): void {
+  const report = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((thrown, isFatal) =>
+    report(withoutData(thrown), isFatal),
+  );
+}
 
 export function makeCrashReports(hasFirebase: boolean): Device["crashReports"] {
   if (!hasFirebase) return { enable() {}, disable() {}, record() {} };
@@ -9,6 +18,8 @@ export function makeCrashReports(hasFirebase: boolean): Device["crashReports"] {
   const firebase: Firebase = require("@react-native-firebase/crashlytics");
   // This first call also installs the handler for uncaught errors.
   const crashlytics = firebase.getCrashlytics();
+  // A debug build sends nothing, and its developer needs the message.
+  if (!__DEV__) stripUncaughtErrors();
 
   return {
     enable(userId) {
@@ -25,7 +36,7 @@ export function makeCrashReports(hasFirebase: boolean): Device["crashReports"] {
     },
     record(error) {
       if (crashlytics.isCrashlyticsCollectionEnabled) {
-        firebase.recordError(crashlytics, error);
+        firebase.recordError(crashlytics, withoutData(error));
       }
     },
   };

@@ -18,6 +18,7 @@ export async function pickDate({
   value,
   min = EARLIEST_DATE,
   max,
+  yearFirst,
 }: DateQuestion): Promise<string | null> {
   // The library throws on a maximum before the minimum.
   const last = max && max < min ? min : max;
@@ -26,6 +27,7 @@ export async function pickDate({
     value: new Date(`${value}T12:00:00`),
     minimumDate: new Date(`${min}T00:00:00`),
     maximumDate: last ? new Date(`${last}T23:59:59`) : undefined,
+    startOnYearSelection: yearFirst,
   });
   return (
     picked &&

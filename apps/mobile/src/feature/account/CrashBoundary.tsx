@@ -1,9 +1,10 @@
 import { Component, type ReactNode } from "react";
 
+import { useDevice } from "../../device/DeviceContext";
 import { CrashScreen } from "./CrashScreen";
 import { useCrashReports } from "./useCrashReports";
 
-type CatcherProps = { onCrash: (thrown: unknown) => void; children: ReactNode };
+type CatcherProps = { onCrash: (error: Error) => void; children: ReactNode };
 
 // Only a class can catch an error in rendering.
 class Catcher extends Component<CatcherProps> {
@@ -13,8 +14,8 @@ class Catcher extends Component<CatcherProps> {
     return { hasCrashed: true };
   }
 
-  componentDidCatch(thrown: unknown): void {
-    this.props.onCrash(thrown);
+  componentDidCatch(error: Error): void {
+    this.props.onCrash(error);
   }
 
   render(): ReactNode {
@@ -26,6 +27,7 @@ class Catcher extends Component<CatcherProps> {
 }
 
 export function CrashBoundary({ children }: { children: ReactNode }) {
-  const report = useCrashReports();
-  return <Catcher onCrash={report}>{children}</Catcher>;
+  const { crashReports } = useDevice();
+  useCrashReports();
+  return <Catcher onCrash={crashReports.record}>{children}</Catcher>;
 }

@@ -42,6 +42,13 @@ describe("on Android", () => {
     expect(dialog.minimumDate.getFullYear()).toBe(1900);
   });
 
+  it("opens on the list of years for a distant date", () => {
+    pickDate({ ...question, yearFirst: true });
+
+    const [dialog] = DateTimePickerAndroid.open.mock.lastCall;
+    expect(dialog.startOnYearSelection).toBe(true);
+  });
+
   it("gives nothing when the dialog is dismissed", async () => {
     user((dialog) => dialog.onDismiss());
 
