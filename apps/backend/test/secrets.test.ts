@@ -1,6 +1,10 @@
 import { TEST_PASSWORD } from "@lednacek/dev/testing/people";
+import { sql } from "drizzle-orm";
 import { expect, it, onTestFinished } from "vitest";
+import { z } from "zod";
 
+import { queuedJob } from "../infra/jobs/job";
+import { runDueJobs } from "../infra/jobs/worker";
 import { furnishedServer } from "./everyRoute/furnishedServer";
 import { fieldsOf, spoil } from "./everyRoute/spoil";
 import { FIX } from "./everyRoute/validCalls";
@@ -87,4 +91,16 @@ it("repeats no secret when it refuses a body", async () => {
   const replies = await Promise.all(spoiled.map(server.make));
 
   expect(secretsIn(replies.map(({ text }) => text))).toEqual([]);
+});
+
+it("logs a job's failed query without its values", async () => {
+  const job = queuedJob("fail", z.string(), async ({ database }, email) => {
+    await database.execute(sql`select ${email}::integer`);
+  });
+  await job.enqueue(server.dependencies.database, "jana@example.com");
+
+  await runDueJobs([job], server.dependencies);
+
+  expect(server.logLines.join()).toContain("select $1::integer");
+  expect(secretsIn(server.logLines)).toEqual([]);
 });
