@@ -53,6 +53,8 @@ export const configSchema = databaseConfigSchema
     LOG_LEVEL: z.enum(["info", "warn", "error"]).default("info"),
     OPERATOR_NAME: z.string().optional(),
     OPERATOR_CONTACT: z.email().optional(),
+    APP_STORE_URL: webAddress.optional(),
+    GOOGLE_PLAY_URL: webAddress.optional(),
     GOOGLE_CLIENT_IDS: z
       .string()
       .transform((list) => list.trim().split(/\s*,\s*/))
@@ -116,6 +118,8 @@ export function settingsOf(config: Config): Settings {
   return {
     publicUrl: config.PUBLIC_URL,
     trustedProxies: config.TRUSTED_PROXIES,
+    appStoreUrl: config.APP_STORE_URL,
+    googlePlayUrl: config.GOOGLE_PLAY_URL,
     operator: {
       name: config.OPERATOR_NAME ?? new URL(config.PUBLIC_URL).hostname,
       contact:

@@ -12,6 +12,9 @@ export type Settings = {
   publicUrl: string;
   /** How many proxies of the operator's stand in front of the server. */
   trustedProxies: number;
+  /** The app's pages in the stores, once it is published there. */
+  appStoreUrl?: string;
+  googlePlayUrl?: string;
   operator: { name: string; contact: string };
 };
 

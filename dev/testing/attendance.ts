@@ -22,6 +22,10 @@ export function cancelSession(
   );
 }
 
+export function restoreSession(administrator: Client, session: { id: string }) {
+  return bodyOf(administrator.delete(`/sessions/${session.id}/cancellation`));
+}
+
 export function recordPresence(
   administrator: Client,
   session: { id: string },

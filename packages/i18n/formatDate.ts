@@ -80,18 +80,28 @@ export function formatFullDate(date: string): string {
   return `${capitalize(formatDay(date))}${SPACE}${yearIn(date)}`;
 }
 
+type DayOptions = { hidesYear?: boolean };
+
 /** `Dnes`, `Zítra`, `Včera` or `Pátek 8. 1.`, with the year when it is another. */
-export function formatRelativeDay(date: string, today: CalendarDate): string {
+export function formatRelativeDay(
+  date: string,
+  today: CalendarDate,
+  { hidesYear }: DayOptions = {},
+): string {
   const nearDay = nearDayName(date, today);
   if (nearDay) return capitalize(nearDay);
-  if (yearIn(date) !== yearIn(today)) return formatFullDate(date);
+  if (!hidesYear && yearIn(date) !== yearIn(today)) return formatFullDate(date);
   return capitalize(formatDay(date));
 }
 
 /** `Dnes 9:00` or `Úterý 12. 1. v 18:00`. Lower-case it inside a sentence. */
-export function formatDayAndTime(time: string, today: CalendarDate): string {
+export function formatDayAndTime(
+  time: string,
+  today: CalendarDate,
+  options?: DayOptions,
+): string {
   const hour = nearDayName(time, today) ? formatTime(time) : formatAtTime(time);
-  return `${formatRelativeDay(time, today)} ${hour}`;
+  return `${formatRelativeDay(time, today, options)} ${hour}`;
 }
 
 /** `1. 10. 2026 – 30. 4. 2027`, or `4. 1. – 10. 1. 2027` within a year. */

@@ -62,6 +62,14 @@ describe("times", () => {
   ])("calls %s %s on 10 January", (time, text) => {
     expect(plain(formatDayAndTime(time, TODAY))).toBe(text);
   });
+
+  it("leaves out another year when asked to", () => {
+    const text = formatDayAndTime("2026-12-27T09:00:00+01:00", TODAY, {
+      hidesYear: true,
+    });
+
+    expect(plain(text)).toBe("Neděle 27. 12. v 9:00");
+  });
 });
 
 describe("periods", () => {

@@ -2,11 +2,15 @@ import { toAppLink } from "@lednacek/domain/invitationLink";
 import { t } from "@lednacek/i18n";
 import { formatKind } from "@lednacek/i18n/formatActivity";
 
+import type { Settings } from "../../dependencies";
 import type { Page } from "../../page/renderPage";
 import type { ActivityRow } from "../activity/accessRepository";
 
 /** Whoever has the link reads this without signing in, so it names neither people nor the place. */
-export function invitationPage(activity: ActivityRow): Page {
+export function invitationPage(
+  activity: ActivityRow,
+  { appStoreUrl, googlePlayUrl }: Settings,
+): Page {
   const appLink = toAppLink({
     activityId: activity.id,
     invitation: activity.invitationCode,
@@ -30,6 +34,16 @@ export function invitationPage(activity: ActivityRow): Page {
             <li>{t("invitation:page.comeBack")}</li>
             <li>{t("invitation:page.register")}</li>
           </ol>
+          {appStoreUrl && (
+            <a class="button secondary" href={appStoreUrl}>
+              {t("invitation:page.appStore")}
+            </a>
+          )}
+          {googlePlayUrl && (
+            <a class="button secondary" href={googlePlayUrl}>
+              {t("invitation:page.googlePlay")}
+            </a>
+          )}
         </section>
       </>
     ),

@@ -40,7 +40,9 @@ export function makeInvitationPageRoute(dependencies: Dependencies): Hono {
 
   return new Hono().get("/invitation/:code", async (context) => {
     const activity = await invitations.findActivity(context.req.param("code"));
-    const page = activity ? invitationPage(activity) : deadInvitationPage();
+    const page = activity
+      ? invitationPage(activity, dependencies.settings)
+      : deadInvitationPage();
     return renderPage(context, page);
   });
 }

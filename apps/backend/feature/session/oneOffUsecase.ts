@@ -1,41 +1,40 @@
-import type { CalendarDate } from "@lednacek/domain/calendarDate";
-import { sessionIdOf, sessionTimesOf } from "@lednacek/domain/schedule";
+import { sessionIdOf, weeklySessions } from "@lednacek/domain/schedule";
 import { t } from "@lednacek/i18n";
 import type { Session } from "@lednacek/types/session";
 import type { NewSession } from "@lednacek/types/sessionChanges";
 
 import type { Dependencies } from "../../dependencies";
-import type { Database } from "../../infra/database/database";
-import { invalid, notPossible } from "../../refusal";
-import { makeSeasonRepository } from "../activity/seasonRepository";
+import { notPossible } from "../../refusal";
 import { announceChange, makeAnnouncementLimit } from "./announceChange";
-import { lockAsAdministrator, makeChangeSession } from "./changeSession";
+import {
+  lockAsAdministrator,
+  makeChangeSession,
+  type SessionChange,
+} from "./changeSession";
 import type { SessionAddress } from "./sessionPath";
 import { makeSessionRepository } from "./sessionRepository";
 import { toSession } from "./sessionView";
+import { seasonOn, storeOneOff } from "./storeOneOff";
 
-const MAX_ONE_OFFS_A_SEASON = 100;
+/** In a weekly session's time a deletion would leave a gap, which the next edit would fill again. */
+async function requireRemovable({
+  transaction,
+  activity,
+  session,
+  now,
+}: SessionChange): Promise<void> {
+  if (!session.oneOff || session.opensAt <= now)
+    throw notPossible("notRemovable", t("session:refusal.notRemovable"));
 
-async function seasonWithRoomOn(
-  transaction: Database,
-  activityId: string,
-  date: CalendarDate,
-): Promise<string> {
-  const seasons = await makeSeasonRepository(transaction).list(activityId);
-  const season = seasons.find(
-    ({ startDate, endDate }) => startDate <= date && date <= endDate,
-  );
-  if (!season) throw invalid({ date: t("session:refusal.outsideSeason") });
-
-  const oneOffs = await makeSessionRepository(transaction).countOneOffs(
-    season.id,
-  );
-  if (oneOffs >= MAX_ONE_OFFS_A_SEASON)
-    throw notPossible(
-      "tooManySessions",
-      t("session:refusal.tooMany", { max: MAX_ONE_OFFS_A_SEASON }),
-    );
-  return season.id;
+  const season = await seasonOn(transaction, activity.id, session.date);
+  const itsDay = { from: session.date, to: session.date };
+  const replacesWeekly = weeklySessions(
+    season?.rules ?? [],
+    itsDay,
+    activity,
+  ).some(({ startsAt }) => sessionIdOf(activity.id, startsAt) === session.id);
+  if (replacesWeekly)
+    throw notPossible("notRemovable", t("session:refusal.replacesWeekly"));
 }
 
 export function makeOneOffUsecase(dependencies: Dependencies) {
@@ -47,7 +46,7 @@ export function makeOneOffUsecase(dependencies: Dependencies) {
     async add(
       userId: string,
       activityId: string,
-      { place, ...slot }: NewSession,
+      fields: NewSession,
     ): Promise<Session> {
       await limit.spend(userId);
       return database.transaction(async (transaction) => {
@@ -57,28 +56,7 @@ export function makeOneOffUsecase(dependencies: Dependencies) {
           userId,
         );
         const now = clock();
-        const seasonId = await seasonWithRoomOn(
-          transaction,
-          activityId,
-          slot.date,
-        );
-        const times = sessionTimesOf(slot, activity);
-        if (times.endsAt <= now)
-          throw invalid({ startTime: t("session:refusal.ended") });
-
-        const session = await makeSessionRepository(
-          transaction,
-        ).insertUnlessTaken({
-          id: sessionIdOf(activityId, times.startsAt),
-          activityId,
-          seasonId,
-          kind: activity.kind,
-          oneOff: true,
-          ...times,
-          ...(place ?? { placeName: activity.placeName }),
-        });
-        if (!session) throw invalid({ startTime: t("session:refusal.taken") });
-
+        const session = await storeOneOff(transaction, activity, fields, now);
         await announceChange(
           "added",
           { transaction, activity, session, now },
@@ -91,10 +69,8 @@ export function makeOneOffUsecase(dependencies: Dependencies) {
     /** For one added by mistake. Once it has opened it is history, and can only be cancelled. */
     remove: (userId: string, address: SessionAddress): Promise<void> =>
       changeSession(userId, address, async (change) => {
-        const { transaction, session, now } = change;
-        if (!session.oneOff || session.opensAt <= now)
-          throw notPossible("notRemovable", t("session:refusal.notRemovable"));
-
+        const { transaction, session } = change;
+        await requireRemovable(change);
         await makeSessionRepository(transaction).remove(session.id);
         if (session.cancelReason === null)
           await announceChange("removed", change, userId);

@@ -3,7 +3,7 @@ import { attendances, sessions } from "@lednacek/drizzle/schema/sessions";
 import { and, eq, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
-import { once } from "../../infra/database/queryTools";
+import { once, onlyRow } from "../../infra/database/queryTools";
 
 export type SessionRow = typeof sessions.$inferSelect;
 
@@ -48,16 +48,8 @@ export function makeSessionRepository(database: Database) {
         and(eq(sessions.seasonId, seasonId), eq(sessions.oneOff, true)),
       ),
 
-    async insertUnlessTaken(
-      values: typeof sessions.$inferInsert,
-    ): Promise<SessionRow | undefined> {
-      const [session] = await database
-        .insert(sessions)
-        .values(values)
-        .onConflictDoNothing()
-        .returning();
-      return session;
-    },
+    insert: (values: typeof sessions.$inferInsert): Promise<SessionRow> =>
+      database.insert(sessions).values(values).returning().then(onlyRow),
 
     async update(
       sessionId: string,

@@ -3,6 +3,7 @@ import {
   recordPresence,
 } from "@lednacek/dev/testing/attendance";
 import { checkIn, createClub } from "@lednacek/dev/testing/clubs";
+import { entriesOf } from "@lednacek/dev/testing/diary";
 import { registerPerson } from "@lednacek/dev/testing/people";
 import { expect, it } from "vitest";
 
@@ -16,10 +17,6 @@ const pathOf = (session, person) =>
 async function ownPresence(person, session) {
   const { members } = (await person.get(`/sessions/${session.id}`)).body;
   return members.find((member) => member.isOwn)?.presence;
-}
-
-async function entriesOf(person) {
-  return (await person.get("/diary/entries")).body.entries;
 }
 
 it("says who recorded a presence", async () => {

@@ -98,6 +98,19 @@ describe("the page", () => {
     );
   });
 
+  it("links only to the stores that have the app", async () => {
+    const { code } = await unlistedActivity();
+    const googlePlayUrl = "https://play.example.com/lednacek";
+    server.replace({
+      settings: { ...server.dependencies.settings, googlePlayUrl },
+    });
+
+    const page = await browser.get(`/invitation/${code}`);
+
+    expect(page.text).toContain('href="https://play.example.com/lednacek"');
+    expect(page.text).not.toContain("App Storu");
+  });
+
   it("shows the activity's name as text", async () => {
     const { code } = await unlistedActivity({ name: "<b>Mroži</b>" });
 

@@ -1,3 +1,4 @@
+import { cancelSession } from "@lednacek/dev/testing/attendance";
 import { bodyOf } from "@lednacek/dev/testing/client";
 import {
   checkIn,
@@ -5,11 +6,17 @@ import {
   northOfPin,
   PIN,
 } from "@lednacek/dev/testing/clubs";
+import { registerPhones } from "@lednacek/dev/testing/phones";
 import { expect, it } from "vitest";
 
 import { serverForTests } from "../../../test/serverForTests";
+import { scoreOf } from "../../activity/test/organizing";
+import { readEvents } from "../../calendar/test/readEvents";
+import { pushedTexts } from "./pushedTexts";
 
 const server = serverForTests();
+
+const POND = { placeName: "Džbán", ...northOfPin(2000) };
 
 function addSession(person, activity, changes = {}) {
   return person.post(`/activities/${activity.id}/sessions`, {
@@ -39,12 +46,11 @@ it("adds a session at the usual place, with the activity's window", async () => 
 
 it("measures a check-in from the session's own pin", async () => {
   const { owner, member, activity } = await createClub(server);
-  const place = { placeName: "Žluté lázně", ...northOfPin(2000) };
   const session = await bodyOf(
     addSession(owner, activity, {
       date: "2027-01-09",
       startTime: "08:30",
-      place,
+      place: POND,
     }),
   );
 
@@ -71,21 +77,66 @@ it("confirms only the session that was named where two windows overlap", async (
 
 it("tells members of the new session", async () => {
   const { owner, member, activity } = await createClub(server);
-  await member.put("/me/push-token", {
-    token: "a".repeat(64),
-    platform: "ios",
-  });
+  await registerPhones({ member });
 
   await addSession(owner, activity);
 
-  expect(await server.pushes()).toMatchObject([
-    {
-      message: {
-        title: "Otužilci Braník",
-        body: "Mimořádný termín: středa 13.\u00a01. v\u00a017:30, Branická pláž.",
-      },
-    },
+  expect(await pushedTexts(server)).toEqual([
+    "Mimořádný termín: středa 13. 1. v 17:30, Branická pláž.",
   ]);
+});
+
+it("counts a one-off session in the score", async () => {
+  const { owner, member, activity } = await createClub(server);
+  await addSession(owner, activity);
+
+  await server.setClock("2027-01-14T12:00:00+01:00");
+
+  expect(await scoreOf(member, activity)).toBe("0/1");
+});
+
+it("puts a one-off session and its place in the calendar", async () => {
+  const { owner, member, activity } = await createClub(server);
+
+  await addSession(owner, activity, { place: POND });
+
+  const calendar = await member.get(`/activities/${activity.id}/calendar.ics`);
+  expect(readEvents(calendar)[1]).toMatchObject({
+    start: "2027-01-13T16:30:00Z",
+    location: "Džbán",
+  });
+});
+
+it("lets a session elsewhere take the time of a cancelled one", async () => {
+  const { owner, member, activity } = await createClub(server);
+  await cancelSession(owner, activity.nextSessions[1]);
+
+  await addSession(owner, activity, {
+    date: "2027-01-16",
+    startTime: "08:00",
+    place: POND,
+  });
+
+  const { nextSessions } = await bodyOf(
+    member.get(`/activities/${activity.id}`),
+  );
+  expect(nextSessions[1]).toMatchObject({
+    startsAt: "2027-01-16T08:00:00+01:00",
+    placeName: "Džbán",
+    cancelReason: null,
+  });
+});
+
+it("replaces no cancelled session that has opened", async () => {
+  const { owner, activity, session } = await createClub(server);
+  await cancelSession(owner, session);
+
+  const reply = await addSession(owner, activity, {
+    date: "2027-01-09",
+    startTime: "08:00",
+  });
+
+  expect(reply.body.fields.startTime).toMatch(/už začíná jiný termín/);
 });
 
 it.each([
@@ -96,7 +147,10 @@ it.each([
   ],
   [
     { date: "2027-01-16", startTime: "08:00" },
-    { startTime: "V tento čas už jiný termín začíná." },
+    {
+      startTime:
+        "V tento čas už začíná jiný termín. Posuňte začátek o pár minut.",
+    },
   ],
   [{ durationMin: 5 }, { durationMin: "Zadejte hodnotu od 10 do 600." }],
 ])("refuses a session with %j", async (changes, fields) => {
@@ -117,6 +171,18 @@ it("deletes a session that was added by mistake", async () => {
   expect((await owner.get(`/sessions/${session.id}`)).status).toBe(404);
 });
 
+it("tells members that a deleted session is off", async () => {
+  const { owner, member, activity } = await createClub(server);
+  await registerPhones({ member });
+  const session = await bodyOf(addSession(owner, activity));
+
+  await owner.delete(`/sessions/${session.id}`);
+
+  expect(await pushedTexts(server)).toContain(
+    "Mimořádný termín se nekoná: středa 13. 1. v 17:30.",
+  );
+});
+
 it("deletes no one-off session that has opened", async () => {
   const { owner, activity } = await createClub(server);
   const session = await bodyOf(addSession(owner, activity));
@@ -124,6 +190,18 @@ it("deletes no one-off session that has opened", async () => {
 
   expect((await owner.delete(`/sessions/${session.id}`)).body.code).toBe(
     "notRemovable",
+  );
+});
+
+it("deletes no one-off session that took a weekly one's time", async () => {
+  const { owner, activity } = await createClub(server);
+  await cancelSession(owner, activity.nextSessions[1]);
+  const session = await bodyOf(
+    addSession(owner, activity, { date: "2027-01-16", startTime: "08:00" }),
+  );
+
+  expect((await owner.delete(`/sessions/${session.id}`)).body.message).toBe(
+    "Tento termín nahrazuje pravidelný, a proto jde jen zrušit.",
   );
 });
 

@@ -15,7 +15,7 @@ import { PinField } from "../place/PinField";
 import { useNewSessionForm } from "./useNewSessionForm";
 
 export function NewSessionForm({ activity }: { activity: Activity }) {
-  const { t } = useTranslation("session");
+  const { t } = useTranslation(["session", "activity"]);
   const today = datePart(usePragueNow());
   const { form, submission, isElsewhere } = useNewSessionForm(activity);
   const lastDay = (activity.nextSeason ?? activity).seasonEnd;
@@ -47,13 +47,14 @@ export function NewSessionForm({ activity }: { activity: Activity }) {
         <TimeField
           form={form}
           name="startTime"
-          label={t("new.startTime")}
+          label={t("activity:schedule.startTime")}
           className="flex-1"
         />
         <TextField
           form={form}
           name="durationMin"
-          label={t("new.duration")}
+          label={t("activity:schedule.duration")}
+          unit={t("activity:editor.minutes")}
           inputMode="numeric"
           returnKeyType="done"
           selectTextOnFocus

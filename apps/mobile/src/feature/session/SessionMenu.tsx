@@ -13,6 +13,7 @@ import { useMenu } from "../../components/MenuContext";
 import { showFailure } from "../../components/toast";
 import { useDevice } from "../../device/DeviceContext";
 import { CancelSheet } from "./CancelSheet";
+import { hasCome } from "./hasCome";
 import { useRemoveSession, useRestoreSession } from "./sessionQueries";
 
 export function SessionMenu({
@@ -29,7 +30,6 @@ export function SessionMenu({
   const restore = useRestoreSession(session.id);
   const remove = useRemoveSession(session.id);
   const [isCancelling, setIsCancelling] = useState(false);
-  const hasPassed = (time: string) => Date.parse(time) <= Date.parse(now);
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
@@ -59,7 +59,7 @@ export function SessionMenu({
           onPress: () => restore.mutate(undefined, { onError: showFailure }),
         },
     session.oneOff &&
-      !hasPassed(session.opensAt) && {
+      !hasCome(session.opensAt, now) && {
         label: t("detail.remove"),
         icon: Trash,
         danger: true,
@@ -80,7 +80,7 @@ export function SessionMenu({
       {isCancelling && (
         <CancelSheet
           sessionId={session.id}
-          hasStarted={hasPassed(session.startsAt)}
+          hasStarted={hasCome(session.startsAt, now)}
           onClose={() => setIsCancelling(false)}
         />
       )}

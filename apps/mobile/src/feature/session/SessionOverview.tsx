@@ -7,6 +7,7 @@ import { ListScreen } from "../../components/ListScreen";
 import { Note } from "../../components/Note";
 import type { Loadable } from "../../components/QueryState";
 import { CheckInButton } from "../checkIn/CheckInButton";
+import { hasCome } from "./hasCome";
 import { PresenceRow } from "./PresenceRow";
 import { rollCallOf } from "./rollCall";
 import { SessionHeading } from "./SessionHeading";
@@ -22,7 +23,7 @@ type SessionOverviewProps = {
 export function SessionOverview({ session, query }: SessionOverviewProps) {
   const now = usePragueNow();
   const { members, sectionOf, canCorrect, remark } = rollCallOf(session, now);
-  const hasOpened = Date.parse(session.opensAt) <= Date.parse(now);
+  const hasOpened = hasCome(session.opensAt, now);
   const canCheckIn =
     isCheckInOpen(session, new Date(now)) &&
     !session.attended &&

@@ -26,12 +26,14 @@ export function SessionPlace({ session }: { session: SessionDetail }) {
         <Text selectable variant="caption" tone="muted">
           {writeCoordinates({ lat, lng })}
         </Text>
-        <Text variant="caption" tone="muted">
-          {t("detail.window", {
-            times: formatTimeRange(opensAt, closesAt),
-            radius: formatMetres(radiusM),
-          })}
-        </Text>
+        {session.cancelReason === null && (
+          <Text variant="caption" tone="muted">
+            {t("detail.window", {
+              times: formatTimeRange(opensAt, closesAt),
+              radius: formatMetres(radiusM),
+            })}
+          </Text>
+        )}
       </View>
     </Card>
   );

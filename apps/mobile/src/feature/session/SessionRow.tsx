@@ -35,9 +35,11 @@ type SessionRowProps = {
   session: OwnSession;
   /** Left out for a non-member, who can neither open the session nor check in. */
   onPress?: () => void;
+  /** Under a heading that names the year. */
+  hidesYear?: boolean;
 };
 
-export function SessionRow({ session, onPress }: SessionRowProps) {
+export function SessionRow({ session, onPress, hidesYear }: SessionRowProps) {
   const now = usePragueNow();
   const isCancelled = session.cancelReason !== null;
   const remark = remarkOn(session);
@@ -49,7 +51,7 @@ export function SessionRow({ session, onPress }: SessionRowProps) {
         tone={isCancelled ? "muted" : "ink"}
         className={isCancelled ? "line-through" : ""}
       >
-        {formatDayAndTime(session.startsAt, datePart(now))}
+        {formatDayAndTime(session.startsAt, datePart(now), { hidesYear })}
       </Text>
       {remark && (
         <Text variant="caption" tone="muted">

@@ -41,6 +41,7 @@ export function SessionsScreen({ route, navigation }: ScreenProps<"Sessions">) {
       sectionOf={(session) => formatMonth(session.startsAt)}
       renderItem={(session) => (
         <SessionRow
+          hidesYear
           session={session}
           onPress={() =>
             navigation.navigate("Session", {
@@ -58,7 +59,8 @@ export function SessionsScreen({ route, navigation }: ScreenProps<"Sessions">) {
         />
       }
       floating={
-        season?.canManage && (
+        season?.canManage &&
+        tense === "upcoming" && (
           <Button
             variant="floating"
             icon={Plus}

@@ -3,6 +3,8 @@ import { isCheckInOpen } from "@lednacek/domain/checkIn";
 import { t } from "@lednacek/i18n";
 import type { SessionDetail, SessionMember } from "@lednacek/types/session";
 
+import { hasCome } from "./hasCome";
+
 type RollCall = {
   members: SessionMember[];
   sectionOf: (member: SessionMember) => string;
@@ -21,16 +23,15 @@ function remarkOn(
   if (count > 0 || session.cancelReason !== null) return null;
   if (isCheckInOpen(session, new Date(now)))
     return t("session:detail.nobodyYet");
-  return Date.parse(now) < Date.parse(session.opensAt)
-    ? t("session:detail.notOpenYet")
-    : t("session:detail.nobody");
+  return hasCome(session.opensAt, now)
+    ? t("session:detail.nobody")
+    : t("session:detail.notOpenYet");
 }
 
 /** Those present first. The absent follow once the session has started, where the server names them. */
 export function rollCallOf(session: SessionDetail, now: string): RollCall {
   const isUnderWayOrOver =
-    session.cancelReason === null &&
-    Date.parse(session.startsAt) <= Date.parse(now);
+    session.cancelReason === null && hasCome(session.startsAt, now);
   const present = session.members.filter((member) => member.presence);
   const absent = session.members.filter((member) => !member.presence);
   const presentTitle =

@@ -1,18 +1,19 @@
-import { datePart } from "@lednacek/domain/calendarDate";
-import type { Season } from "@lednacek/types/session";
+import type { Season, Session } from "@lednacek/types/session";
 import { useState } from "react";
 
 import { usePragueNow } from "../../api/usePragueNow";
 import { showableData } from "../../components/QueryState";
 import { useActivity } from "../activity/activityQueries";
+import { hasCome } from "./hasCome";
 import { useSeasonSessions } from "./sessionQueries";
 
 export const TENSES = ["upcoming", "past"] as const;
 
+type Tense = (typeof TENSES)[number];
+
 export function useSessionList(activityId: string) {
-  const pragueNow = usePragueNow();
-  const now = Date.parse(pragueNow);
-  const [tense, setTense] = useState<(typeof TENSES)[number]>("upcoming");
+  const now = usePragueNow();
+  const [pickedTense, setTense] = useState<Tense>();
   const [pickedSeasonId, setPickedSeasonId] = useState<string>();
   // Between seasons this list opens on the coming one, as the activity's own screen does.
   const seasonInPlayId = useActivity(activityId).data?.seasonId;
@@ -20,14 +21,16 @@ export function useSessionList(activityId: string) {
 
   const season = showableData(query);
   const all = season?.sessions ?? [];
+  const isOver = ({ closesAt }: Session) => hasCome(closesAt, now);
+  const tense = pickedTense ?? (all.every(isOver) ? "past" : "upcoming");
   const sessions =
-    tense === "upcoming"
-      ? all.filter(({ closesAt }) => Date.parse(closesAt) >= now)
-      : all.filter(({ closesAt }) => Date.parse(closesAt) < now).reverse();
+    tense === "past"
+      ? all.filter(isOver).reverse()
+      : all.filter((session) => !isOver(session));
 
-  function pickSeason({ id, endDate }: Season): void {
+  function pickSeason({ id }: Season): void {
     setPickedSeasonId(id);
-    setTense(endDate < datePart(pragueNow) ? "past" : "upcoming");
+    setTense(undefined);
   }
 
   return { query, season, sessions, tense, setTense, pickSeason };

@@ -22,6 +22,17 @@ async function openToday(person) {
   return phone;
 }
 
+it("lists the past sessions first once the season is over", async () => {
+  const { member } = await createClub(server);
+  await server.setClock("2027-04-10T12:00:00+02:00");
+  await openApp(server, member);
+
+  await press(/Otužilci Braník/);
+  await press("Všechny termíny");
+
+  expect(await screen.findByText("Sobota 27. 3. v 8:00")).toBeOnTheScreen();
+});
+
 it("shows a member who is here today, with nothing to correct", async () => {
   const { owner, member, session } = await createClub(server);
   await checkIn(owner, session);
