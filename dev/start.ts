@@ -2,7 +2,14 @@
 import concurrently from "concurrently";
 
 import { createDatabaseIfMissing, devDatabaseUrl } from "./server/databases";
-import { devApiUrl, devPorts, networkHost } from "./server/devAddresses";
+import {
+  devApiUrl,
+  devHost,
+  devPorts,
+  LOOPBACK,
+  networkHost,
+} from "./server/devAddresses";
+import { tryListening } from "./server/tryListening";
 
 const EXPO_SETTINGS = {
   EXPO_OFFLINE: "1",
@@ -14,12 +21,34 @@ const EXPO_SETTINGS = {
   NODE_OPTIONS: "--dns-result-order=ipv4first",
 };
 
-await createDatabaseIfMissing(devDatabaseUrl).catch((error: Error) => {
-  console.error(
-    `Cannot use PostgreSQL (${error.message || error.name}): start it, or set DATABASE_URL=postgres://user:password@host:5432/lednacek_dev`,
-  );
+function giveUp(problem: string, error: Error, advice: string): never {
+  console.error(`${problem} (${error.message || error.name}): ${advice}`);
   process.exit(1);
-});
+}
+
+await Promise.all([
+  tryListening(devHost, devPorts.api),
+  tryListening(LOOPBACK, devPorts.preview),
+  tryListening(LOOPBACK, devPorts.mailbox),
+  tryListening(LOOPBACK, devPorts.smtp),
+  tryListening(devHost, devPorts.metro),
+]).catch((error: Error) =>
+  giveUp(
+    "Cannot open a port",
+    error,
+    "stop what uses it, or set PORT to the first of five free ones",
+  ),
+);
+
+await createDatabaseIfMissing(devDatabaseUrl).catch((error: Error) =>
+  giveUp(
+    "Cannot use PostgreSQL",
+    error,
+    "start it, or set DATABASE_URL=postgres://user:password@host:5432/lednacek_dev",
+  ),
+);
+
+console.log("Starting. The first time, the sample data takes a moment.");
 
 const { result } = concurrently(
   [

@@ -9,18 +9,18 @@ import { Pressable, View } from "react-native";
  */
 export function TestMap({
   accessibilityLabel,
-  focus: { lat, lng, radiusM },
+  focus,
   pins,
   selectedPinId,
   onPinPress,
   onRegionChange,
 }: MapViewProps) {
-  const reportRegion = useEffectEvent((focus: MapViewProps["focus"]) =>
-    onRegionChange?.(boundsAround(focus)),
+  const reportRegion = useEffectEvent((area: MapViewProps["focus"]) =>
+    onRegionChange?.(boundsAround(area)),
   );
   useEffect(() => {
-    reportRegion({ lat, lng, radiusM });
-  }, [lat, lng, radiusM]);
+    reportRegion(focus);
+  }, [focus]);
 
   return (
     <View aria-label={accessibilityLabel}>

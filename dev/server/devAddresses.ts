@@ -12,4 +12,9 @@ export const devPorts = {
 /** This computer's address on the network, set only to serve a phone there. */
 export const networkHost = process.env.DEV_HOST || undefined;
 
-export const devApiUrl = `http://${networkHost ?? "127.0.0.1"}:${apiPort}`;
+export const LOOPBACK = "127.0.0.1";
+
+/** Where a phone finds the API and Metro. */
+export const devHost = networkHost ?? LOOPBACK;
+
+export const devApiUrl = `http://${devHost}:${apiPort}`;

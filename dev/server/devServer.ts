@@ -18,7 +18,7 @@ import { makeRecordingPushSender } from "../services/recordingPushSender";
 import { makeStandInForecast } from "../services/standInForecast";
 import { makeStandInGoogleVerifier } from "../services/standInGoogleVerifier";
 import { createDatabaseIfMissing, devDatabaseUrl } from "./databases";
-import { devApiUrl, devPorts, networkHost } from "./devAddresses";
+import { devApiUrl, devHost, devPorts } from "./devAddresses";
 import { devSettings } from "./devSettings";
 import { welcome } from "./welcome";
 import { withCors } from "./withCors";
@@ -58,7 +58,7 @@ startWorker(jobs, dependencies);
 serve(
   {
     fetch: withCors(makeApp(dependencies)).fetch,
-    hostname: networkHost ?? "127.0.0.1",
+    hostname: devHost,
     port: devPorts.api,
   },
   () => console.log(welcome),

@@ -1,5 +1,5 @@
 import { LOGINS, SEED_PASSWORD } from "../seed/logins";
-import { devApiUrl, devPorts, networkHost } from "./devAddresses";
+import { devApiUrl, devHost, devPorts, LOOPBACK } from "./devAddresses";
 
 const logins = Object.values(LOGINS).map(
   ({ email, about }) => `  ${email.padEnd(20)}${about}`,
@@ -8,10 +8,10 @@ const logins = Object.values(LOGINS).map(
 export const welcome = `
 Ledňáček is running. Ctrl-C stops everything.
 
-  Browser preview     http://127.0.0.1:${devPorts.preview}
-  Mailbox             http://127.0.0.1:${devPorts.mailbox}
+  Browser preview     http://${LOOPBACK}:${devPorts.preview}  (its first load compiles the app)
+  Mailbox             http://${LOOPBACK}:${devPorts.mailbox}
   API                 ${devApiUrl}
-  Metro, for a phone  http://${networkHost ?? "127.0.0.1"}:${devPorts.metro}
+  Metro, for a phone  http://${devHost}:${devPorts.metro}
 
 Test logins, all with the password "${SEED_PASSWORD}":
 

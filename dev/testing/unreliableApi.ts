@@ -18,6 +18,7 @@ type Answer = (incoming: IncomingMessage, response: ServerResponse) => void;
 export async function startUnreliableApi(serverUrl: string) {
   const calls: string[] = [];
   const answers = new Map<string, Answer>();
+  let resumed = Promise.resolve();
 
   const passOn: Answer = (incoming, response) => {
     const { url, method, headers } = incoming;
@@ -29,9 +30,10 @@ export async function startUnreliableApi(serverUrl: string) {
 
   const listener = createServer(
     { keepAliveTimeout: 0 },
-    (incoming, response) => {
+    async (incoming, response) => {
       const call = `${incoming.method} ${incoming.url?.split("?")[0]}`;
       calls.push(call);
+      await resumed;
       (answers.get(call) ?? passOn)(incoming, response);
     },
   ).listen(0, "127.0.0.1");
@@ -41,6 +43,12 @@ export async function startUnreliableApi(serverUrl: string) {
   return {
     url: `http://127.0.0.1:${port}`,
     calls,
+
+    /** No call is answered until `meanwhile` has finished. */
+    stallDuring(meanwhile: () => Promise<void>): Promise<void> {
+      resumed = meanwhile();
+      return resumed;
+    },
 
     neverAnswer(call: string): void {
       answers.set(call, (incoming) => incoming.resume());

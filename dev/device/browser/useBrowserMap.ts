@@ -30,9 +30,8 @@ export function useBrowserMap(
     onRegionChange?.(makeProjection(next, size).bounds);
   }
 
-  const { lat, lng, radiusM } = focus;
   const followFocus = useEffectEvent(moveTo);
-  useEffect(() => followFocus({ lat, lng, radiusM }), [lat, lng, radiusM]);
+  useEffect(() => followFocus(focus), [focus]);
 
   return {
     projection: dragged ? makeProjection(dragged, size) : resting,

@@ -2,6 +2,7 @@ import { toSearchText } from "@lednacek/domain/searchText";
 import { activities } from "@lednacek/drizzle/schema/activities";
 import { memberships } from "@lednacek/drizzle/schema/memberships";
 import { users } from "@lednacek/drizzle/schema/users";
+import { formatKind } from "@lednacek/i18n/formatActivity";
 import type { ActivityFields } from "@lednacek/types/activity";
 import { and, count, eq, not } from "drizzle-orm";
 
@@ -14,7 +15,8 @@ type Settings = ActivityFields & { listed: boolean };
 function toColumns(settings: Settings) {
   const { seasonId, seasonStart, seasonEnd, rules, ...columns } = settings;
   const kindLabel = columns.kind === "other" ? columns.kindLabel : null;
-  const searchable = [columns.name, kindLabel, columns.placeName].join(" ");
+  const kindName = formatKind({ kind: columns.kind, kindLabel });
+  const searchable = [columns.name, kindName, columns.placeName].join(" ");
   return { ...columns, kindLabel, searchText: toSearchText(searchable) };
 }
 

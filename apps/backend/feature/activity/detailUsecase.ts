@@ -72,7 +72,8 @@ export function makeDetailUsecase({ database, clock }: Dependencies) {
         })),
         ownerId: people.ownerId,
         memberCount: people.memberCount,
-        requestCount: administers ? people.requestCount : 0,
+        requestCount:
+          administers && !activity.archived ? people.requestCount : 0,
         membership,
       };
     },

@@ -188,3 +188,15 @@ describe("the limit of 30 owned activities", () => {
     expect(reply.body.code).toBe("tooManyOwned");
   });
 });
+
+it("refuses the 61st activity of a day, however many went to the archive", async () => {
+  const owner = await registerPerson(server);
+  for (let created = 0; created < 60; created++) {
+    const { id } = await createActivity(owner);
+    await owner.delete(`/activities/${id}`);
+  }
+
+  const reply = await owner.post("/activities", activityFields());
+
+  expect(reply).toMatchObject({ status: 429, body: { code: "tooOften" } });
+});

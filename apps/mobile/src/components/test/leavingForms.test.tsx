@@ -1,8 +1,10 @@
+import { createClub } from "@lednacek/dev/testing/clubs";
 import { screen } from "@testing-library/react-native";
 
 import { fill, goBack, press } from "../../test/gestures";
 import { openApp } from "../../test/openApp";
 import { serverForScreens } from "../../test/serverForScreens";
+import { unreliableApiFor } from "../../test/unreliableApiFor";
 
 const server = serverForScreens();
 
@@ -50,4 +52,43 @@ it("leaves once the user discards the edits", async () => {
   expect(
     await screen.findByRole("button", { name: "Přihlásit se" }),
   ).toBeOnTheScreen();
+});
+
+describe("going back while a save is under way", () => {
+  const api = unreliableApiFor(server);
+
+  async function renameActivity() {
+    const { owner, activity } = await createClub(server);
+    await openApp(api, owner);
+    await press(/Otužilci Braník/);
+    await press("Upravit aktivitu");
+    await fill("Název", "Mroži");
+    return activity;
+  }
+
+  function saveAndGoBack() {
+    return api.stallDuring(async () => {
+      await press("Uložit");
+      await goBack();
+    });
+  }
+
+  it("keeps what was typed if the save fails", async () => {
+    const activity = await renameActivity();
+    api.cutOff(`PUT /activities/${activity.id}`);
+
+    await saveAndGoBack();
+
+    await screen.findByText(/^Nedaří se spojit se serverem/);
+    expect(screen.getByLabelText("Název")).toHaveDisplayValue("Mroži");
+  });
+
+  it("goes back only once if the save succeeds", async () => {
+    await renameActivity();
+
+    await saveAndGoBack();
+
+    await screen.findByRole("heading", { name: "Mroži" });
+    expect(screen.getByText("Nejbližší termíny")).toBeOnTheScreen();
+  });
 });

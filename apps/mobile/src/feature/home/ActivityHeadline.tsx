@@ -16,10 +16,14 @@ function whatIsNext(activity: HomeActivity, now: string): string {
   if (activity.state === "pending") return t("home:pending");
   const today = datePart(now);
   const { next } = agendaOf(activity, now);
-  if (next) return formatDayAndTime(next.startsAt, today);
-  return activity.seasonEnd < today
-    ? t("home:seasonOver")
-    : t("home:noNextSession");
+  if (!next)
+    return t(
+      activity.seasonEnd < today ? "home:seasonOver" : "home:noNextSession",
+    );
+
+  const when = formatDayAndTime(next.startsAt, today);
+  const isElsewhere = next.placeName !== activity.placeName;
+  return isElsewhere ? `${when} · ${next.placeName}` : when;
 }
 
 type ActivityHeadlineProps = { activity: HomeActivity; now: string };

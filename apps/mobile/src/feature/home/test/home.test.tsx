@@ -80,6 +80,23 @@ it("says why today's session is cancelled, and offers no check-in", async () => 
   expect(screen.queryByText("Potvrdit účast")).toBeNull();
 });
 
+it("names the place when the next session is somewhere else", async () => {
+  const { owner, member, activity } = await createClub(server);
+  await server.setClock("2027-01-09T12:00:00+01:00");
+  await owner.post(`/activities/${activity.id}/sessions`, {
+    date: "2027-01-10",
+    startTime: "14:00",
+    durationMin: 60,
+    place: { placeName: "Slovanský ostrov", lat: 50.0787, lng: 14.4127 },
+  });
+
+  await openApp(server, member);
+
+  expect(
+    await screen.findByText("Zítra 14:00 · Slovanský ostrov"),
+  ).toBeOnTheScreen();
+});
+
 it("counts unread notices", async () => {
   const { owner, member, activity } = await createClub(server);
   await sendNotice(owner, activity);
