@@ -9,6 +9,7 @@ type Command = [program: string, ...parameters: string[]];
 // What `npm start` runs. Without npm in between, a signal reaches the server itself.
 const SERVER: Command = [
   process.execPath,
+  "--max-old-space-size=512",
   "--import",
   "tsx",
   "apps/backend/server.ts",

@@ -1,7 +1,8 @@
 import { diaryEntries } from "@lednacek/drizzle/schema/diary";
-import { and, eq, gte, lt, type SQL, sql } from "drizzle-orm";
+import { and, count, eq, gte, lt, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
+import { onlyRow } from "../../infra/database/queryTools";
 import type { EntryRow } from "../diary/entryRepository";
 
 export type ExportFilter = { userId: string; start: Date; end: Date };
@@ -32,6 +33,16 @@ export function makeExportRepository(database: Database) {
   return {
     async count(filter: ExportFilter): Promise<number> {
       return database.$count(diaryEntries, matches(filter));
+    },
+
+    async measure(filter: ExportFilter) {
+      const noteLength = sql<number>`coalesce(sum(length(${diaryEntries.note})), 0)::float`;
+      return onlyRow(
+        await database
+          .select({ entries: count(), noteLength })
+          .from(diaryEntries)
+          .where(matches(filter)),
+      );
     },
 
     /** Oldest first. Other requests get their turn between two batches. */

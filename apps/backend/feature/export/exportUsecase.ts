@@ -15,7 +15,9 @@ import { type ExportFilter, makeExportRepository } from "./exportRepository";
 import { writeTextFile } from "./textFile";
 import { makeWorkbookWriter } from "./workbookWriter";
 
+// Both bound the memory that writing a workbook takes.
 const MAX_XLS_ENTRIES = 15_000;
+const MAX_XLS_NOTE_LENGTH = 3_000_000;
 const LATEST_DATE = "2099-12-31";
 
 function toFilter(userId: string, { from, to }: ExportRange): ExportFilter {
@@ -36,6 +38,19 @@ function toDownload(
       );
     },
   });
+}
+
+function requireRoomInWorkbook(size: {
+  entries: number;
+  noteLength: number;
+}): void {
+  if (size.entries > MAX_XLS_ENTRIES)
+    throw notPossible(
+      "tooManyForXls",
+      t("export:refusal.tooManyForXls", { max: formatNumber(MAX_XLS_ENTRIES) }),
+    );
+  if (size.noteLength > MAX_XLS_NOTE_LENGTH)
+    throw notPossible("tooLongForXls", t("export:refusal.tooLongForXls"));
 }
 
 export function makeExportUsecase({ database }: Dependencies) {
@@ -61,13 +76,7 @@ export function makeExportUsecase({ database }: Dependencies) {
       if (format !== "xls")
         return toDownload(writeTextFile(entries.readInBatches(filter), format));
 
-      if ((await entries.count(filter)) > MAX_XLS_ENTRIES) {
-        const max = formatNumber(MAX_XLS_ENTRIES);
-        throw notPossible(
-          "tooManyForXls",
-          t("export:refusal.tooManyForXls", { max }),
-        );
-      }
+      requireRoomInWorkbook(await entries.measure(filter));
       const workbook = await writeWorkbook(entries.readInBatches(filter));
       return toDownload(workbook.values());
     },

@@ -8,6 +8,7 @@ import { t } from "@lednacek/i18n";
 import { type EntryBatches, headerRow, toTableRow } from "./entryTable";
 
 const SCRIPT = fileURLToPath(new URL("./workbookProcess.ts", import.meta.url));
+const COLLECT_GARBAGE_EARLY = "--max-semi-space-size=1";
 const TIMEOUT_MS = 30_000;
 
 async function* writeRowsAsJson(batches: EntryBatches): AsyncGenerator<string> {
@@ -22,7 +23,7 @@ async function* writeRowsAsJson(batches: EntryBatches): AsyncGenerator<string> {
 async function writeInOwnProcess(batches: EntryBatches): Promise<Buffer[]> {
   const child = spawn(
     process.execPath,
-    ["--import", "tsx", SCRIPT, t("export:file.sheet")],
+    [COLLECT_GARBAGE_EARLY, "--import", "tsx", SCRIPT, t("export:file.sheet")],
     {
       // Its error messages could quote a note, so they stay out of the log.
       stdio: ["pipe", "pipe", "ignore"],

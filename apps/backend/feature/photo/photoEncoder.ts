@@ -23,9 +23,13 @@ async function reencode(original: Buffer): Promise<EncodedPhoto> {
     refuseAsNoPhoto();
 
   const image = sharp(original, { limitInputPixels: false });
-  const { width, height } = await image.metadata().catch(refuseAsNoPhoto);
+  const { width, height, depth } = await image
+    .metadata()
+    .catch(refuseAsNoPhoto);
   if (width * height > MAX_MEGAPIXELS * 1_000_000)
     throw invalid({ photo: t("photo:tooManyPixels", { max: MAX_MEGAPIXELS }) });
+  // 16 bits a colour would double the memory, and the app never sends them.
+  if (depth !== "uchar") throw invalid({ photo: t("photo:tooDeep") });
 
   const { data, info } = await image
     .rotate()

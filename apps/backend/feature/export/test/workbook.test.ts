@@ -1,4 +1,5 @@
 import { addEntry, registerDiarist } from "@lednacek/dev/testing/diary";
+import { sql } from "drizzle-orm";
 import { expect, it } from "vitest";
 import { read } from "xlsx";
 
@@ -48,6 +49,18 @@ it("refuses a workbook of more than 15,000 entries", async () => {
   const reply = await diarist.get("/export?format=xls");
 
   expect(reply).toMatchObject({ status: 422, body: { code: "tooManyForXls" } });
+});
+
+it("refuses a workbook with more than 3 million characters of notes", async () => {
+  const diarist = await registerDiarist(server);
+  await addManyEntries(server, diarist, 1501);
+  await server.dependencies.database.execute(
+    sql`update diary_entries set note = repeat('ř', 2000) where user_id = ${diarist.id}`,
+  );
+
+  const reply = await diarist.get("/export?format=xls");
+
+  expect(reply).toMatchObject({ status: 422, body: { code: "tooLongForXls" } });
 });
 
 it("writes the next workbook after one whose entries could not be read", async () => {

@@ -99,6 +99,17 @@ it("refuses a photo of more than 4 megapixels", async () => {
   );
 });
 
+it("refuses a PNG with 16 bits a colour", async () => {
+  const diarist = await registerDiarist(server);
+  const deep = plainImage(40, 30).toColourspace("rgb16").png();
+
+  const reply = await upload(diarist, await deep.toBuffer());
+
+  expect(reply.body.message).toBe(
+    "Fotku se 16bitovými barvami uložit neumíme. Převeďte ji na JPEG.",
+  );
+});
+
 it("refuses an upload without a file", async () => {
   const diarist = await registerDiarist(server);
 
