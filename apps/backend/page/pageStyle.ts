@@ -6,7 +6,7 @@ function variables(colors: Colors): string {
     .join(" ");
 }
 
-/** Pages use plain elements, and the classes `card`, `muted`, `error`, `button`, `secondary` and `danger`. */
+/** Pages use plain elements, and the classes `card`, `note`, `success`, `muted`, `error`, `button`, `secondary` and `danger`. */
 export const pageStyle = `
 :root { color-scheme: light dark; ${variables(lightColors)} }
 @media (prefers-color-scheme: dark) { :root { ${variables(darkColors)} } }
@@ -14,7 +14,8 @@ export const pageStyle = `
 @font-face { font-family: Figtree; font-weight: 700; font-display: swap; src: url(/page/bold.ttf); }
 * { box-sizing: border-box; }
 body {
-  max-width: 36rem; margin: 0 auto; padding: 32px 16px 48px; overflow-wrap: anywhere;
+  display: flex; flex-direction: column; min-height: 100svh;
+  max-width: 36rem; margin: 0 auto; padding: 32px 16px 16px; overflow-wrap: anywhere;
   background: var(--background); color: var(--ink); font: 16px/1.5 Figtree, system-ui, sans-serif;
 }
 header { display: flex; align-items: center; gap: 12px; font-size: 20px; font-weight: 700; }
@@ -24,8 +25,10 @@ h2 { margin: 24px 0 8px; font-size: 20px; line-height: 1.3; }
 ul, ol { padding-left: 20px; }
 li { margin: 4px 0; }
 a { color: var(--brand); }
-nav { display: flex; flex-wrap: wrap; column-gap: 24px; margin-top: 24px; }
-nav a { padding: 12px 0; }
+main { flex: 1; padding-bottom: 24px; }
+footer { display: grid; grid-template-columns: 1fr 1fr; padding-top: 8px; border-top: 1px solid var(--line); }
+footer a { padding: 14px 0; color: var(--muted); font-size: 14px; }
+small { display: block; color: var(--muted); font-size: 14px; }
 label { display: block; margin: 16px 0 4px; font-size: 14px; font-weight: 700; }
 input {
   width: 100%; min-height: 52px; padding: 0 12px; font: inherit; color: inherit;
@@ -36,10 +39,13 @@ button, .button {
   font: inherit; font-weight: 700; text-align: center; text-decoration: none;
   background: var(--brand); color: var(--onBrand); border: 1px solid transparent; border-radius: 12px;
 }
+button:active, .button:active { opacity: 0.7; }
 .secondary, .danger { background: var(--surface); color: var(--ink); border-color: var(--fieldLine); }
 .danger, .error { color: var(--danger); }
 .muted { color: var(--muted); }
 .card { margin: 16px 0; padding: 16px; background: var(--surface); border: 1px solid var(--line); border-radius: 16px; }
+.note { margin: 16px 0; padding: 16px; background: var(--brandSoft); border-radius: 16px; }
+.success { background: var(--successSoft); color: var(--success); }
 .card > :first-child { margin-top: 0; }
 .card > :last-child { margin-bottom: 0; }
 `;

@@ -4,6 +4,7 @@ import { html, raw } from "hono/html";
 import type { Child } from "hono/jsx";
 import type { ContentfulStatusCode } from "hono/utils/http-status";
 
+import { PageFooter } from "./PageFooter";
 import { pageStyle } from "./pageStyle";
 
 export type Page = {
@@ -40,6 +41,7 @@ function Document({ title, content }: Page) {
           <h1>{title}</h1>
           {content}
         </main>
+        <PageFooter />
       </body>
     </html>
   );

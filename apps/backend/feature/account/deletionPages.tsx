@@ -36,7 +36,15 @@ export function addressPage(email = "", error?: string): Page {
 export function linkSentPage(email: string): Page {
   return {
     title: t("account:deletionPage.sentTitle"),
-    content: <p>{t("account:deletionPage.sent", { email })}</p>,
+    content: (
+      <>
+        <p class="note">{t("account:deletionPage.sent", { email })}</p>
+        <p class="muted">{t("account:deletionPage.notArrived")}</p>
+        <a class="button secondary" href="/delete-account">
+          {t("account:deletionPage.again")}
+        </a>
+      </>
+    ),
   };
 }
 
@@ -59,8 +67,10 @@ export function confirmationPage(email: string, owned: OwnedActivity[]): Page {
                 {t(`account:deletion.fate.${fate}`)}
               </p>
             ))}
-            <p class="muted">{t("account:deletionPage.handOver")}</p>
           </div>
+        )}
+        {owned.some(({ canHandOver }) => canHandOver) && (
+          <p class="note">{t("account:deletionPage.handOver")}</p>
         )}
         <button type="submit" class="danger">
           {t("account:deletion.submit")}
@@ -73,7 +83,7 @@ export function confirmationPage(email: string, owned: OwnedActivity[]): Page {
 export function deletedPage(): Page {
   return {
     title: t("account:deletion.done"),
-    content: <p>{t("account:deletionPage.farewell")}</p>,
+    content: <p class="note success">{t("account:deletionPage.farewell")}</p>,
   };
 }
 

@@ -6,7 +6,7 @@ import {
 import { reports } from "@lednacek/drizzle/schema/reports";
 import { users } from "@lednacek/drizzle/schema/users";
 import type { OwnedActivity } from "@lednacek/types/user";
-import { and, eq, exists, inArray, lte, ne, type SQL } from "drizzle-orm";
+import { and, desc, eq, exists, inArray, lte, ne, type SQL } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
 import { inCzechOrder } from "../../infra/database/queryTools";
@@ -47,6 +47,7 @@ export function makeDeletionRepository(database: Database) {
   }
 
   return {
+    /** Those that can be handed over come first: they ask for a decision. */
     async listOwned(userId: string, now: Date): Promise<OwnedActivity[]> {
       const owned = await database
         .select({
@@ -60,7 +61,7 @@ export function makeDeletionRepository(database: Database) {
         .where(
           and(eq(memberships.userId, userId), eq(memberships.role, "owner")),
         )
-        .orderBy(inCzechOrder(activities.name));
+        .orderBy(desc(hasSuccessor(now)), inCzechOrder(activities.name));
       return owned.map(({ isShared, ...activity }) => ({
         ...activity,
         fate: isShared ? "archived" : "deleted",

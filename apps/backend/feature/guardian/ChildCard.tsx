@@ -7,10 +7,8 @@ export function ChildCard({ child }: { child: UserRow }) {
   return (
     <div class="card">
       <h2>{child.displayName}</h2>
-      <div class="muted">{child.email}</div>
-      <div class="muted">
-        {t("guardian:born", { date: formatDate(child.birthDate) })}
-      </div>
+      <small>{child.email}</small>
+      <small>{t("guardian:born", { date: formatDate(child.birthDate) })}</small>
     </div>
   );
 }

@@ -2,7 +2,6 @@ import { t } from "@lednacek/i18n";
 
 import type { Page } from "../../page/renderPage";
 import type { UserRow } from "../account/userRepository";
-import { LegalLinks } from "../legal/LegalLinks";
 import { Sections } from "../legal/Sections";
 import { ChildCard } from "./ChildCard";
 
@@ -32,7 +31,6 @@ export function approvalPage(child: UserRow): Page {
             {t("guardian:approvalPage.decline")}
           </button>
         </form>
-        <LegalLinks />
       </>
     ),
   };

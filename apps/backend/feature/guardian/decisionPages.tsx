@@ -3,7 +3,6 @@ import { t } from "@lednacek/i18n";
 import type { Page } from "../../page/renderPage";
 import type { ClosedLink } from "../account/mailedLinkRepository";
 import type { UserRow } from "../account/userRepository";
-import { LegalLinks } from "../legal/LegalLinks";
 import { ChildCard } from "./ChildCard";
 import type { Decision } from "./decisionUsecase";
 
@@ -18,7 +17,6 @@ export function withdrawalPage(child: UserRow): Page {
         <button type="submit" class="danger">
           {t("guardian:withdrawalPage.withdraw")}
         </button>
-        <LegalLinks />
       </form>
     ),
   };
@@ -29,8 +27,10 @@ export function decidedPage(child: UserRow, decision: Decision): Page {
     title: t(`guardian:decided.${decision}.title`),
     content: (
       <>
+        <p class={decision === "approved" ? "note success" : "note"}>
+          {t(`guardian:decided.${decision}.body`)}
+        </p>
         <ChildCard child={child} />
-        <p>{t(`guardian:decided.${decision}.body`)}</p>
       </>
     ),
   };
@@ -43,7 +43,7 @@ export function closedLinkPage({ state }: ClosedLink): Page {
     content: (
       <>
         <p>{t(`guardian:closed.${state}.body`)}</p>
-        <p class="card">{t(`guardian:closed.${state}.next`)}</p>
+        <p class="note">{t(`guardian:closed.${state}.next`)}</p>
       </>
     ),
   };

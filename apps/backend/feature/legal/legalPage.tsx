@@ -2,7 +2,6 @@ import { t } from "@lednacek/i18n";
 
 import type { Settings } from "../../dependencies";
 import type { Page } from "../../page/renderPage";
-import { LegalLinks } from "./LegalLinks";
 import { Sections } from "./Sections";
 
 type Document = "front" | "privacy" | "terms" | "contact";
@@ -23,7 +22,6 @@ export function legalPage(document: Document, { operator }: Settings): Page {
           <br />
           <a href={`mailto:${operator.contact}`}>{operator.contact}</a>
         </p>
-        <LegalLinks />
       </>
     ),
   };

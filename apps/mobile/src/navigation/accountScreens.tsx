@@ -3,6 +3,7 @@ import { t } from "@lednacek/i18n";
 import { BlockedScreen } from "../feature/account/BlockedScreen";
 import { DeleteAccountScreen } from "../feature/account/DeleteAccountScreen";
 import { EditNameScreen } from "../feature/account/EditNameScreen";
+import { HandOverScreen } from "../feature/account/HandOverScreen";
 import { ProfileScreen } from "../feature/account/ProfileScreen";
 import { GoogleRegisterScreen } from "../feature/auth/GoogleRegisterScreen";
 import { NewPasswordScreen } from "../feature/auth/NewPasswordScreen";
@@ -83,6 +84,11 @@ export const accountScreens = (
       name="DeleteAccount"
       component={DeleteAccountScreen}
       options={{ title: t("account:deletion.title") }}
+    />
+    <Stack.Screen
+      name="HandOver"
+      component={HandOverScreen}
+      options={{ title: t("account:handOver.title") }}
     />
   </Stack.Group>
 );

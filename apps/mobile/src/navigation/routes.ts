@@ -25,6 +25,7 @@ export type Routes = {
   EditName: undefined;
   GuardianContact: undefined;
   DeleteAccount: undefined;
+  HandOver: OfActivity;
 
   Discover: undefined;
   Activity: OfActivity & { invitation?: string };

@@ -21,8 +21,8 @@ it("shows an owner what will become of each activity", async () => {
   await createActivity(owner, { name: "Káď na zahradě" });
 
   expect(await ownedBy(owner)).toMatchObject([
-    { name: "Káď na zahradě", fate: "deleted", canHandOver: false },
     { name: "Otužilci Braník", fate: "archived", canHandOver: true },
+    { name: "Káď na zahradě", fate: "deleted", canHandOver: false },
   ]);
 });
 

@@ -9,8 +9,9 @@ export function DateField<Values extends FieldValues, Output>({
   name,
   min,
   max,
+  yearFirst,
   ...layout
-}: FieldProps<Values, Output> & DateLimits) {
+}: FieldProps<Values, Output> & DateLimits & { yearFirst?: boolean }) {
   const { field, fieldState } = useController({ control: form.control, name });
 
   return (
@@ -22,6 +23,7 @@ export function DateField<Values extends FieldValues, Output>({
         invalid={fieldState.invalid}
         min={min}
         max={max}
+        yearFirst={yearFirst}
       />
     </Field>
   );

@@ -14,6 +14,7 @@ type DateInputProps = DateLimits & {
   value: CalendarDate | null;
   onChange: (date: CalendarDate) => void;
   invalid?: boolean;
+  yearFirst?: boolean;
 };
 
 function nearestAllowed(
@@ -30,6 +31,7 @@ export function DateInput({
   value,
   onChange,
   invalid,
+  yearFirst,
   ...limits
 }: DateInputProps) {
   const { t } = useTranslation();
@@ -40,6 +42,7 @@ export function DateInput({
     const date = await dialogs.pickDate({
       title: label,
       value: nearestAllowed(value || today, limits),
+      yearFirst,
       ...limits,
     });
     if (date) onChange(date);

@@ -13,7 +13,7 @@ import { useAccountDeletion } from "./useAccountDeletion";
 export function DeleteAccountScreen() {
   const { t } = useTranslation("account");
   const owned = useOwnedActivities();
-  const submission = useAccountDeletion();
+  const submission = useAccountDeletion(owned.data);
   const footer = (
     <SubmitButton
       variant="danger"

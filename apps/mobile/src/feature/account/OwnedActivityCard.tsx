@@ -30,7 +30,7 @@ export function OwnedActivityCard({ activity }: { activity: OwnedActivity }) {
             label={t("deletion.handOver")}
             spokenLabel={t("deletion.handOverSpoken", { name: activity.name })}
             onPress={() =>
-              navigation.navigate("Members", { activityId: activity.id })
+              navigation.navigate("HandOver", { activityId: activity.id })
             }
             className="mt-2.5"
           />

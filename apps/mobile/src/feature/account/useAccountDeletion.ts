@@ -1,3 +1,4 @@
+import type { OwnedActivity } from "@lednacek/types/user";
 import { useTranslation } from "react-i18next";
 
 import { problemOf } from "../../api/apiProblem";
@@ -7,7 +8,7 @@ import { useDevice } from "../../device/DeviceContext";
 import { useAuth } from "../auth/AuthContext";
 import { useDeleteAccount } from "./accountQueries";
 
-export function useAccountDeletion(): Submission {
+export function useAccountDeletion(owned: OwnedActivity[] = []): Submission {
   const { t } = useTranslation(["account", "common"]);
   const { dialogs } = useDevice();
   const { forgetSignIn } = useAuth();
@@ -16,10 +17,19 @@ export function useAccountDeletion(): Submission {
     return forgetSignIn();
   });
 
+  function warning(): string {
+    const names = owned
+      .filter(({ canHandOver }) => canHandOver)
+      .map(({ name }) => name)
+      .join(", ");
+    if (!names) return t("deletion.whatGoes");
+    return `${t("deletion.whatGoes")}\n\n${t("deletion.ending", { names })}`;
+  }
+
   async function askAndDelete(): Promise<void> {
     const isSure = await dialogs.confirm({
       title: t("deletion.question"),
-      message: t("deletion.whatGoes"),
+      message: warning(),
       confirmLabel: t("common:delete"),
       destructive: true,
     });

@@ -27,6 +27,7 @@ export function AgeFields({ onSubmit }: { onSubmit: () => void }) {
         label={t("register.birthDate")}
         hint={t("register.birthDateHint")}
         max={today}
+        yearFirst
       />
       {asksForGuardian && (
         <EmailField

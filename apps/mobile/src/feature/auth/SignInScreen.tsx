@@ -21,7 +21,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
 
   return (
     <Screen headerless>
-      <View className="grow gap-4 px-2 pt-8">
+      <View className="grow justify-center gap-3 px-2">
         <Mark size={84} />
         <View className="mb-3 gap-1">
           <Text role="heading" variant="title">
@@ -55,7 +55,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
         <SubmitButton label={t("signIn.submit")} submission={submission} />
         {google && (
           <>
-            <Text variant="caption" tone="muted" className="text-center">
+            <Text variant="caption" tone="muted" className="-my-1 text-center">
               {t("google.or")}
             </Text>
             <SubmitButton

@@ -2,7 +2,7 @@ import { createClub } from "@lednacek/dev/testing/clubs";
 import { registerPerson } from "@lednacek/dev/testing/people";
 import { screen } from "@testing-library/react-native";
 
-import { goBack, press } from "../../../test/gestures";
+import { press } from "../../../test/gestures";
 import { openApp } from "../../../test/openApp";
 import { serverForScreens } from "../../../test/serverForScreens";
 
@@ -37,15 +37,24 @@ it("keeps the account when the question is declined", async () => {
   expect((await person.get("/me")).status).toBe(200);
 });
 
+it("warns an owner of the activity that would end", async () => {
+  const { owner } = await createClub(server);
+  const phone = await openDeletion(owner, { confirm: false });
+
+  await press("Smazat účet natrvalo");
+
+  expect(phone.records.confirmations[0].message).toContain(
+    "Bez nového vlastníka skončí: Otužilci Braník.",
+  );
+});
+
 it("lets an owner hand an activity over on the way out", async () => {
   const { owner, activity, member } = await createClub(server);
   await openDeletion(owner);
 
   await press("Předat aktivitu Otužilci Braník");
   await press(/Jana Nováková/);
-  await press(/Předat vlastnictví/);
   await screen.findByText("Jana Nováková je teď vlastníkem.");
-  await goBack();
   await press("Smazat účet natrvalo");
 
   await screen.findByText("Přihlásit se");

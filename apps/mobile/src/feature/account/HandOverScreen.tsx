@@ -1,0 +1,56 @@
+import type { Role } from "@lednacek/domain/vocabulary";
+import Users from "lucide-react-native/icons/users";
+import { useTranslation } from "react-i18next";
+
+import { Avatar } from "../../components/Avatar";
+import { EmptyState } from "../../components/EmptyState";
+import { ListScreen } from "../../components/ListScreen";
+import { Row } from "../../components/Row";
+import { Text } from "../../components/Text";
+import type { ScreenProps } from "../../navigation/routes";
+import { useMembers } from "../membership/membershipQueries";
+import { useHandOver } from "./useHandOver";
+
+export function HandOverScreen({ route }: ScreenProps<"HandOver">) {
+  const { activityId } = route.params;
+  const { t } = useTranslation(["account", "membership"]);
+  const list = useMembers(activityId);
+  const { handOverTo, canChoose } = useHandOver(activityId);
+  const withRole = (role: Role) =>
+    list.data?.members.filter((member) => member.role === role) ?? [];
+
+  const header = list.data && (
+    <>
+      <Text role="heading" variant="heading">
+        {list.data.activityName}
+      </Text>
+      <Text tone="muted">{t("handOver.intro")}</Text>
+    </>
+  );
+
+  return (
+    <ListScreen
+      query={list}
+      items={[...withRole("admin"), ...withRole("member")]}
+      keyOf={(member) => member.userId}
+      header={header}
+      renderItem={(member) => (
+        <Row
+          leading={<Avatar name={member.displayName} />}
+          title={member.displayName}
+          subtitle={member.role === "admin" ? t("membership:role.admin") : null}
+          disabled={!canChoose}
+          onPress={() => handOverTo(member)}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon={Users}
+          tone="muted"
+          title={t("handOver.nobodyTitle")}
+          text={t("handOver.nobody")}
+        />
+      }
+    />
+  );
+}
