@@ -6,6 +6,7 @@ import type { Dependencies } from "../../dependencies";
 import type { SignedInContext } from "../../middleware/signedIn";
 import { validate } from "../../middleware/validate";
 import { activityPath } from "../activity/activityPath";
+import { ownMembershipKey } from "../membership/ownMembershipKey";
 import { makeCalendarUsecase } from "./calendarUsecase";
 
 const FILE_HEADERS = {
@@ -23,10 +24,7 @@ export function makeCalendarRoute(
 
   return new Hono<SignedInContext>()
     .get("/activities/:activityId/calendar", activityPath, async (context) => {
-      const key = {
-        ...context.req.valid("param"),
-        userId: context.var.caller.id,
-      };
+      const key = ownMembershipKey(context);
       return context.json(await calendars.show(key));
     })
     .get(
@@ -34,10 +32,7 @@ export function makeCalendarRoute(
       activityPath,
       validate("query", joinSchema),
       async (context) => {
-        const key = {
-          ...context.req.valid("param"),
-          userId: context.var.caller.id,
-        };
+        const key = ownMembershipKey(context);
         const { invitation } = context.req.valid("query");
         const file = await calendars.exportFile(key, invitation);
         return context.body(file, 200, FILE_HEADERS);
@@ -47,10 +42,7 @@ export function makeCalendarRoute(
       "/activities/:activityId/calendar/subscription",
       activityPath,
       async (context) => {
-        const key = {
-          ...context.req.valid("param"),
-          userId: context.var.caller.id,
-        };
+        const key = ownMembershipKey(context);
         return context.json(await calendars.subscribe(key));
       },
     )
@@ -58,10 +50,7 @@ export function makeCalendarRoute(
       "/activities/:activityId/calendar/subscription",
       activityPath,
       async (context) => {
-        const key = {
-          ...context.req.valid("param"),
-          userId: context.var.caller.id,
-        };
+        const key = ownMembershipKey(context);
         await calendars.unsubscribe(key);
         return context.body(null, 204);
       },

@@ -3,6 +3,8 @@ import { t } from "@lednacek/i18n";
 import type { ActivityRow } from "../activity/accessRepository";
 import type { Push } from "../notification/push";
 
+export type Decision = "approved" | "rejected";
+
 /** It names nobody: a push passes through the gateways and shows on a locked screen. */
 export function joinRequestPush(activity: ActivityRow): Push {
   return {
@@ -17,7 +19,7 @@ export function joinRequestPush(activity: ActivityRow): Push {
 export function joinDecisionPush(
   activity: ActivityRow,
   applicantId: string,
-  decision: "approved" | "rejected",
+  decision: Decision,
 ): Push {
   const canOpenActivity = decision === "approved" || activity.listed;
   return {

@@ -7,6 +7,7 @@ import { validate } from "../../middleware/validate";
 import { activityPath } from "../activity/activityPath";
 import { makeJoiningUsecase } from "./joiningUsecase";
 import { toMembership } from "./membershipView";
+import { ownMembershipKey } from "./ownMembershipKey";
 
 export function makeJoiningRoute(
   dependencies: Dependencies,
@@ -19,19 +20,13 @@ export function makeJoiningRoute(
       activityPath,
       validate("json", joinSchema),
       async (context) => {
-        const key = {
-          ...context.req.valid("param"),
-          userId: context.var.caller.id,
-        };
+        const key = ownMembershipKey(context);
         const { invitation } = context.req.valid("json");
         return context.json(toMembership(await joining.join(key, invitation)));
       },
     )
     .post("/activities/:activityId/leave", activityPath, async (context) => {
-      const key = {
-        ...context.req.valid("param"),
-        userId: context.var.caller.id,
-      };
+      const key = ownMembershipKey(context);
       return context.json(toMembership(await joining.leave(key)));
     });
 }

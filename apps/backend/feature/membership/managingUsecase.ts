@@ -3,7 +3,10 @@ import type { RoleChange } from "@lednacek/types/membership";
 
 import type { Dependencies } from "../../dependencies";
 import type { Database } from "../../infra/database/database";
-import { makeAccessRepository } from "../activity/accessRepository";
+import {
+  type ActivityRow,
+  makeAccessRepository,
+} from "../activity/accessRepository";
 import {
   requireAdministrator,
   requireNotArchived,
@@ -11,11 +14,12 @@ import {
 } from "../activity/accessRules";
 import { makeSubscriptionRepository } from "../calendar/subscriptionRepository";
 import { notifyMembers } from "../notification/notifyMembers";
-import { joinDecisionPush } from "./joinPushes";
+import { type Decision, joinDecisionPush } from "./joinPushes";
 import {
   requireApplicant,
   requireMemberBelowOwner,
   requirePossibleOwner,
+  type Target,
 } from "./managingRules";
 import {
   type MembershipKey,
@@ -24,93 +28,59 @@ import {
 } from "./membershipRepository";
 import { makeRosterRepository } from "./rosterRepository";
 
+type Locked = {
+  transaction: Database;
+  activity: ActivityRow;
+  target: Target | undefined;
+};
+
 /** What administrators do with the memberships of others. */
 export function makeManagingUsecase({ database, clock }: Dependencies) {
-  async function lockAsAdministrator(
-    transaction: Database,
+  function asAdministrator(
     callerId: string,
     key: MembershipKey,
-  ) {
-    const access = await makeAccessRepository(transaction).lockAndFind(
-      key.activityId,
-      callerId,
-    );
-    const { activity } = requireAdministrator(access);
-    requireNotArchived(activity);
-    return {
-      activity,
-      target: await makeRosterRepository(transaction).find(key, clock()),
-    };
+    change: (locked: Locked) => Promise<MembershipRow>,
+  ): Promise<MembershipRow> {
+    return database.transaction(async (transaction) => {
+      const access = await makeAccessRepository(transaction).lockAndFind(
+        key.activityId,
+        callerId,
+      );
+      const { activity } = requireAdministrator(access);
+      requireNotArchived(activity);
+      const target = await makeRosterRepository(transaction).find(key, clock());
+      return change({ transaction, activity, target });
+    });
   }
 
   return {
-    approve: (callerId: string, key: MembershipKey): Promise<MembershipRow> =>
-      database.transaction(async (transaction) => {
-        const { activity, target } = await lockAsAdministrator(
-          transaction,
-          callerId,
-          key,
-        );
-        requireApplicant(target);
-        await notifyMembers(
-          transaction,
-          joinDecisionPush(activity, key.userId, "approved"),
-        );
-        return makeMembershipRepository(transaction).activate({
-          ...key,
-          role: "member",
-          now: clock(),
-        });
-      }),
+    decide: (callerId: string, key: MembershipKey, decision: Decision) =>
+      asAdministrator(
+        callerId,
+        key,
+        async ({ transaction, activity, target }) => {
+          requireApplicant(target);
+          const push = joinDecisionPush(activity, key.userId, decision);
+          await notifyMembers(transaction, push);
+          const memberships = makeMembershipRepository(transaction);
+          return decision === "approved"
+            ? memberships.activate({ ...key, role: "member", now: clock() })
+            : memberships.end(key, "rejected", clock());
+        },
+      ),
 
-    reject: (callerId: string, key: MembershipKey): Promise<MembershipRow> =>
-      database.transaction(async (transaction) => {
-        const { activity, target } = await lockAsAdministrator(
-          transaction,
-          callerId,
-          key,
-        );
-        requireApplicant(target);
-        await notifyMembers(
-          transaction,
-          joinDecisionPush(activity, key.userId, "rejected"),
-        );
-        return makeMembershipRepository(transaction).end(
-          key,
-          "rejected",
-          clock(),
-        );
-      }),
-
-    changeRole: (
-      callerId: string,
-      key: MembershipKey,
-      { role }: RoleChange,
-    ): Promise<MembershipRow> =>
-      database.transaction(async (transaction) => {
-        const { target } = await lockAsAdministrator(
-          transaction,
-          callerId,
-          key,
-        );
+    changeRole: (callerId: string, key: MembershipKey, { role }: RoleChange) =>
+      asAdministrator(callerId, key, ({ transaction, target }) => {
         requireMemberBelowOwner(target);
         return makeMembershipRepository(transaction).setRole(key, role);
       }),
 
-    remove: (callerId: string, key: MembershipKey): Promise<MembershipRow> =>
-      database.transaction(async (transaction) => {
-        const { target } = await lockAsAdministrator(
-          transaction,
-          callerId,
-          key,
-        );
+    remove: (callerId: string, key: MembershipKey) =>
+      asAdministrator(callerId, key, async ({ transaction, target }) => {
         requireMemberBelowOwner(target);
         await makeSubscriptionRepository(transaction).remove(key);
-        return makeMembershipRepository(transaction).end(
-          key,
-          "removed",
-          clock(),
-        );
+        const memberships = makeMembershipRepository(transaction);
+        return memberships.end(key, "removed", clock());
       }),
 
     /** The former owner stays as an administrator. It works in the archive too, so they can leave. */

@@ -31,9 +31,10 @@ export function makeMemberRoute(
       "/activities/:activityId/members/:userId/approve",
       memberPath,
       async (context) => {
-        const approved = await managing.approve(
+        const approved = await managing.decide(
           context.var.caller.id,
           context.req.valid("param"),
+          "approved",
         );
         return context.json(toMembership(approved));
       },
@@ -42,9 +43,10 @@ export function makeMemberRoute(
       "/activities/:activityId/members/:userId/reject",
       memberPath,
       async (context) => {
-        const rejected = await managing.reject(
+        const rejected = await managing.decide(
           context.var.caller.id,
           context.req.valid("param"),
+          "rejected",
         );
         return context.json(toMembership(rejected));
       },

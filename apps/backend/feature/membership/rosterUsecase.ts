@@ -16,10 +16,10 @@ export function makeRosterUsecase({ database, clock }: Dependencies) {
       const reader = requireMember(await access.find(activityId, readerId));
       const people = await roster.list(activityId, clock());
       const members = people.filter(({ state }) => state === "active");
-      const applicants =
-        reader.role === "member"
-          ? []
-          : people.filter(({ state }) => state === "pending");
+      const canDecide = reader.role !== "member" && !reader.activity.archived;
+      const applicants = canDecide
+        ? people.filter(({ state }) => state === "pending")
+        : [];
 
       return {
         activityName: reader.activity.name,

@@ -11,6 +11,7 @@ import type { Dependencies } from "../../dependencies";
 import type { SignedInContext } from "../../middleware/signedIn";
 import { validate } from "../../middleware/validate";
 import { activityPath } from "../activity/activityPath";
+import { ownMembershipKey } from "../membership/ownMembershipKey";
 import { makeNoticeUsecase } from "./noticeUsecase";
 
 const noticePath = validate(
@@ -29,10 +30,7 @@ export function makeNoticeRoute(
       activityPath,
       validate("query", noticePageSchema),
       async (context) => {
-        const key = {
-          ...context.req.valid("param"),
-          userId: context.var.caller.id,
-        };
+        const key = ownMembershipKey(context);
         const { cursor } = context.req.valid("query");
         return context.json(await notices.list(key, cursor));
       },
@@ -42,10 +40,7 @@ export function makeNoticeRoute(
       activityPath,
       validate("json", noticeSchema),
       async (context) => {
-        const key = {
-          ...context.req.valid("param"),
-          userId: context.var.caller.id,
-        };
+        const key = ownMembershipKey(context);
         const notice = await notices.send(key, context.req.valid("json"));
         return context.json(notice, 201);
       },
@@ -55,10 +50,7 @@ export function makeNoticeRoute(
       activityPath,
       validate("json", readMarkerSchema),
       async (context) => {
-        const key = {
-          ...context.req.valid("param"),
-          userId: context.var.caller.id,
-        };
+        const key = ownMembershipKey(context);
         await notices.markReadUpTo(key, context.req.valid("json").noticeId);
         return context.body(null, 204);
       },
@@ -67,9 +59,8 @@ export function makeNoticeRoute(
       "/activities/:activityId/notices/:noticeId",
       noticePath,
       async (context) => {
-        const { activityId, noticeId } = context.req.valid("param");
-        const key = { activityId, userId: context.var.caller.id };
-        await notices.remove(key, noticeId);
+        const key = ownMembershipKey(context);
+        await notices.remove(key, context.req.valid("param").noticeId);
         return context.body(null, 204);
       },
     );

@@ -5,6 +5,7 @@ import type { Dependencies } from "../../dependencies";
 import type { SignedInContext } from "../../middleware/signedIn";
 import { validate } from "../../middleware/validate";
 import { activityPath } from "../activity/activityPath";
+import { ownMembershipKey } from "../membership/ownMembershipKey";
 import { makeReportUsecase } from "./reportUsecase";
 
 export function makeReportRoute(
@@ -17,10 +18,7 @@ export function makeReportRoute(
     activityPath,
     validate("json", reportSchema),
     async (context) => {
-      const reporter = {
-        ...context.req.valid("param"),
-        userId: context.var.caller.id,
-      };
+      const reporter = ownMembershipKey(context);
       await reports.send(reporter, context.req.valid("json"));
       return context.body(null, 204);
     },

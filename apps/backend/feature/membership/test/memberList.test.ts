@@ -102,3 +102,14 @@ it("lists 500 members with three queries", async () => {
 
   expect(await countQueries(() => rolesByName(owner, activity))).toBe(3);
 });
+
+it("lists no requests in the archive, where none can be decided", async () => {
+  const { owner, activity } = await createClub(server, {
+    visibility: "approval",
+  });
+  await owner.delete(`/activities/${activity.id}`);
+
+  const list = await owner.get(`/activities/${activity.id}/members`);
+
+  expect(list.body.requests).toEqual([]);
+});

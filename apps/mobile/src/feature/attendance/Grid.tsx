@@ -1,3 +1,4 @@
+import { datePart } from "@lednacek/domain/calendarDate";
 import type { AttendanceGrid } from "@lednacek/types/attendance";
 import type { Session } from "@lednacek/types/session";
 import { FlashList } from "@shopify/flash-list";
@@ -12,13 +13,18 @@ import { useRefreshControl } from "../../components/useRefreshControl";
 import { GridDates } from "./GridDates";
 import { GridLegend } from "./GridLegend";
 import { GridMember } from "./GridMember";
-import { COLUMN_WIDTH, NAME_WIDTH, useGridScroll } from "./useGridScroll";
+import { useGridScroll } from "./useGridScroll";
 
 type GridProps = {
   grid: AttendanceGrid;
-  refreshes: Loadable<unknown>;
+  refreshes: Loadable<unknown> & { isRefetching: boolean };
   onOpen: (session: Session) => void;
 };
+
+function hasTwoInOneDay(sessions: Session[]): boolean {
+  const days = new Set(sessions.map(({ startsAt }) => datePart(startsAt)));
+  return days.size < sessions.length;
+}
 
 export function Grid({
   grid: { sessions, rows },
@@ -27,7 +33,7 @@ export function Grid({
 }: GridProps) {
   const { t } = useTranslation("attendance");
   const refreshControl = useRefreshControl(refreshes);
-  const { scrollProps, ...position } = useGridScroll(sessions);
+  const { scrollProps, contentWidth, ...position } = useGridScroll(sessions);
 
   if (sessions.length === 0) {
     return (
@@ -54,12 +60,11 @@ export function Grid({
           contentContainerStyle={{ flexGrow: 1 }}
           {...scrollProps}
         >
-          <View
-            className="grow"
-            style={{ width: NAME_WIDTH + sessions.length * COLUMN_WIDTH }}
-          >
+          <View className="grow" style={{ width: contentWidth }}>
             <GridDates
               memberCount={rows.length}
+              showsTimes={hasTwoInOneDay(sessions)}
+              isReloading={refreshes.isRefetching}
               onOpen={onOpen}
               {...position}
             />

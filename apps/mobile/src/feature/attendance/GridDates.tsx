@@ -1,20 +1,17 @@
-import { datePart, weekdayOf } from "@lednacek/domain/calendarDate";
-import {
-  formatDay,
-  formatShortDate,
-  formatShortWeekday,
-  formatTime,
-} from "@lednacek/i18n/formatDate";
 import type { Session } from "@lednacek/types/session";
 import { useTranslation } from "react-i18next";
-import { type Animated, Pressable, View } from "react-native";
+import { type Animated, View } from "react-native";
 
 import { Text } from "../../components/Text";
+import { GridDate } from "./GridDate";
 import { PinnedCell } from "./PinnedCell";
 import { COLUMN_WIDTH, type MountedColumns } from "./useGridScroll";
 
 type GridDatesProps = {
   memberCount: number;
+  showsTimes: boolean;
+  /** The pull's own spinner sits in the middle of the whole grid, which is mostly out of view. */
+  isReloading: boolean;
   columns: MountedColumns;
   offset: Animated.Value;
   onOpen: (session: Session) => void;
@@ -22,6 +19,8 @@ type GridDatesProps = {
 
 export function GridDates({
   memberCount,
+  showsTimes,
+  isReloading,
   columns,
   offset,
   onOpen,
@@ -33,7 +32,9 @@ export function GridDates({
       <PinnedCell offset={offset}>
         <View className="flex-row flex-wrap justify-between">
           <Text variant="small" tone="muted">
-            {t("members", { count: memberCount })}
+            {isReloading
+              ? t("reloading")
+              : t("members", { count: memberCount })}
           </Text>
           <Text variant="small" tone="muted" weight="semibold">
             {t("count")}
@@ -42,26 +43,12 @@ export function GridDates({
       </PinnedCell>
       <View style={{ width: columns.skipped * COLUMN_WIDTH }} />
       {columns.sessions.map((session) => (
-        <Pressable
+        <GridDate
           key={session.id}
-          role="button"
-          aria-label={`${formatDay(session.startsAt)} ${formatTime(session.startsAt)}`}
+          session={session}
+          showsTime={showsTimes}
           onPress={() => onOpen(session)}
-          className="min-h-[52px] justify-center active:bg-sunken"
-          style={{ width: COLUMN_WIDTH }}
-        >
-          <Text
-            variant="small"
-            weight="semibold"
-            tone={session.cancelReason === null ? "brand" : "muted"}
-            maxFontSizeMultiplier={1.2}
-            className={`text-center ${session.cancelReason === null ? "" : "line-through"}`}
-          >
-            {formatShortWeekday(weekdayOf(datePart(session.startsAt)))}
-            {"\n"}
-            {formatShortDate(session.startsAt)}
-          </Text>
-        </Pressable>
+        />
       ))}
     </View>
   );

@@ -1,7 +1,8 @@
 import type { Session } from "@lednacek/types/session";
-import { useMemo, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import {
   Animated,
+  type LayoutChangeEvent,
   type NativeScrollEvent,
   type ScrollView,
   useWindowDimensions,
@@ -22,7 +23,8 @@ export function useGridScroll(sessions: Session[]) {
     (useWindowDimensions().width - NAME_WIDTH) / COLUMN_WIDTH,
   );
   const ref = useRef<ScrollView>(null);
-  const contentWidth = useRef(0);
+  const contentWidth = NAME_WIDTH + sessions.length * COLUMN_WIDTH;
+  const [viewWidth, setViewWidth] = useState(0);
   const [offset] = useState(() => new Animated.Value(0));
   const [batch, setBatch] = useState(
     Math.round((sessions.length - inView) / BATCH),
@@ -43,19 +45,25 @@ export function useGridScroll(sessions: Session[]) {
     [offset],
   );
 
-  function onContentSizeChange(width: number): void {
-    if (width !== contentWidth.current)
-      ref.current?.scrollToEnd({ animated: false });
-    contentWidth.current = width;
-  }
+  useEffect(() => {
+    if (viewWidth === 0) return;
+    const end = Math.max(0, contentWidth - viewWidth);
+    ref.current?.scrollTo({ x: end, animated: false });
+    // A phone may connect `onScroll` only after this jump, which would leave the names behind.
+    offset.setValue(end);
+  }, [contentWidth, viewWidth, offset]);
+
+  const onLayout = ({ nativeEvent }: LayoutChangeEvent) =>
+    setViewWidth(nativeEvent.layout.width);
 
   const skipped = Math.max(0, (batch - 1) * BATCH);
   return {
+    contentWidth,
     offset,
     columns: {
       skipped,
       sessions: sessions.slice(skipped, skipped + inView + 2 * BATCH),
     },
-    scrollProps: { ref, onScroll, onContentSizeChange, scrollEventThrottle: 1 },
+    scrollProps: { ref, onScroll, onLayout, scrollEventThrottle: 1 },
   };
 }

@@ -1,12 +1,9 @@
 import { ACTIVITY_KINDS } from "@lednacek/domain/vocabulary";
 import { MAX_SEARCH_LENGTH } from "@lednacek/types/discover";
-import Magnifier from "lucide-react-native/icons/search";
-import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 
 import { ChipGroup } from "../../components/ChipGroup";
-import { Input } from "../../components/form/Input";
-import { IconButton } from "../../components/IconButton";
+import { SearchInput } from "../../components/form/SearchInput";
 import type { Search } from "./discoverQueries";
 
 type SearchControlsProps = {
@@ -16,29 +13,15 @@ type SearchControlsProps = {
 
 export function SearchControls({ search, onChange }: SearchControlsProps) {
   const { t } = useTranslation("discover");
-  const setText = (text: string) => onChange({ ...search, q: text });
 
   return (
     <>
-      <Input
+      <SearchInput
         label={t("search")}
-        icon={Magnifier}
         placeholder={t("placeholder")}
         value={search.q}
-        onChangeText={setText}
+        onChangeText={(text) => onChange({ ...search, q: text })}
         maxLength={MAX_SEARCH_LENGTH}
-        autoCorrect={false}
-        returnKeyType="search"
-        trailing={
-          search.q !== "" && (
-            <IconButton
-              icon={X}
-              tone="muted"
-              label={t("clear")}
-              onPress={() => setText("")}
-            />
-          )
-        }
       />
       <ChipGroup
         scrolls

@@ -1,11 +1,9 @@
-import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import UserPlus from "lucide-react-native/icons/user-plus";
-import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "../../components/EmptyState";
-import { Input } from "../../components/form/Input";
+import { SearchInput } from "../../components/form/SearchInput";
 import { HeaderButtons } from "../../components/HeaderButtons";
 import { IconButton } from "../../components/IconButton";
 import { ListScreen } from "../../components/ListScreen";
@@ -29,24 +27,11 @@ export function MembersScreen({ route, navigation }: ScreenProps<"Members">) {
       <Text role="heading" variant="heading">
         {query.data.activityName}
       </Text>
-      <Input
+      <SearchInput
         label={t("search")}
         placeholder={t("search")}
-        icon={Search}
         value={search}
         onChangeText={setSearch}
-        autoCorrect={false}
-        returnKeyType="search"
-        trailing={
-          search !== "" && (
-            <IconButton
-              icon={X}
-              tone="muted"
-              label={t("clearSearch")}
-              onPress={() => setSearch("")}
-            />
-          )
-        }
       />
     </>
   );

@@ -9,6 +9,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { press } from "../../../test/gestures";
 import { openApp } from "../../../test/openApp";
 import { serverForScreens } from "../../../test/serverForScreens";
+import { PinnedCell } from "../PinnedCell";
 
 const server = serverForScreens();
 
@@ -83,6 +84,21 @@ it("opens a session from its date in the grid", async () => {
   ).toBeOnTheScreen();
 });
 
+it("tells two sessions of one day apart by their times", async () => {
+  const { owner } = await createClub(server, {
+    rules: [
+      { weekday: 6, startTime: "08:00", durationMin: 30 },
+      { weekday: 6, startTime: "08:30", durationMin: 30 },
+    ],
+  });
+
+  await openFromActivity(owner, "Docházka");
+
+  expect(await screen.findByLabelText("sobota 9. 1. 8:30")).toHaveTextContent(
+    "So 9. 1. 8:30",
+  );
+});
+
 it("shows a member their own history", async () => {
   const { member } = await clubWithHistory();
 
@@ -117,6 +133,20 @@ describe("with 500 members and 150 sessions", () => {
     expect(await server.takeRequests()).toEqual([
       "GET /activities/:activityId/attendance",
     ]);
+  });
+
+  it("has the names in view at its end before any scrolling is reported", async () => {
+    await openLargeGrid();
+    const sideways = screen.UNSAFE_getAllByProps({ horizontal: true }).at(-1);
+
+    fireEvent(sideways, "layout", { nativeEvent: { layout: { width: 340 } } });
+
+    const name = screen
+      .UNSAFE_getAllByType(PinnedCell)
+      .at(-1)
+      .findByType("View");
+    // Names of 140 and, with today's, 151 sessions of 48, less the 340 in view.
+    expect(name).toHaveStyle({ transform: [{ translateX: 7048 }] });
   });
 
   it("mounts the first sessions once the grid is scrolled back to them", async () => {

@@ -80,6 +80,19 @@ it("opens a new subscription in the calendar app", async () => {
   );
 });
 
+it("offers to send the address when no app opens a subscription", async () => {
+  const phone = await openCalendar();
+  phone.device.links.open = () =>
+    Promise.reject(new Error("No Activity found"));
+
+  await press("Odebírat kalendář");
+  await press("Poslat si adresu");
+
+  expect(phone.records.sharedTexts).toEqual([
+    expect.stringMatching(/^https?:.+\/calendar\.ics$/),
+  ]);
+});
+
 it("shares an address that serves the calendar", async () => {
   const phone = await openCalendar();
   await press("Odebírat kalendář");

@@ -15,6 +15,9 @@ const unreliableApi = unreliableApiFor(server);
 const pushToken = { token: "phone", platform: "android" };
 const allowsPushes = { pushPermission: "granted", pushToken };
 
+const tokenIsSent = () =>
+  waitFor(() => expect(unreliableApi.calls).toContain("PUT /me/push-token"));
+
 const tokenArrives = () =>
   waitFor(async () =>
     expect(await server.takeRequests()).toContain("PUT /me/push-token"),
@@ -31,6 +34,18 @@ it("does not ask for permission at launch", async () => {
 
   await screen.findAllByText("Otužilci Braník");
   expect(phone.records.pushPermissionAsked).toBe(0);
+});
+
+it("shows Home while the phone's registration goes unanswered", async () => {
+  const { member } = await createClub(server);
+  unreliableApi.neverAnswer("PUT /me/push-token");
+
+  await openApp(unreliableApi, member, allowsPushes);
+
+  await tokenIsSent();
+  expect(
+    await screen.findByRole("button", { name: /^Otužilci Braník/ }),
+  ).toBeOnTheScreen();
 });
 
 it("asks for permission after joining", async () => {
@@ -102,9 +117,7 @@ it("repeats a failed registration on returning to the app", async () => {
   const { owner, member, activity } = await createClub(server);
   unreliableApi.refuse("PUT /me/push-token", 503);
   await openApp(unreliableApi, member, allowsPushes);
-  await waitFor(() =>
-    expect(unreliableApi.calls).toContain("PUT /me/push-token"),
-  );
+  await tokenIsSent();
   await press(/^Otužilci Braník/);
   await screen.findByText("Kalendář");
 

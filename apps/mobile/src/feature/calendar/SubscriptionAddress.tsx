@@ -1,0 +1,61 @@
+import Share from "lucide-react-native/icons/share";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "../../components/Button";
+import { Field } from "../../components/form/Field";
+import { IconButton } from "../../components/IconButton";
+import { Note } from "../../components/Note";
+import { Text } from "../../components/Text";
+import type { Subscription } from "./useSubscription";
+
+type SubscriptionAddressProps = { url: string; subscription: Subscription };
+
+export function SubscriptionAddress({
+  url,
+  subscription,
+}: SubscriptionAddressProps) {
+  const { t } = useTranslation("calendar", { keyPrefix: "subscription" });
+  const share = () => subscription.shareAddress(url);
+
+  return (
+    <>
+      <Field label={t("address")} hint={t("addressHint")}>
+        <View className="flex-row items-center rounded-control bg-sunken pl-3">
+          <Text variant="caption" numberOfLines={1} className="flex-1">
+            {url}
+          </Text>
+          <IconButton
+            icon={Share}
+            tone="brand"
+            label={t("share")}
+            onPress={share}
+          />
+        </View>
+      </Field>
+      {subscription.canOpen ? (
+        <Button
+          label={t("open")}
+          onPress={() => subscription.openInCalendar(url)}
+        />
+      ) : (
+        <View role="alert" aria-live="polite" className="gap-3">
+          <Note
+            tone="attention"
+            title={t("byHand.title")}
+            text={t("byHand.text")}
+          />
+          <Button label={t("byHand.send")} onPress={share} />
+        </View>
+      )}
+      <Button
+        saves
+        variant="quiet"
+        label={t("end")}
+        loading={subscription.isEnding}
+        onPress={subscription.end}
+        className="-my-2"
+      />
+    </>
+  );
+}
