@@ -35,6 +35,25 @@ it("starts the members afresh and keeps the old season's ranking", async () => {
   expect(await scoreOf(member, activity, activity.seasonId)).toBe("2/21");
 });
 
+it("keeps the old season's grid readable", async () => {
+  const { owner, member, activity, attend, goToWeek } =
+    await startSeason(server);
+  await attend([20, 21], member);
+  await bodyOf(addSeason(owner, activity));
+  await goToWeek(52);
+
+  const { rows } = await bodyOf(
+    owner.get(
+      `/activities/${activity.id}/attendance?from=2026-11-01&to=2027-03-31`,
+    ),
+  );
+
+  expect(rows).toMatchObject([
+    { displayName: "Jana Nováková", attended: 2, held: 21 },
+    { displayName: "Věra Horáková", attended: 0, held: 21 },
+  ]);
+});
+
 it("takes next winter's dates typed into an edit as a new season", async () => {
   const { owner, member, activity, attend, goToWeek } =
     await startSeason(server);

@@ -2,6 +2,7 @@ import {
   cancelSession,
   recordPresence,
 } from "@lednacek/dev/testing/attendance";
+import { bodyOf } from "@lednacek/dev/testing/client";
 import { checkIn, createClub } from "@lednacek/dev/testing/clubs";
 import { entriesOf } from "@lednacek/dev/testing/diary";
 import { registerPerson } from "@lednacek/dev/testing/people";
@@ -27,6 +28,18 @@ it("says who recorded a presence", async () => {
   expect(await ownPresence(member, session)).toMatchObject({
     source: "administrator",
     recordedBy: "Věra H.",
+  });
+});
+
+it("keeps a record, without its author, once their account is deleted", async () => {
+  const { owner, member, session } = await createClub(server);
+  await recordPresence(owner, session, member);
+
+  await bodyOf(owner.delete("/me"));
+
+  expect(await ownPresence(member, session)).toMatchObject({
+    source: "administrator",
+    recordedBy: null,
   });
 });
 

@@ -1,5 +1,6 @@
 import { bodyOf, makeClient } from "@lednacek/dev/testing/client";
 import { createActivity, createClub } from "@lednacek/dev/testing/clubs";
+import { registerChild } from "@lednacek/dev/testing/guardians";
 import { registerPerson } from "@lednacek/dev/testing/people";
 import { describe, expect, it } from "vitest";
 
@@ -39,6 +40,15 @@ describe("an activity kept out of Discover", () => {
     const reply = await guest.post(`${path}/join`, { invitation: code });
 
     expect(reply.body.state).toBe("pending");
+  });
+
+  it("admits no invited child who waits for a guardian", async () => {
+    const { path, code } = await unlistedActivity();
+    const child = await registerChild(server);
+
+    const reply = await child.post(`${path}/join`, { invitation: code });
+
+    expect(reply.status).toBe(403);
   });
 
   it("opens only with the new invitation after a renewal", async () => {

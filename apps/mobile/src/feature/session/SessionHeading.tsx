@@ -18,18 +18,24 @@ export function SessionHeading({
 }) {
   const { t } = useTranslation("session");
   const { startsAt, endsAt, cancelReason } = session;
+  const strike = cancelReason === null ? "" : "line-through";
 
   return (
     <>
       <View className="gap-1">
-        <Text
+        {/* Two texts, so that a narrow screen breaks before the hours and not between them. */}
+        <View
+          accessible
           role="heading"
-          variant="figure"
-          className={cancelReason === null ? "" : "line-through"}
+          className="flex-row flex-wrap gap-x-1.5"
         >
-          {formatRelativeDay(startsAt, datePart(now))},{" "}
-          {formatTimeRange(startsAt, endsAt)}
-        </Text>
+          <Text variant="figure" className={strike}>
+            {formatRelativeDay(startsAt, datePart(now))},
+          </Text>
+          <Text variant="figure" className={strike}>
+            {formatTimeRange(startsAt, endsAt)}
+          </Text>
+        </View>
         <View className="flex-row flex-wrap items-center gap-2">
           <Text tone="muted">{session.activityName}</Text>
           {session.oneOff && <Badge label={t("oneOff")} />}
