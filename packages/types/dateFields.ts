@@ -1,6 +1,8 @@
 import { t } from "@lednacek/i18n";
 import { z } from "zod";
 
+import { orEmpty } from "./fields";
+
 function withLeadingZeros(text: string): string {
   return text.replace(/\b(\d)\b/g, "0$1");
 }
@@ -32,6 +34,14 @@ export const timeSchema = z
 export const dateRangeSchema = z
   .object({ from: dateSchema, to: dateSchema })
   .refine(({ from, to }) => from <= to, {
+    path: ["to"],
+    error: t("validation:dateOrder"),
+  });
+
+/** An end that is left out is open. */
+export const openDateRangeSchema = z
+  .object({ from: orEmpty(dateSchema), to: orEmpty(dateSchema) })
+  .refine(({ from, to }) => !from || !to || from <= to, {
     path: ["to"],
     error: t("validation:dateOrder"),
   });

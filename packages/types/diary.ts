@@ -2,7 +2,7 @@ import { type ENTRY_SOURCES, ENTRY_TYPES } from "@lednacek/domain/vocabulary";
 import { t } from "@lednacek/i18n";
 import { z } from "zod";
 
-import { dateSchema } from "./dateFields";
+import { openDateRangeSchema } from "./dateFields";
 import {
   idSchema,
   lineSchema,
@@ -71,17 +71,10 @@ const cursorSchema = z
   .pipe(z.tuple([z.iso.datetime().regex(/^(19|20)/), idSchema]))
   .transform(([at, id]) => ({ at: new Date(at), id }));
 
-export const entryQuerySchema = z
-  .object({
-    type: orEmpty(z.enum(ENTRY_TYPES)),
-    from: orEmpty(dateSchema),
-    to: orEmpty(dateSchema),
-    cursor: orEmpty(cursorSchema),
-  })
-  .refine(({ from, to }) => !from || !to || from <= to, {
-    path: ["to"],
-    error: t("validation:dateOrder"),
-  });
+export const entryQuerySchema = openDateRangeSchema.safeExtend({
+  type: orEmpty(z.enum(ENTRY_TYPES)),
+  cursor: orEmpty(cursorSchema),
+});
 export type EntryQuery = z.infer<typeof entryQuerySchema>;
 
 /** Newest first. */

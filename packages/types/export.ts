@@ -1,8 +1,7 @@
 import { t } from "@lednacek/i18n";
 import { z } from "zod";
 
-import { dateSchema } from "./dateFields";
-import { orEmpty } from "./fields";
+import { openDateRangeSchema } from "./dateFields";
 
 export const EXPORT_FORMATS = ["xls", "csv", "tsv", "json"] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
@@ -14,16 +13,10 @@ export const EXPORT_MIME_TYPES: Record<ExportFormat, string> = {
   json: "application/json",
 };
 
-/** An end that is left out is open, so no range at all is the whole diary. */
-export const exportRangeSchema = z
-  .object({ from: orEmpty(dateSchema), to: orEmpty(dateSchema) })
-  .refine(({ from, to }) => !from || !to || from <= to, {
-    path: ["to"],
-    error: t("validation:dateOrder"),
-  });
-export type ExportRange = z.infer<typeof exportRangeSchema>;
+/** No range at all is the whole diary. */
+export type ExportRange = z.infer<typeof openDateRangeSchema>;
 
-export const exportQuerySchema = exportRangeSchema.safeExtend({
+export const exportQuerySchema = openDateRangeSchema.safeExtend({
   format: z
     .string()
     .trim()

@@ -1,8 +1,8 @@
+import { openDateRangeSchema } from "@lednacek/types/dateFields";
 import {
   EXPORT_MIME_TYPES,
   exportFileName,
   exportQuerySchema,
-  exportRangeSchema,
 } from "@lednacek/types/export";
 import { Hono } from "hono";
 
@@ -29,7 +29,7 @@ export function makeExportRoute(
     })
     .get(
       "/export/count",
-      validate("query", exportRangeSchema),
+      validate("query", openDateRangeSchema),
       async (context) => {
         const range = context.req.valid("query");
         return context.json(await exporter.count(context.var.caller.id, range));

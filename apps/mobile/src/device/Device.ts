@@ -57,6 +57,8 @@ export type PickedPhoto = {
   toFormData: (partName: string) => FormData;
 };
 
+export type PickedFile = PickedPhoto | "unreadable";
+
 export type PixelSize = { width: number; height: number };
 
 /** The name's extension tells iOS what the file is. */
@@ -117,8 +119,8 @@ export type Device = {
     getIdToken: () => Promise<string | null>;
   } | null;
   photos: {
-    /** Resized JPEGs, none when the user backs out. Rejects on a file that cannot be read. */
-    pick: (limit: number) => Promise<PickedPhoto[]>;
+    /** A resized JPEG for each file that can be read. Empty when the user backs out. */
+    pick: (limit: number) => Promise<PickedFile[]>;
   };
   images: {
     /** The local address of a PNG. The view needs `collapsable={false}` and a solid background. */

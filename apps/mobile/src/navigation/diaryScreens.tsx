@@ -19,7 +19,9 @@ export const diaryScreens = (
       component={EntryEditorScreen}
       options={({ route }) => ({
         title: t(
-          route.params ? "diary:editor.editTitle" : "diary:editor.newTitle",
+          "newType" in route.params
+            ? "diary:editor.newTitle"
+            : "diary:editor.editTitle",
         ),
       })}
     />

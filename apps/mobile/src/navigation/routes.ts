@@ -1,4 +1,4 @@
-import type { DateRange } from "@lednacek/domain/calendarDate";
+import type { CalendarDate, DateRange } from "@lednacek/domain/calendarDate";
 import type { EntryType } from "@lednacek/domain/vocabulary";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
@@ -53,8 +53,11 @@ export type Routes = {
   };
 
   Entry: { entryId: string };
-  EntryEditor: { entryId: string } | { sessionId: string } | undefined;
-  Statistics: { type: EntryType } | undefined;
+  EntryEditor:
+    | { entryId: string }
+    | { sessionId: string }
+    | { newType: EntryType };
+  Statistics: { type: EntryType; date: CalendarDate };
   ShareImage: { entryId: string } | { type: EntryType; range: DateRange };
   Export: undefined;
 };

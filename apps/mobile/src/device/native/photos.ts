@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
-import type { PickedPhoto } from "../Device";
+import type { PickedFile, PickedPhoto } from "../Device";
 import { fitPhoto, PHOTO_QUALITY } from "../photoSize";
 
 declare global {
@@ -14,7 +14,7 @@ declare global {
   }
 }
 
-export async function pickPhotos(limit: number): Promise<PickedPhoto[]> {
+export async function pickPhotos(limit: number): Promise<PickedFile[]> {
   // The system's own picker needs no permission.
   const { assets } = await ImagePicker.launchImageLibraryAsync({
     mediaTypes: ["images"],
@@ -22,12 +22,12 @@ export async function pickPhotos(limit: number): Promise<PickedPhoto[]> {
     selectionLimit: limit,
   });
 
-  const photos: PickedPhoto[] = [];
+  const files: PickedFile[] = [];
   // Older Android pickers ignore the limit. One at a time: a decoded photo can take 200 MB.
   for (const asset of assets?.slice(0, limit) ?? []) {
-    photos.push(await toJpeg(asset.uri));
+    files.push(await toJpeg(asset.uri).catch((): PickedFile => "unreadable"));
   }
-  return photos;
+  return files;
 }
 
 /** Encoding anew also converts HEIC and leaves the GPS tags behind. */

@@ -16,7 +16,7 @@ export function ForecastCredit() {
     <Pressable
       role="link"
       onPress={() => links.open(OPEN_METEO_URL).catch(showFailure)}
-      className="min-h-12 justify-center active:opacity-70"
+      className="min-h-12 justify-center py-2 active:opacity-70"
     >
       <Text variant="small" tone="muted">
         {t("forecast.creditLead")}

@@ -14,8 +14,8 @@ type PhotoPickerProps = { picker: PhotoPickerState; error: string | undefined };
 
 export function PhotoPicker({ picker, error }: PhotoPickerProps) {
   const { t } = useTranslation("photo");
-  const { photoIds, uploads } = picker;
-  const count = photoIds.length + uploads.length;
+  const { photoIds, uploads, picking } = picker;
+  const count = photoIds.length + uploads.list.length;
 
   return (
     <Field
@@ -38,13 +38,13 @@ export function PhotoPicker({ picker, error }: PhotoPickerProps) {
               />
             </PhotoTile>
           ))}
-          {uploads.map((upload, index) => (
+          {uploads.list.map((upload, index) => (
             <UploadTile
               key={upload.photo.uri}
               upload={upload}
               number={photoIds.length + index + 1}
-              onRetry={() => picker.send(upload.photo)}
-              onRemove={() => picker.drop(upload.photo)}
+              onRetry={() => uploads.send(upload)}
+              onRemove={() => uploads.drop(upload)}
             />
           ))}
         </View>
@@ -55,7 +55,8 @@ export function PhotoPicker({ picker, error }: PhotoPickerProps) {
           variant="secondary"
           icon={ImagePlus}
           label={t("add")}
-          onPress={picker.pick}
+          loading={picking.isPending}
+          onPress={picking.mutate}
         />
       )}
     </Field>

@@ -7,7 +7,7 @@ import { Icon } from "../../components/Icon";
 
 type PhotoTileProps = {
   number: number;
-  onRemove?: () => void;
+  onRemove: () => void;
   children: ReactNode;
 };
 
@@ -18,18 +18,16 @@ export function PhotoTile({ number, onRemove, children }: PhotoTileProps) {
     <View className="w-1/2 p-1">
       <View className="h-32 overflow-hidden rounded-control bg-sunken">
         {children}
-        {onRemove && (
-          <Pressable
-            role="button"
-            aria-label={t("remove", { number })}
-            onPress={onRemove}
-            className="absolute right-0 top-0 h-12 w-12 items-center justify-center active:opacity-70"
-          >
-            <View className="rounded-full bg-surface p-1.5">
-              <Icon icon={X} size={18} />
-            </View>
-          </Pressable>
-        )}
+        <Pressable
+          role="button"
+          aria-label={t("remove", { number })}
+          onPress={onRemove}
+          className="absolute right-0 top-0 h-12 w-12 items-center justify-center active:opacity-70"
+        >
+          <View className="rounded-full bg-surface p-1.5">
+            <Icon icon={X} size={18} />
+          </View>
+        </Pressable>
       </View>
     </View>
   );

@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 import { IconTile } from "../../components/IconTile";
 import { PhotoTile } from "./PhotoTile";
-import type { Upload } from "./usePhotoPicker";
+import type { Upload } from "./useUploads";
 
 type UploadTileProps = {
   upload: Upload;
@@ -23,7 +23,7 @@ export function UploadTile({
   const { t } = useTranslation("photo");
 
   return (
-    <PhotoTile number={number} onRemove={hasFailed ? onRemove : undefined}>
+    <PhotoTile number={number} onRemove={onRemove}>
       <Image
         source={photo.uri}
         cachePolicy="none"

@@ -1,18 +1,10 @@
 import { MAX_ENTRY_PHOTOS } from "@lednacek/types/diary";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { problemOf } from "../../api/apiProblem";
-import type { PickedPhoto } from "../../device/Device";
 import { useDevice } from "../../device/DeviceContext";
-import { useUploadPhoto } from "./photoQueries";
-
-/** A picked photo that the server does not have yet. */
-export type Upload = {
-  photo: PickedPhoto;
-  percent: number;
-  hasFailed: boolean;
-};
+import { useUploads } from "./useUploads";
 
 export type PhotoPickerState = ReturnType<typeof usePhotoPicker>;
 
@@ -22,72 +14,34 @@ export function usePhotoPicker(
   changeIds: (change: (ids: string[]) => string[]) => void,
 ) {
   const { t } = useTranslation("photo");
-  const device = useDevice();
-  const uploadPhoto = useUploadPhoto();
-  const [uploads, setUploads] = useState<Upload[]>([]);
+  const { photos } = useDevice();
   const [refusal, setRefusal] = useState<string>();
-  const freePlaces = MAX_ENTRY_PHOTOS - photoIds.length - uploads.length;
+  const uploads = useUploads({
+    onStored: (photoId) => changeIds((ids) => [...ids, photoId]),
+    onRefused: setRefusal,
+  });
+  const freePlaces = MAX_ENTRY_PHOTOS - photoIds.length - uploads.list.length;
 
-  function update(photo: PickedPhoto, change: Partial<Upload>): void {
-    setUploads((all) =>
-      all.map((upload) =>
-        upload.photo === photo ? { ...upload, ...change } : upload,
-      ),
-    );
-  }
+  // It lasts for seconds after the picker has closed, while the phone fetches and shrinks the photos.
+  const picking = useMutation({
+    mutationFn: () => photos.pick(freePlaces),
+    onSuccess(files) {
+      setRefusal(files.includes("unreadable") ? t("unreadable") : undefined);
+      uploads.sendInOrder(files.filter((file) => file !== "unreadable"));
+    },
+    onError: () => setRefusal(t("pickFailed")),
+  });
 
-  function drop(photo: PickedPhoto): void {
-    setUploads((all) => all.filter((upload) => upload.photo !== photo));
-  }
-
-  async function send(photo: PickedPhoto): Promise<void> {
-    update(photo, { percent: 0, hasFailed: false });
-    try {
-      const { id } = await uploadPhoto.mutateAsync({
-        photo,
-        onProgress: (percent) => update(photo, { percent }),
-      });
-      changeIds((ids) => [...ids, id]);
-      drop(photo);
-    } catch (error) {
-      const problem = problemOf(error);
-      const isRefused = problem.kind === "refused" && problem.status < 500;
-      if (!isRefused) return update(photo, { hasFailed: true });
-      setRefusal(problem.message);
-      drop(photo);
-    }
-  }
-
-  async function sendInOrder(photos: PickedPhoto[]): Promise<void> {
-    for (const photo of photos) await send(photo);
-  }
-
-  async function pick(): Promise<void> {
-    setRefusal(undefined);
-    const picked = await device.photos.pick(freePlaces).catch(() => {
-      setRefusal(t("unreadable"));
-      return [];
-    });
-    const waiting = picked.map((photo) => ({
-      photo,
-      percent: 0,
-      hasFailed: false,
-    }));
-    setUploads((all) => [...all, ...waiting]);
-    sendInOrder(picked);
-  }
+  const isSending = uploads.list.some((upload) => !upload.hasFailed);
+  const hasFailed = uploads.list.some((upload) => upload.hasFailed);
 
   return {
     photoIds,
     uploads,
+    picking,
     hasRoom: freePlaces > 0,
-    isUploading: uploads.some((upload) => !upload.hasFailed),
-    problem: uploads.some((upload) => upload.hasFailed)
-      ? t("uploadFailed")
-      : refusal,
-    pick,
-    send,
-    drop,
+    isBusy: picking.isPending || isSending,
+    problem: hasFailed ? t("uploadFailed") : refusal,
     remove: (photoId: string) =>
       changeIds((ids) => ids.filter((id) => id !== photoId)),
   };

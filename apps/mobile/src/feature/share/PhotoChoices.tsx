@@ -8,6 +8,7 @@ import type { BackdropPhoto } from "./useBackdropPhoto";
 
 export function PhotoChoices({ photo }: { photo: BackdropPhoto }) {
   const { t } = useTranslation("share");
+  const chosenUri = photo.chosen?.uri;
 
   return (
     <ScrollView
@@ -32,9 +33,9 @@ export function PhotoChoices({ photo }: { photo: BackdropPhoto }) {
             key={choice.uri}
             role="radio"
             aria-label={t("photo.numbered", { number: index + 1 })}
-            aria-checked={choice === photo.chosen}
+            aria-checked={choice.uri === chosenUri}
             onPress={() => photo.choose(choice)}
-            className={`h-14 w-14 rounded-card border-2 p-0.5 active:opacity-70 ${choice === photo.chosen ? "border-brand" : "border-transparent"}`}
+            className={`h-14 w-14 rounded-card border-2 p-0.5 active:opacity-70 ${choice.uri === chosenUri ? "border-brand" : "border-transparent"}`}
           >
             <View className="flex-1 overflow-hidden rounded-control bg-sunken">
               <Image source={choice} cachePolicy="memory" style={{ flex: 1 }} />

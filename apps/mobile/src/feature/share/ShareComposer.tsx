@@ -34,8 +34,9 @@ export function ShareComposer({
 }: ShareComposerProps) {
   const { t } = useTranslation(["share", "common"]);
   const [format, setFormat] = useState<ImageFormat>("post");
-  const { shown, toggleOf } = useShownParts(content);
   const photo = useBackdropPhoto(photoIds, startsWithPhoto);
+  const hasPhoto = photo.chosen !== undefined;
+  const { shown, toggleOf } = useShownParts(content, hasPhoto);
   const { cardRef, saving, sharing } = useImageActions(IMAGE_PIXELS[format]);
 
   const footer = (
@@ -84,12 +85,12 @@ export function ShareComposer({
         <Chip label={t("part.chart")} {...toggleOf("chart")} />
         <Chip
           label={t("part.photo")}
-          selected={photo.chosen !== undefined}
+          selected={hasPhoto}
           onPress={photo.toggle}
         />
         <Chip label={t("part.placeName")} {...toggleOf("placeName")} />
       </View>
-      {photo.chosen && <PhotoChoices photo={photo} />}
+      {hasPhoto && <PhotoChoices photo={photo} />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { t } from "@lednacek/i18n";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { useImageSource } from "../../api/useImageSource";
@@ -9,12 +10,19 @@ type PhotoSource = { uri: string; headers?: Record<string, string> };
 
 export type BackdropPhoto = ReturnType<typeof useBackdropPhoto>;
 
+function sayUnreadable(): void {
+  showToast(t("share:photo.failed"));
+}
+
 /** A photo of the diary, or one from the phone, which is never uploaded. */
 export function useBackdropPhoto(photoIds: string[], startsOn: boolean) {
   const { photos } = useDevice();
   const sourceOf = useImageSource();
-  const [choices, setChoices] = useState<PhotoSource[]>(() =>
-    photoIds.map((id) => sourceOf(`/photos/${id}`)),
+  const [fromPhone, setFromPhone] = useState<PhotoSource[]>([]);
+  const [unreadableUris, setUnreadableUris] = useState<string[]>([]);
+  const fromDiary = photoIds.map((id) => sourceOf(`/photos/${id}`));
+  const choices = [...fromPhone, ...fromDiary].filter(
+    ({ uri }) => !unreadableUris.includes(uri),
   );
   const [chosen, setChosen] = useState(startsOn ? choices[0] : undefined);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -25,27 +33,27 @@ export function useBackdropPhoto(photoIds: string[], startsOn: boolean) {
     setIsLoaded(false);
   }
 
-  async function pickFromPhone(): Promise<void> {
-    try {
-      const [picked] = await photos.pick(1);
-      if (!picked) return;
-      const photo = { uri: picked.uri };
-      setChoices([photo, ...choices]);
-      choose(photo);
-    } catch {
-      showToast(t("share:photo.failed"));
-    }
-  }
+  const picking = useMutation({
+    mutationFn: () => photos.pick(1),
+    onSuccess([file]) {
+      if (!file) return;
+      if (file === "unreadable") return sayUnreadable();
+      setFromPhone([{ uri: file.uri }, ...fromPhone]);
+      choose({ uri: file.uri });
+    },
+    onError: sayUnreadable,
+  });
 
   function toggle(): void {
-    if (choices.length === 0) pickFromPhone();
-    else choose(chosen ? undefined : choices[0]);
+    if (chosen) choose(undefined);
+    else if (choices.length > 0) choose(choices[0]);
+    else picking.mutate();
   }
 
   function dropUnreadable(): void {
-    setChoices(choices.filter((photo) => photo !== chosen));
+    if (chosen) setUnreadableUris([...unreadableUris, chosen.uri]);
     choose(undefined);
-    showToast(t("share:photo.failed"));
+    sayUnreadable();
   }
 
   return {
@@ -53,9 +61,9 @@ export function useBackdropPhoto(photoIds: string[], startsOn: boolean) {
     chosen,
     choose,
     toggle,
-    pickFromPhone,
+    pickFromPhone: () => picking.mutate(),
     /** An image captured now would lack its photo. */
-    isLoading: chosen !== undefined && !isLoaded,
+    isLoading: picking.isPending || (chosen !== undefined && !isLoaded),
     onLoad: () => setIsLoaded(true),
     onError: dropUnreadable,
   };

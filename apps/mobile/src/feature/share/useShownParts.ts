@@ -2,13 +2,16 @@ import { useState } from "react";
 
 import type { ShareContent } from "./shareContent";
 
-// The place tells strangers where to find somebody, so it starts off.
-const FIRST_SHOWN = { figures: true, chart: true, placeName: false };
+type Part = "figures" | "chart" | "placeName";
 
-type Part = keyof typeof FIRST_SHOWN;
-
-export function useShownParts(content: ShareContent) {
-  const [isOn, setIsOn] = useState(FIRST_SHOWN);
+export function useShownParts(content: ShareContent, hasPhoto: boolean) {
+  const [isOn, setIsOn] = useState({
+    figures: true,
+    // A chart would take half of the photo's room.
+    chart: !hasPhoto,
+    // The place tells strangers where to find somebody.
+    placeName: false,
+  });
   const shown: ShareContent = {
     ...content,
     figures: isOn.figures ? content.figures : null,

@@ -1,4 +1,3 @@
-import { ENTRY_TYPES } from "@lednacek/domain/vocabulary";
 import Share from "lucide-react-native/icons/share";
 import { useTranslation } from "react-i18next";
 
@@ -9,6 +8,7 @@ import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { Segmented } from "../../components/Segmented";
 import type { ScreenProps } from "../../navigation/routes";
+import { entryTypeOptions } from "../diary/entryTypes";
 import { CustomPeriod } from "./CustomPeriod";
 import { PeriodReport } from "./PeriodReport";
 import { PeriodStepper } from "./PeriodStepper";
@@ -19,8 +19,8 @@ export function StatisticsScreen({
   route,
   navigation,
 }: ScreenProps<"Statistics">) {
-  const { t } = useTranslation(["statistics", "diary"]);
-  const view = useStatisticsView(route.params?.type);
+  const { t } = useTranslation("statistics");
+  const view = useStatisticsView(route.params.type, route.params.date);
   const { type, period, current } = view;
 
   return (
@@ -46,10 +46,7 @@ export function StatisticsScreen({
       />
       <ChipGroup
         label={t("type")}
-        options={ENTRY_TYPES.map((value) => ({
-          value,
-          label: t(`diary:shortType.${value}`),
-        }))}
+        options={entryTypeOptions}
         value={type}
         onChange={view.setType}
       />

@@ -1,5 +1,4 @@
 import type { EntryType } from "@lednacek/domain/vocabulary";
-import { useNavigation } from "@react-navigation/native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,10 +8,14 @@ import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
 import { useStreaks } from "./statisticsQueries";
 
+type StreakCardProps = {
+  type: EntryType | null;
+  onPress: (shownType: EntryType) => void;
+};
+
 /** With no type given, it shows the type that has the longest streak. */
-export function StreakCard({ type }: { type?: EntryType | null }) {
+export function StreakCard({ type, onPress }: StreakCardProps) {
   const { t } = useTranslation(["statistics", "diary"]);
-  const navigation = useNavigation();
   const { data: streaks, isPending } = useStreaks();
   const streak = streaks?.find((each) => !type || each.type === type);
   // Holds the place, so that the list does not jump under a finger.
@@ -21,10 +24,7 @@ export function StreakCard({ type }: { type?: EntryType | null }) {
 
   const { weeks, recentWeeks } = streak;
   return (
-    <Card
-      className="gap-3"
-      onPress={() => navigation.navigate("Statistics", { type: streak.type })}
-    >
+    <Card className="gap-3" onPress={() => onPress(streak.type)}>
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="figure">

@@ -1,4 +1,4 @@
-import { type DateRange, datePart } from "@lednacek/domain/calendarDate";
+import { type CalendarDate, datePart } from "@lednacek/domain/calendarDate";
 import { isWithin, periodOf, stepPeriod } from "@lednacek/domain/period";
 import { EARLIEST_ENTRY_DATE } from "@lednacek/types/diary";
 import { useState } from "react";
@@ -10,10 +10,10 @@ type PeriodChoice = (typeof PERIOD_CHOICES)[number];
 
 export type Period = ReturnType<typeof usePeriod>;
 
-export function usePeriod() {
+export function usePeriod(firstDate: CalendarDate) {
   const today = datePart(usePragueNow());
   const [choice, setChoice] = useState<PeriodChoice>("month");
-  const [range, setRange] = useState<DateRange>(() => periodOf("month", today));
+  const [range, setRange] = useState(() => periodOf("month", firstDate));
   const previous = stepPeriod(range, -1);
   const next = stepPeriod(range, 1);
 
@@ -21,7 +21,8 @@ export function usePeriod() {
   function choose(newChoice: PeriodChoice): void {
     setChoice(newChoice);
     if (newChoice === "custom") return;
-    setRange(periodOf(newChoice, isWithin(range, today) ? today : range.to));
+    const around = [firstDate, today].find((date) => isWithin(range, date));
+    setRange(periodOf(newChoice, around ?? range.to));
   }
 
   return {

@@ -1,3 +1,4 @@
+import type { CalendarDate } from "@lednacek/domain/calendarDate";
 import type { EntryType } from "@lednacek/domain/vocabulary";
 import { useState } from "react";
 
@@ -9,10 +10,13 @@ export const BAR_FIGURES: BasicFigure[] = ["count", "totalDurationSec"];
 
 export type StatisticsView = ReturnType<typeof useStatisticsView>;
 
-export function useStatisticsView(firstType: EntryType = "outdoorSwim") {
+export function useStatisticsView(
+  firstType: EntryType,
+  firstDate: CalendarDate,
+) {
   const [type, setType] = useState(firstType);
   const [barFigure, setBarFigure] = useState<BasicFigure>("count");
-  const period = usePeriod();
+  const period = usePeriod(firstDate);
   const { data, error, refetch } = useStatistics(type, period.range);
   const before = useStatistics(type, period.previous);
 

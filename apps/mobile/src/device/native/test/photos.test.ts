@@ -53,3 +53,12 @@ it("keeps to the limit when the picker does not", async () => {
 
   expect(await pickPhotos(2)).toHaveLength(2);
 });
+
+it("keeps the other photos when one cannot be read", async () => {
+  userPicks(2, { width: 800, height: 600 });
+  ImageManipulator.manipulate.mockReturnValueOnce({
+    renderAsync: () => Promise.reject(new Error("Unknown format")),
+  });
+
+  expect(await pickPhotos(4)).toMatchObject(["unreadable", { width: 800 }]);
+});

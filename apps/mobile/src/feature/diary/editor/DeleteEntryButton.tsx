@@ -1,4 +1,3 @@
-import type { DiaryEntry } from "@lednacek/types/diary";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
@@ -8,8 +7,9 @@ import { IconButton } from "../../../components/IconButton";
 import { showFailure, showToast } from "../../../components/toast";
 import { useDevice } from "../../../device/DeviceContext";
 import { useDeleteEntry } from "../diaryQueries";
+import type { EditedEntry } from "./useEntryEditor";
 
-type DeleteEntryButtonProps = { entry: DiaryEntry; onDeleted: () => void };
+type DeleteEntryButtonProps = { entry: EditedEntry; onDeleted: () => void };
 
 export function DeleteEntryButton({
   entry,

@@ -1,13 +1,10 @@
-import {
-  type DiaryEntry,
-  EARLIEST_ENTRY_DATE,
-  MAX_NOTE_LENGTH,
-} from "@lednacek/types/diary";
+import { EARLIEST_ENTRY_DATE, MAX_NOTE_LENGTH } from "@lednacek/types/diary";
 import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { DateField } from "../../../components/form/DateField";
+import { FieldPair } from "../../../components/form/FieldPair";
 import { SubmitButton } from "../../../components/form/SubmitButton";
 import { TextField } from "../../../components/form/TextField";
 import { TimeField } from "../../../components/form/TimeField";
@@ -18,31 +15,38 @@ import { entryTypeOptions } from "../entryTypes";
 import { DeleteEntryButton } from "./DeleteEntryButton";
 import { DurationField } from "./DurationField";
 import { FeelingField } from "./FeelingField";
-import { FieldPair } from "./FieldPair";
 import { PlaceField } from "./PlaceField";
 import { TemperatureFields } from "./TemperatureFields";
-import { useEntryEditor } from "./useEntryEditor";
+import { type EditedEntry, useEntryEditor } from "./useEntryEditor";
 
-type EntryEditorProps = { entry?: DiaryEntry; header?: ReactNode };
+type EntryEditorProps = {
+  entry: EditedEntry;
+  isNew?: boolean;
+  header?: ReactNode;
+};
 
-export function EntryEditor({ entry, header }: EntryEditorProps) {
+export function EntryEditor({
+  entry,
+  isNew = false,
+  header,
+}: EntryEditorProps) {
   const { t } = useTranslation(["diary", "common"]);
-  const { form, photos, submission, allowLeaving, today } =
-    useEntryEditor(entry);
+  const { form, photos, submission, allowLeaving, today } = useEntryEditor(
+    entry,
+    isNew,
+  );
 
   return (
     <Screen
       footer={
         <SubmitButton
-          label={t(
-            photos.isUploading ? "editor.waitingForPhotos" : "common:save",
-          )}
-          disabled={photos.isUploading}
+          label={t(photos.isBusy ? "editor.waitingForPhotos" : "common:save")}
+          disabled={photos.isBusy}
           submission={submission}
         />
       }
     >
-      {entry && <DeleteEntryButton entry={entry} onDeleted={allowLeaving} />}
+      {!isNew && <DeleteEntryButton entry={entry} onDeleted={allowLeaving} />}
       {header}
       <Controller
         control={form.control}

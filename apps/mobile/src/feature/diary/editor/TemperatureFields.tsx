@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "../../../components/Button";
+import { FieldPair } from "../../../components/form/FieldPair";
 import { TemperatureField } from "../../../components/form/TemperatureField";
 import { ForecastCredit } from "../../forecast/ForecastCredit";
-import { FieldPair } from "./FieldPair";
 import type { EntryForm } from "./useEntryEditor";
 import { useForecastFill } from "./useForecastFill";
 

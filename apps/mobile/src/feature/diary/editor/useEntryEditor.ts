@@ -1,17 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { datePart } from "@lednacek/domain/calendarDate";
-import {
-  type DiaryEntry,
-  type EntryFields,
-  entryFieldsSchema,
-} from "@lednacek/types/diary";
+import type { DiaryEntry, EntryFields } from "@lednacek/types/diary";
 import {
   type EntryFormValues,
   entryFormSchema,
   toFormValues,
 } from "@lednacek/types/entryForm";
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { usePragueNow } from "../../../api/usePragueNow";
@@ -23,22 +18,17 @@ import { usePhotoPicker } from "../../photo/usePhotoPicker";
 import { useSaveEntry } from "../diaryQueries";
 
 export type EntryForm = Form<EntryFormValues, EntryFields>;
+export type EditedEntry = EntryFields & Pick<DiaryEntry, "id" | "source">;
 
-/** Without an entry it writes a new one. */
-export function useEntryEditor(entry: DiaryEntry | undefined) {
+export function useEntryEditor(entry: EditedEntry, isNew: boolean) {
   const navigation = useNavigation();
-  const { haptics, randomUuid } = useDevice();
-  const now = usePragueNow();
-  const [blank] = useState(() => ({
-    ...entryFieldsSchema.parse({ type: "outdoorSwim", at: now }),
-    id: randomUuid(),
-  }));
-  const { id, ...fields } = entry ?? blank;
+  const { haptics } = useDevice();
+  const today = datePart(usePragueNow());
 
   // A fresher copy, say with the session's water temperature, fills only the untouched fields.
   const form = useForm({
     resolver: zodResolver(entryFormSchema),
-    values: toFormValues(fields),
+    values: toFormValues(entry),
     resetOptions: { keepDirtyValues: true },
   });
   const { allowLeaving } = useLeaveGuard(form);
@@ -51,12 +41,12 @@ export function useEntryEditor(entry: DiaryEntry | undefined) {
     }),
   );
 
-  const save = useSaveEntry({ id, isNew: !entry });
+  const save = useSaveEntry({ id: entry.id, isNew });
   const submission = useSubmit(form, async (values) => {
     await save.mutateAsync(values);
     haptics.success();
-    navigation.dispatch(StackActions.popTo("Entry", { entryId: id }));
+    navigation.dispatch(StackActions.popTo("Entry", { entryId: entry.id }));
   });
 
-  return { form, photos, submission, allowLeaving, today: datePart(now) };
+  return { form, photos, submission, allowLeaving, today };
 }

@@ -12,7 +12,7 @@ export function EntryFeelings({ entry }: { entry: DiaryEntry }) {
   if (entry.feelBefore === null && entry.feelAfter === null) return null;
 
   return (
-    <Card className="flex-row gap-3">
+    <Card className="flex-row flex-wrap gap-3">
       <Feeling label={t("field.feelBefore")} value={entry.feelBefore} />
       <Feeling label={t("field.feelAfter")} value={entry.feelAfter} />
     </Card>
@@ -24,9 +24,9 @@ function Feeling({ label, value }: { label: string; value: number | null }) {
   if (!feeling) return null;
 
   return (
-    <View accessible className="flex-1 flex-row items-center gap-3">
+    <View accessible className="grow flex-row items-center gap-3">
       <IconTile icon={feeling.icon} />
-      <View className="flex-1">
+      <View className="shrink">
         <Text variant="caption" tone="muted">
           {label}
         </Text>

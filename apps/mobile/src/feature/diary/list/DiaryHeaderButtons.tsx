@@ -1,4 +1,3 @@
-import type { EntryType } from "@lednacek/domain/vocabulary";
 import { useNavigation } from "@react-navigation/native";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import Download from "lucide-react-native/icons/download";
@@ -7,7 +6,11 @@ import { useTranslation } from "react-i18next";
 import { HeaderButtons } from "../../../components/HeaderButtons";
 import { IconButton } from "../../../components/IconButton";
 
-export function DiaryHeaderButtons({ type }: { type: EntryType | null }) {
+export function DiaryHeaderButtons({
+  onStatistics,
+}: {
+  onStatistics: () => void;
+}) {
   const { t } = useTranslation("diary");
   const { navigate } = useNavigation();
 
@@ -16,7 +19,7 @@ export function DiaryHeaderButtons({ type }: { type: EntryType | null }) {
       <IconButton
         icon={ChartLine}
         label={t("list.statistics")}
-        onPress={() => navigate("Statistics", type ? { type } : undefined)}
+        onPress={onStatistics}
       />
       <IconButton
         icon={Download}

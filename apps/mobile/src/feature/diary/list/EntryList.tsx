@@ -1,19 +1,12 @@
-import { datePart } from "@lednacek/domain/calendarDate";
 import type { EntryType } from "@lednacek/domain/vocabulary";
-import { formatMonth } from "@lednacek/i18n/formatDate";
-import type { DiaryEntry } from "@lednacek/types/diary";
-import { useNavigation } from "@react-navigation/native";
 import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { usePragueNow } from "../../../api/usePragueNow";
 import { Button } from "../../../components/Button";
 import { ChipGroup } from "../../../components/ChipGroup";
 import { ListScreen } from "../../../components/ListScreen";
 import { SectionTitle } from "../../../components/SectionTitle";
 import { StreakCard } from "../../statistics/StreakCard";
-import { useEntries } from "../diaryQueries";
 import { entryTypeOptions } from "../entryTypes";
 import { SafetyNote } from "../SafetyNote";
 import { DiaryHeaderButtons } from "./DiaryHeaderButtons";
@@ -21,61 +14,58 @@ import { EntryRow } from "./EntryRow";
 import { NoEntries } from "./NoEntries";
 import { ReadOnlyNote } from "./ReadOnlyNote";
 import { RecheckButton } from "./RecheckButton";
+import { useEntryList } from "./useEntryList";
 
 export function EntryList({ canWrite }: { canWrite: boolean }) {
   const { t } = useTranslation("diary");
-  const { navigate } = useNavigation();
-  const today = datePart(usePragueNow());
-  const [type, setType] = useState<EntryType | null>(null);
-  const entries = useEntries(type);
+  const list = useEntryList();
 
-  // The newest month's title stands in the header, beside the re-check button.
-  const newestMonth = formatMonth(entries.data?.[0]?.at ?? today);
-  function monthOf(entry: DiaryEntry): string {
-    const month = formatMonth(entry.at);
-    return month === newestMonth ? "" : month;
-  }
+  const header = (
+    <>
+      {!canWrite && <ReadOnlyNote />}
+      <SafetyNote />
+      {!list.isDiaryEmpty && (
+        <>
+          <StreakCard type={list.filter} onPress={list.openStatistics} />
+          <ChipGroup<EntryType | null>
+            scrolls
+            label={t("list.filter")}
+            options={[
+              { value: null, label: t("list.all") },
+              ...entryTypeOptions,
+            ]}
+            value={list.filter}
+            onChange={list.setFilter}
+          />
+        </>
+      )}
+      <SectionTitle
+        title={list.newestMonth}
+        action={canWrite && <RecheckButton />}
+      />
+    </>
+  );
 
   return (
     <>
-      <DiaryHeaderButtons type={type} />
+      <DiaryHeaderButtons onStatistics={() => list.openStatistics()} />
       <ListScreen
-        query={entries}
-        items={entries.data}
+        query={list.query}
+        items={list.query.data}
         keyOf={(entry) => entry.id}
-        sectionOf={monthOf}
+        sectionOf={list.sectionOf}
         renderItem={(entry) => (
-          <EntryRow entry={entry} today={today} canWrite={canWrite} />
+          <EntryRow entry={entry} today={list.today} canWrite={canWrite} />
         )}
-        empty={<NoEntries type={type} />}
-        header={
-          <>
-            {!canWrite && <ReadOnlyNote />}
-            <SafetyNote />
-            <StreakCard type={type ?? undefined} />
-            <ChipGroup<EntryType | null>
-              scrolls
-              label={t("list.filter")}
-              options={[
-                { value: null, label: t("list.all") },
-                ...entryTypeOptions,
-              ]}
-              value={type}
-              onChange={setType}
-            />
-            <SectionTitle
-              title={newestMonth}
-              action={canWrite && <RecheckButton />}
-            />
-          </>
-        }
+        empty={<NoEntries type={list.filter} />}
+        header={header}
         floating={
           canWrite && (
             <Button
               variant="floating"
               icon={Plus}
               label={t("list.newEntry")}
-              onPress={() => navigate("EntryEditor")}
+              onPress={list.startEntry}
             />
           )
         }

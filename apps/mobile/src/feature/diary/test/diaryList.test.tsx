@@ -101,6 +101,25 @@ it("filters the list by type", async () => {
   expect(await screen.findByText("Káď na zahradě")).toBeOnTheScreen();
 });
 
+it("starts a new entry with the type that the list is filtered by", async () => {
+  const diarist = await registerDiarist(server);
+  await addEntry(diarist);
+  await openDiary(server, diarist);
+  await press("Sprcha");
+
+  await press("Nový zápis");
+  await saveEntry();
+
+  expect(await entriesOf(diarist, "?type=shower")).toHaveLength(1);
+});
+
+it("greets an empty diary without a streak or a filter", async () => {
+  await openDiary(server, await registerDiarist(server));
+
+  await screen.findByText("Deník čeká na první zápis");
+  expect(screen.queryByText(/Týden po týdnu|^Vše$/)).not.toBeOnTheScreen();
+});
+
 it("drops an entry that another phone deleted when the diary is opened again", async () => {
   const diarist = await registerDiarist(server);
   const entry = await addEntry(diarist, { placeName: "Lom" });

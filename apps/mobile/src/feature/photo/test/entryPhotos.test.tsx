@@ -1,13 +1,22 @@
 import { testPhoto } from "@lednacek/dev/device/testPhoto";
-import { entriesOf } from "@lednacek/dev/testing/diary";
+import { entriesOf, registerDiarist } from "@lednacek/dev/testing/diary";
 import { screen } from "@testing-library/react-native";
-import { Axios, AxiosError } from "axios";
 
 import { fill, press } from "../../../test/gestures";
 import { serverForScreens } from "../../../test/serverForScreens";
-import { openNewEntry, saveEntry } from "../../diary/test/openDiary";
+import { unreliableApiFor } from "../../../test/unreliableApiFor";
+import { openDiary, openNewEntry, saveEntry } from "../../diary/test/openDiary";
 
 const server = serverForScreens();
+const api = unreliableApiFor(server);
+
+async function pickOverUnreliableApi() {
+  const diarist = await registerDiarist(server);
+  await openDiary(api, diarist, { photos: [testPhoto()] });
+  await press("Nový zápis");
+  await press("Přidat fotku");
+  return diarist;
+}
 
 it("saves a picked photo with its entry", async () => {
   const { diarist } = await openNewEntry(server, { photos: [testPhoto()] });
@@ -21,12 +30,9 @@ it("saves a picked photo with its entry", async () => {
 });
 
 it("shows progress and holds the save back while a photo is on its way", async () => {
-  await openNewEntry(server, { photos: [testPhoto()] });
-  jest
-    .spyOn(Axios.prototype, "request")
-    .mockReturnValueOnce(new Promise(() => {}));
+  api.neverAnswer("POST /photos");
 
-  await press("Přidat fotku");
+  await pickOverUnreliableApi();
 
   expect(
     await screen.findByRole("progressbar", { name: "Nahrávání fotky 1" }),
@@ -36,6 +42,16 @@ it("shows progress and holds the save back while a photo is on its way", async (
   ).toBeDisabled();
 });
 
+it("saves without a photo that was removed on its way", async () => {
+  api.neverAnswer("POST /photos");
+  const diarist = await pickOverUnreliableApi();
+
+  await press("Odebrat fotku 1");
+  await saveEntry();
+
+  expect(await entriesOf(diarist)).toMatchObject([{ photoIds: [] }]);
+});
+
 it("offers no fifth photo", async () => {
   await openNewEntry(server, {
     photos: [testPhoto(), testPhoto(), testPhoto(), testPhoto()],
@@ -43,13 +59,14 @@ it("offers no fifth photo", async () => {
 
   await press("Přidat fotku");
 
-  await screen.findByLabelText("Odebrat fotku 4");
+  await screen.findByLabelText("Fotka 4");
   expect(screen.queryByText("Přidat fotku")).not.toBeOnTheScreen();
 });
 
 it("leaves out a photo that was removed", async () => {
   const { diarist } = await openNewEntry(server, { photos: [testPhoto()] });
   await press("Přidat fotku");
+  await screen.findByLabelText("Fotka 1");
 
   await press("Odebrat fotku 1");
   await saveEntry();
@@ -72,22 +89,30 @@ it("refuses a file that is no photo and keeps the rest of the entry", async () =
   ]);
 });
 
-it("says so when the phone cannot read the picked file", async () => {
-  await openNewEntry(server, { photos: new Error("Unreadable") });
+it("keeps the other picked photos when the phone cannot read one", async () => {
+  await openNewEntry(server, { photos: ["unreadable", testPhoto()] });
+
+  await press("Přidat fotku");
+
+  expect(await screen.findByLabelText("Fotka 1")).toBeOnTheScreen();
+  expect(screen.getByText(/nepodařilo otevřít jako fotku/)).toBeOnTheScreen();
+});
+
+it("says so when the phone's picker fails", async () => {
+  await openNewEntry(server, { photos: new Error("Not downloaded") });
 
   await press("Přidat fotku");
 
   expect(
-    await screen.findByText(/nepodařilo otevřít jako fotku/),
+    await screen.findByText(/z telefonu nepodařilo načíst/),
   ).toBeOnTheScreen();
 });
 
 it("uploads a photo again after the signal dropped", async () => {
-  const { diarist } = await openNewEntry(server, { photos: [testPhoto()] });
-  jest
-    .spyOn(Axios.prototype, "request")
-    .mockRejectedValueOnce(new AxiosError("Network Error"));
-  await press("Přidat fotku");
+  api.cutOff("POST /photos");
+  const diarist = await pickOverUnreliableApi();
+  await screen.findByText(/Fotku se nepodařilo nahrát/);
+  api.recover();
 
   await press("Nahrát fotku 1 znovu");
   await saveEntry();

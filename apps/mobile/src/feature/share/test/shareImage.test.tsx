@@ -2,7 +2,7 @@ import { testPhoto } from "@lednacek/dev/device/testPhoto";
 import { addEntry, registerDiarist } from "@lednacek/dev/testing/diary";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { press } from "../../../test/gestures";
+import { goBack, press } from "../../../test/gestures";
 import { serverForScreens } from "../../../test/serverForScreens";
 import { openDiary, openNewEntry, saveEntry } from "../../diary/test/openDiary";
 
@@ -26,11 +26,11 @@ async function openImageOfEntry(fields: object = {}, answers = {}) {
   return phone;
 }
 
-async function openImageOfMonth() {
+async function openImageOfMonth(answers = {}) {
   const diarist = await registerDiarist(server);
   await addEntry(diarist, { at: "2027-01-02T09:00", waterC: 4.5 });
   await addEntry(diarist, SWIM);
-  await openDiary(server, diarist);
+  await openDiary(server, diarist, answers);
   await press("Statistiky");
   await press("Sdílet období");
 }
@@ -122,6 +122,7 @@ it("leads to the settings when the gallery is denied", async () => {
 it("waits for a picked photo to load before it can be shared", async () => {
   await openImageOfEntry({}, { photos: [testPhoto()] });
   await press("Fotka");
+  await screen.findByLabelText("Fotka na pozadí");
   expect(screen.getByRole("button", { name: "Sdílet" })).toBeDisabled();
 
   await finishLoadingPhoto("load");
@@ -149,4 +150,24 @@ it("starts with the entry's own photo", async () => {
   await press("Sdílet jako obrázek");
 
   expect(await screen.findByLabelText("Fotka na pozadí")).toBeOnTheScreen();
+});
+
+it("offers a period's photo that was added since its image was last open", async () => {
+  await openImageOfMonth({ photos: [testPhoto(), testPhoto()] });
+  await preview();
+  await goBack();
+  await goBack();
+  await press("Nový zápis");
+  await press("Přidat fotku");
+  await screen.findByLabelText("Fotka 2");
+  await saveEntry();
+  await goBack();
+  await press("Statistiky");
+  await press("Sdílet období");
+
+  await press("Fotka");
+
+  expect(
+    await screen.findByRole("radio", { name: "Fotka 2" }),
+  ).toBeOnTheScreen();
 });

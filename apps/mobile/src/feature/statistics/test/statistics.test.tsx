@@ -7,10 +7,13 @@ import { openDiary } from "../../diary/test/openDiary";
 
 const server = serverForScreens();
 
+/** Waits until the list shows its days, or that it is empty. */
 async function openDiaryWith(entries: object[]) {
   const diarist = await registerDiarist(server);
   for (const entry of entries) await addEntry(diarist, entry);
-  return { diarist, phone: await openDiary(server, diarist) };
+  const phone = await openDiary(server, diarist);
+  await screen.findAllByText(/^\S+\s\d+\.\s\d+\.$|první zápis/);
+  return { diarist, phone };
 }
 
 async function openStatistics(entries: object[]) {
@@ -33,6 +36,13 @@ it("acceptance 9: three swims at 3, 4 and 5 °C give a count of 3 and an average
   expect(screen.getByLabelText("4,0 °C průměr vody")).toBeOnTheScreen();
 });
 
+it("opens at the month and type of the newest entry", async () => {
+  await openStatistics([{ type: "shower", at: "2026-04-18T09:00" }]);
+
+  expect(await screen.findByLabelText("1 zápis")).toBeOnTheScreen();
+  expect(screen.getByRole("heading", { name: "Duben 2026" })).toBeOnTheScreen();
+});
+
 it("shows the extended figures", async () => {
   await openStatistics([
     { waterC: -0.5, distanceM: 1000, feelBefore: 2, feelAfter: 5 },
@@ -45,7 +55,10 @@ it("shows the extended figures", async () => {
 });
 
 it("keeps showers apart from swims", async () => {
-  await openStatistics([{ waterC: 3 }, { type: "shower", waterC: 12 }]);
+  await openStatistics([
+    { waterC: 3 },
+    { type: "shower", at: "2027-01-02T09:00", waterC: 12 },
+  ]);
 
   await press("Sprcha");
 
@@ -70,7 +83,6 @@ it("reads a month's time in the water from a year's bars", async () => {
     { at: "2026-11-07T09:00", durationSec: 60 },
   ]);
   await press("Rok");
-  await press("Předchozí období");
   await press("Čas ve vodě");
 
   await press("Únor 2026 · 2:30");
@@ -138,7 +150,7 @@ it("explains a chart that has no point", async () => {
 });
 
 it("offers nothing to share of an empty period", async () => {
-  await openStatistics([{ at: "2026-12-23T09:00" }]);
+  await openStatistics([]);
 
   expect(await screen.findByText("Žádné zápisy")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Sdílet období" })).toBeDisabled();
