@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 // With Expo's own fetch, axios resolves without data under Jest.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 
@@ -11,23 +13,22 @@ const untranspiledPackages = [
   "@shopify",
   "@backpackapp-io",
   "lucide-react-native",
-  "nativewind",
-  "victory",
+  "victory-[^/]+/es/",
 ];
 
 const babelFor = (platform) => [
   "babel-jest",
   {
-    configFile: require.resolve("./babel.config.js"),
-    caller: { name: "metro", bundler: "jest", platform },
+    configFile: require.resolve("./src/test/babel.config.js"),
+    caller: { name: "metro", bundler: "jest", engine: "hermes", platform },
   },
 ];
 
-const project = (platform) => ({
+const project = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   rootDir: __dirname,
-  testMatch: ["**/test/*.test.ts?(x)"],
+  testMatch,
   resolver: "react-native-worklets/jest/resolver",
   transform: {
     "\\.[jt]sx?$": babelFor(platform),
@@ -36,12 +37,23 @@ const project = (platform) => ({
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${untranspiledPackages.join("|")})`,
+    // These builds of theirs run as they are.
+    "/node_modules/react-native-[^/]+/lib/commonjs/",
   ],
+  // Looking a global up is slow in Jest's sandbox.
+  sandboxInjectedGlobals: ["Array", "Math", "Object"],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/src/test/setUp.ts"],
 });
 
 module.exports = {
-  projects: [project("ios"), project("android")],
-  testTimeout: 120_000,
+  projects: [
+    project("ios", ["**/test/*.test.ts?(x)"]),
+    project("android", require("./src/test/androidTestFiles")),
+  ],
+  globalSetup: "<rootDir>/src/test/startServers.ts",
+  globalTeardown: "<rootDir>/src/test/stopServers.ts",
+  // Each worker's backend holds database connections, and PostgreSQL allows 100 by default.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  testTimeout: 180_000,
 };

@@ -36,20 +36,8 @@ async function sendTo(
   };
 }
 
-/** Starts the backend in a process of its own. Tests run from the repository's root. */
-export async function startTestServer({
-  staticDirectory = "",
-} = {}): Promise<RemoteTestServer> {
-  const child = fork("dev/testing/testServerProcess.ts", [staticDirectory], {
-    execArgv: ["--import", "tsx"],
-  });
-  const url = await new Promise<string>((resolve, reject) => {
-    child.once("message", (message) => resolve(String(message)));
-    child.once("exit", () =>
-      reject(new Error("The test server did not start")),
-    );
-  });
-
+/** Controls a backend that `startTestServer` has started, from any process. */
+export function testServerAt(url: string): RemoteTestServer {
   async function control(name: string, body?: string) {
     const { bytes } = await sendTo(url, {
       method: "POST",
@@ -69,7 +57,24 @@ export async function startTestServer({
     mails: () => control("mails"),
     pushes: () => control("pushes"),
     reset: () => control("reset"),
-    async close() {
+  };
+}
+
+/** Starts the backend in a process of its own. Tests run from the repository's root. */
+export async function startTestServer({ staticDirectory = "" } = {}) {
+  const child = fork("dev/testing/testServerProcess.ts", [staticDirectory], {
+    execArgv: ["--import", "tsx"],
+  });
+  const url = await new Promise<string>((resolve, reject) => {
+    child.once("message", (message) => resolve(String(message)));
+    child.once("exit", () =>
+      reject(new Error("The test server did not start")),
+    );
+  });
+
+  return {
+    ...testServerAt(url),
+    async close(): Promise<void> {
       child.disconnect();
       await once(child, "exit");
     },

@@ -29,5 +29,4 @@ export type TestServer = {
   pushes(): Promise<ReturnType<typeof makeRecordingPushSender>["sent"]>;
   /** Empties the database and the stand-ins, and puts the clock back. */
   reset(): Promise<void>;
-  close(): Promise<void>;
 };

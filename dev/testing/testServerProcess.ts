@@ -22,12 +22,16 @@ const url = `http://127.0.0.1:${port}`;
 const server = makeLocalTestServer(url);
 await server.open();
 
+const unanswered = new Set<Promise<Response>>();
+
 const app = new Hono()
   .post("/test/clock", async (context) => {
     await server.setClock(await context.req.text());
     return context.json({});
   })
   .post("/test/reset", async (context) => {
+    // A test may end while the app is still saving, and that must not reach the next test.
+    await Promise.allSettled(unanswered);
     await server.reset();
     return context.json({});
   })
@@ -51,7 +55,13 @@ const app = new Hono()
   .post("/test/mails", async (context) => context.json(await server.mails()))
   .post("/test/pushes", async (context) => context.json(await server.pushes()));
 if (staticDirectory) app.get("*", serveStatic({ root: staticDirectory }));
-app.all("*", (context) => server.app().fetch(context.req.raw, context.env));
+app.all("*", (context) => {
+  const reply = Promise.resolve(
+    server.app().fetch(context.req.raw, context.env),
+  );
+  unanswered.add(reply);
+  return reply.finally(() => unanswered.delete(reply));
+});
 listener.on("request", getRequestListener(app.fetch));
 
 process.send?.(url);

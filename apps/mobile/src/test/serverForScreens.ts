@@ -1,17 +1,10 @@
-import {
-  type RemoteTestServer,
-  startTestServer,
-} from "@lednacek/dev/testing/remoteTestServer";
+import { testServerAt } from "@lednacek/dev/testing/remoteTestServer";
 
-/** The real backend for one test file, emptied before each test. */
+/** The real backend of this file's worker, emptied before each test. */
 export function serverForScreens() {
-  const server = {} as RemoteTestServer;
-
-  beforeAll(async () => {
-    Object.assign(server, await startTestServer());
-  });
+  const server = testServerAt(
+    process.env[`TEST_SERVER_URL_${process.env.JEST_WORKER_ID}`],
+  );
   beforeEach(() => server.reset());
-  afterAll(() => server.close());
-
   return server;
 }
