@@ -23,7 +23,8 @@ export function reportMail(
     report.details && t("report:mail.details", { details: report.details }),
     t("report:mail.activity", { name: evidence.activityName }),
     t("report:mail.content", { text: evidence.text }),
-    evidence.authorId && t("report:mail.blockUser", { id: evidence.authorId }),
+    evidence.authorId &&
+      t(`report:mail.block.${report.subject}`, { id: evidence.authorId }),
     t("report:mail.hideActivity", { id: report.activityId }),
   ];
   return renderMail(to, {

@@ -46,8 +46,9 @@ export function makeReportUsecase({ database, clock, settings }: Dependencies) {
     }
     if (subjectId !== activity.id) return undefined;
     const owner = await roster.findOwner(activity.id, clock());
+    const { kindLabel, placeName, description } = activity;
     return {
-      text: `${activity.placeName} – ${activity.description}`,
+      text: [kindLabel, placeName, description].filter(Boolean).join(" – "),
       authorId: owner?.userId ?? null,
     };
   }

@@ -136,3 +136,12 @@ it.each(["kind=sauna", "north=91", "limit=101", "after=1", "q=%00"])(
     expect((await person.get(`/activities?${query}`)).status).toBe(422);
   },
 );
+
+it("finds a cold-water activity by the name of its type", async () => {
+  const search = await searchAmong(
+    { name: "Mroži" },
+    { name: "Ranní běh", kind: "other" },
+  );
+
+  expect((await search({ q: "otuzovani" })).names).toEqual(["Mroži"]);
+});

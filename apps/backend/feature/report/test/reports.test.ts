@@ -55,6 +55,19 @@ it("mails the operator a stranger's report with the command that hides the activ
   ]);
 });
 
+it("quotes each text that a reported activity's organizer filled in", async () => {
+  const { member, activity } = await createClub(server, {
+    kind: "other",
+    kindLabel: "Půjčky",
+    description: "",
+  });
+
+  await report(member, activity);
+
+  const [mail] = await server.mails();
+  expect(mail?.text).toContain("„Půjčky – Branická pláž“");
+});
+
 it("quotes a reported notice though its author deletes it", async () => {
   const { owner, member, activity } = await createClub(server);
   const notice = await sendNotice(owner, activity, {

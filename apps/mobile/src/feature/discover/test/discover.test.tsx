@@ -1,10 +1,11 @@
+import { makeTestDevice } from "@lednacek/dev/device/testDevice";
 import { createActivity } from "@lednacek/dev/testing/clubs";
 import { registerPerson } from "@lednacek/dev/testing/people";
 import { FlashList } from "@shopify/flash-list";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { fill, press } from "../../../test/gestures";
-import { openApp } from "../../../test/openApp";
+import { launchApp, openApp } from "../../../test/openApp";
 import { serverForScreens } from "../../../test/serverForScreens";
 
 const server = serverForScreens();
@@ -21,6 +22,11 @@ async function openDiscover() {
   await openApp(server, await registerPerson(server));
   await press("Objevit aktivity");
   await screen.findByText("Běžci Brno");
+}
+
+function panToBrno() {
+  const brno = { north: 49.3, south: 49.1, east: 16.7, west: 16.4 };
+  fireEvent(screen.getByLabelText("Mapa aktivit"), "regionChange", brno);
 }
 
 it("finds a name typed without accents", async () => {
@@ -70,12 +76,40 @@ it("pins only the activities in the map's visible region", async () => {
   await openDiscover();
   await press("Mapa");
   await screen.findByText(/^2 aktivity/);
-  const brno = { north: 49.3, south: 49.1, east: 16.7, west: 16.4 };
 
-  fireEvent(screen.getByLabelText("Mapa aktivit"), "regionChange", brno);
+  panToBrno();
 
   await screen.findByText(/^1 aktivita/);
   expect(screen.getByRole("button", { name: "Běžci Brno" })).toBeOnTheScreen();
+});
+
+it("returns to the user's district after the map was moved away", async () => {
+  await openDiscover();
+  await press("Mapa");
+  await press("Moje poloha");
+  panToBrno();
+  await waitFor(() => {
+    expect(screen.getByLabelText("Běžci Brno")).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Otužilci Braník")).not.toBeOnTheScreen();
+  });
+
+  await press("Moje poloha");
+
+  expect(await screen.findByLabelText("Otužilci Braník")).toBeOnTheScreen();
+});
+
+it("offers only the list in a build without a map", async () => {
+  const owner = await registerPerson(server);
+  await createActivity(owner);
+  const { token } = await registerPerson(server);
+  const phone = makeTestDevice({ storedToken: token });
+  phone.device.MapView = null;
+  await launchApp(server, phone);
+
+  await press("Objevit aktivity");
+
+  await screen.findByText("Otužilci Braník");
+  expect(screen.queryByText("Mapa")).not.toBeOnTheScreen();
 });
 
 it("opens an activity from its pin", async () => {
