@@ -1,6 +1,7 @@
 import { signIns, users } from "@lednacek/drizzle/schema/users";
 import { eq, lte, sql } from "drizzle-orm";
 
+import { batchLookups } from "../../infra/database/batchLookups";
 import type { Database } from "../../infra/database/database";
 import { once } from "../../infra/database/queryTools";
 
@@ -8,6 +9,7 @@ export function makeSignInRepository(database: Database) {
   const findQuery = once(() =>
     database
       .select({
+        tokenHash: signIns.tokenHash,
         userId: users.id,
         status: users.status,
         birthDate: users.birthDate,
@@ -15,15 +17,15 @@ export function makeSignInRepository(database: Database) {
       })
       .from(signIns)
       .innerJoin(users, eq(users.id, signIns.userId))
-      .where(eq(signIns.tokenHash, sql.placeholder("tokenHash")))
-      .prepare("find_sign_in"),
+      .where(sql`${signIns.tokenHash} = any(${sql.placeholder("tokenHashes")})`)
+      .prepare("find_sign_ins"),
   );
 
   return {
-    async find(tokenHash: string) {
-      const [signIn] = await findQuery().execute({ tokenHash });
-      return signIn;
-    },
+    find: batchLookups(async (tokenHashes) => {
+      const found = await findQuery().execute({ tokenHashes });
+      return new Map(found.map((signIn) => [signIn.tokenHash, signIn]));
+    }),
 
     async insert(tokenHash: string, userId: string, now: Date): Promise<void> {
       await database
