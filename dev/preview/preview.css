@@ -14,7 +14,7 @@
 }
 
 /* The app draws a field's focus itself. */
-.preview-phone :is(input, textarea) {
+:is(input, textarea):not(.preview-controls *, dialog *) {
   outline: none;
 }
 

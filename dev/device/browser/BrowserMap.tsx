@@ -39,15 +39,16 @@ function SizedMap(props: MapViewProps & { size: PixelSize }) {
     props,
     props.size,
   );
+  // A still map can lie inside a button, where HTML allows no other.
+  const Pin = onPinPress ? "button" : "span";
 
   return (
     <div className="device-cover device-map" inert={!interactive}>
       <MapDrawing projection={projection} circle={circle} />
       <div className="device-cover device-map-surface" {...pointerHandlers} />
       {pins.map((pin) => (
-        <button
+        <Pin
           key={pin.id}
-          type="button"
           className="device-pin"
           style={{
             left: projection.toPixel(pin).x,

@@ -6,6 +6,7 @@ import { and, eq, gte, type SQL, sql } from "drizzle-orm";
 import type { Database } from "../../infra/database/database";
 import { once, onlyRow } from "../../infra/database/queryTools";
 import { independentIfBornBy, isActiveUserId } from "../account/userRepository";
+import { isOwnAttendance } from "../session/sessionRepository";
 
 const NEXT_SESSIONS = 5;
 
@@ -21,15 +22,9 @@ function countIn(state: MembershipState): SQL<number> {
 export function makeDetailRepository(database: Database) {
   const nextSessionsQuery = once(() =>
     database
-      .select({ session: sessions, attendanceId: attendances.id })
+      .select({ session: sessions, source: attendances.source })
       .from(sessions)
-      .leftJoin(
-        attendances,
-        and(
-          eq(attendances.sessionId, sessions.id),
-          eq(attendances.userId, sql.placeholder("userId")),
-        ),
-      )
+      .leftJoin(attendances, isOwnAttendance)
       .where(
         and(
           eq(sessions.activityId, sql.placeholder("activityId")),

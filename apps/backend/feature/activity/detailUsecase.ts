@@ -6,7 +6,7 @@ import type { ActivitySeason } from "@lednacek/types/season";
 import type { Dependencies } from "../../dependencies";
 import { notFound } from "../../refusal";
 import type { Caller } from "../auth/signInUsecase";
-import { toSession } from "../session/sessionView";
+import { toOwnSession } from "../session/sessionView";
 import { makeAccessRepository } from "./accessRepository";
 import { requireVisible } from "./accessRules";
 import { makeDetailRepository } from "./detailRepository";
@@ -66,10 +66,7 @@ export function makeDetailUsecase({ database, clock }: Dependencies) {
         createdAt: toPragueTime(activity.createdAt),
         ...toSeason(season),
         nextSeason: nextSeason ? toSeason(nextSeason) : null,
-        nextSessions: nextSessions.map(({ session, attendanceId }) => ({
-          ...toSession(session),
-          attended: attendanceId !== null,
-        })),
+        nextSessions: nextSessions.map(toOwnSession),
         ownerId: people.ownerId,
         memberCount: people.memberCount,
         requestCount:

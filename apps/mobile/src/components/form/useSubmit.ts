@@ -1,9 +1,11 @@
 import { t } from "@lednacek/i18n";
+import { useEffect, useRef } from "react";
 import { type FieldPath, type FieldValues, get } from "react-hook-form";
 import { Keyboard } from "react-native";
 
 import { problemOf } from "../../api/apiProblem";
 import { useOnline } from "../../api/useOnline";
+import { showFailure } from "../toast";
 import type { Form } from "./form";
 
 export type Submission = {
@@ -20,13 +22,23 @@ export function useSubmit<Values extends FieldValues, Output>(
 ): Submission {
   const isOnline = useOnline();
   const { isSubmitting, errors } = form.formState;
+  const isShown = useRef(false);
+
+  useEffect(() => {
+    isShown.current = true;
+    return () => {
+      isShown.current = false;
+    };
+  }, []);
 
   async function trySave(values: Output): Promise<void> {
     Keyboard.dismiss();
     try {
       await save(values);
     } catch (error) {
-      showInForm(form, error);
+      // A form in a sheet can be closed before the answer comes.
+      if (isShown.current) showInForm(form, error);
+      else showFailure(error);
     }
   }
 

@@ -7,6 +7,7 @@ import { serverForScreens } from "../../test/serverForScreens";
 import { unreliableApiFor } from "../../test/unreliableApiFor";
 
 const server = serverForScreens();
+const api = unreliableApiFor(server);
 
 async function openForm(answers = {}) {
   const phone = await openApp(server, undefined, answers);
@@ -55,8 +56,6 @@ it("leaves once the user discards the edits", async () => {
 });
 
 describe("going back while a save is under way", () => {
-  const api = unreliableApiFor(server);
-
   async function renameActivity() {
     const { owner, activity } = await createClub(server);
     await openApp(api, owner);
@@ -91,4 +90,24 @@ describe("going back while a save is under way", () => {
     await screen.findByRole("heading", { name: "Mroži" });
     expect(screen.getByText("Nejbližší termíny")).toBeOnTheScreen();
   });
+});
+
+it("tells of a save that fails after its sheet was closed", async () => {
+  const { owner, session } = await createClub(server);
+  api.cutOff(`PUT /sessions/${session.id}/cancellation`);
+  await openApp(api, owner);
+  await press(/Otužilci Braník/);
+  await press(/Lze potvrdit/);
+  await press("Správa termínu");
+  await press("Zrušit termín");
+  await fill("Důvod", "Vysoký průtok");
+
+  await api.stallDuring(async () => {
+    await press("Zrušit termín");
+    await press("Zavřít");
+  });
+
+  expect(
+    await screen.findByText(/^Nedaří se spojit se serverem/),
+  ).toBeOnTheScreen();
 });

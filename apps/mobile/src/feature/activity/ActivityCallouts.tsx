@@ -1,21 +1,22 @@
 import type { Activity } from "@lednacek/types/activity";
-import { useNavigation } from "@react-navigation/native";
 import Archive from "lucide-react-native/icons/archive";
-import UserPlus from "lucide-react-native/icons/user-plus";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
 import { Note } from "../../components/Note";
 import { Row } from "../../components/Row";
-import { SeasonPrompt } from "./SeasonPrompt";
 import { standingIn } from "./standing";
+import { useOrganizerPrompts } from "./useOrganizerPrompts";
 
 /** What should be seen without scrolling: the archive, or what waits for an organizer. */
 export function ActivityCallouts({ activity }: { activity: Activity }) {
   const { t } = useTranslation("activity");
-  const navigation = useNavigation();
-  const { id: activityId, requestCount, nextSeason } = activity;
+  const prompts = useOrganizerPrompts({
+    activityId: activity.id,
+    requestCount: activity.requestCount,
+    lastSeasonEnd: (activity.nextSeason ?? activity).seasonEnd,
+  });
 
   if (activity.archived)
     return (
@@ -28,20 +29,9 @@ export function ActivityCallouts({ activity }: { activity: Activity }) {
     );
   if (!standingIn(activity).administers) return null;
 
-  return (
-    <>
-      {requestCount > 0 && (
-        <Card variant="flush">
-          <Row
-            leading={<IconTile icon={UserPlus} tone="attention" />}
-            title={t("detail.waiting", { count: requestCount })}
-            onPress={() => navigation.navigate("Members", { activityId })}
-          />
-        </Card>
-      )}
-      {!nextSeason && (
-        <SeasonPrompt activityId={activityId} seasonEnd={activity.seasonEnd} />
-      )}
-    </>
-  );
+  return prompts.map(({ icon, ...prompt }) => (
+    <Card key={prompt.title} variant="flush">
+      <Row leading={<IconTile icon={icon} tone="attention" />} {...prompt} />
+    </Card>
+  ));
 }

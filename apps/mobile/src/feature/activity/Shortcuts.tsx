@@ -5,10 +5,12 @@ import ListOrdered from "lucide-react-native/icons/list-ordered";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import QrCode from "lucide-react-native/icons/qr-code";
 import { useTranslation } from "react-i18next";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
+import { useIsNarrow } from "../../theme/useIsNarrow";
+import { useHome } from "../home/homeQueries";
 
 const TO_HISTORY = [
   { screen: "Ranking", label: "detail.ranking", icon: ListOrdered },
@@ -20,33 +22,42 @@ const TO_FUTURE = [
   { screen: "Invitation", label: "detail.invite", icon: QrCode },
 ] as const;
 
-const WIDTH_FOR_ONE_ROW = 360;
-
 export function Shortcuts({ activity }: { activity: Activity }) {
   const { t } = useTranslation("activity");
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const share =
-    width / fontScale >= WIDTH_FOR_ONE_ROW ? "basis-1/5" : "basis-2/5";
+  const share = useIsNarrow() ? "basis-2/5" : "basis-1/5";
+  const onHome = useHome().data?.activities.find(
+    ({ id }) => id === activity.id,
+  );
+  const unread = onHome?.unreadNotices ?? 0;
   const shortcuts = activity.archived
     ? TO_HISTORY
     : [...TO_HISTORY, ...TO_FUTURE];
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      {shortcuts.map(({ screen, label, icon }) => (
-        <Pressable
-          key={screen}
-          role="button"
-          onPress={() =>
-            navigation.navigate(screen, { activityId: activity.id })
-          }
-          className={`grow items-center gap-1 rounded-card border border-line bg-surface py-3 active:bg-sunken ${share}`}
-        >
-          <Icon icon={icon} tone="brand" size={22} />
-          <Text variant="label">{t(label)}</Text>
-        </Pressable>
-      ))}
+      {shortcuts.map(({ screen, label, icon }) => {
+        const hasUnread = screen === "Notices" && unread > 0;
+        return (
+          <Pressable
+            key={screen}
+            role="button"
+            accessibilityHint={
+              hasUnread ? t("detail.unread", { unread }) : undefined
+            }
+            onPress={() =>
+              navigation.navigate(screen, { activityId: activity.id })
+            }
+            className={`grow items-center gap-1 rounded-card border border-line bg-surface py-3 active:bg-sunken ${share}`}
+          >
+            <Icon icon={icon} tone="brand" size={22} />
+            <Text variant="label">{t(label)}</Text>
+            {hasUnread && (
+              <View className="absolute right-2.5 top-2.5 h-3 w-3 rounded-full bg-attention" />
+            )}
+          </Pressable>
+        );
+      })}
     </View>
   );
 }

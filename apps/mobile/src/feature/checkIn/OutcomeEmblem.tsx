@@ -13,6 +13,7 @@ import Animated, { ZoomIn } from "react-native-reanimated";
 
 import { Icon } from "../../components/Icon";
 import { useColors } from "../../theme/useColors";
+import { useIsNarrow } from "../../theme/useIsNarrow";
 import { isSuccess, type Outcome } from "./useCheckIn";
 
 const icons = {
@@ -35,7 +36,9 @@ export function OutcomeEmblem({ outcome }: { outcome: Outcome }) {
   const centre = succeeded
     ? "h-[120px] w-[120px] bg-accent"
     : "h-24 w-24 bg-on-deep/10";
-  const ring = succeeded ? "rounded-full p-6" : "rounded-full p-4";
+  // A setback's advice needs the room more than the rings do.
+  const setbackRing = useIsNarrow() ? "p-0" : "p-4";
+  const ring = `rounded-full ${succeeded ? "p-6" : setbackRing}`;
 
   return (
     <Animated.View key={outcome} entering={ZoomIn.duration(220)}>

@@ -27,6 +27,10 @@ function explain({ state, activity, session }: OutcomeProps): string {
       return t("checkIn:advice.tooFar", {
         distance: formatDistance(state.distanceM),
       });
+    case "noSessionNow":
+      return session?.cancelReason
+        ? t("checkIn:advice.cancelled", { reason: session.cancelReason })
+        : t("checkIn:advice.noSessionNow");
     case "failed":
       return state.message;
     default:

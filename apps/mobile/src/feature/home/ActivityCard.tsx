@@ -1,4 +1,3 @@
-import { datePart } from "@lednacek/domain/calendarDate";
 import type { HomeActivity } from "@lednacek/types/home";
 import { useNavigation } from "@react-navigation/native";
 import { Pressable } from "react-native";
@@ -27,9 +26,7 @@ export function ActivityCard({ activity, now }: ActivityCardProps) {
         <ActivityNews activity={activity} now={now} />
         {activity.score.held > 0 && <RecentAttendance activity={activity} />}
       </Pressable>
-      {activity.role !== "member" && (
-        <OrganizerPrompts activity={activity} today={datePart(now)} />
-      )}
+      {activity.role !== "member" && <OrganizerPrompts activity={activity} />}
     </Card>
   );
 }

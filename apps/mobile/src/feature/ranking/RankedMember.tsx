@@ -2,15 +2,15 @@ import { percentOf } from "@lednacek/domain/consistency";
 import { formatFraction, formatScore } from "@lednacek/i18n/formatScore";
 import type { RankingRow } from "@lednacek/types/ranking";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Avatar } from "../../components/Avatar";
 import { Text } from "../../components/Text";
+import { useIsNarrow } from "../../theme/useIsNarrow";
 
 export function RankedMember({ row }: { row: RankingRow }) {
   const { t } = useTranslation(["ranking", "membership"]);
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoomForAvatar = width / fontScale >= 360;
+  const hasRoomForAvatar = !useIsNarrow();
   const { place, displayName, isOwn, attended, held } = row;
   const name = isOwn ? t("membership:you", { name: displayName }) : displayName;
   const spoken = [

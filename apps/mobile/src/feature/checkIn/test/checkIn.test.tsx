@@ -1,5 +1,5 @@
 import { fixAt } from "@lednacek/dev/device/positions";
-import { startSeason } from "@lednacek/dev/testing/attendance";
+import { cancelSession, startSeason } from "@lednacek/dev/testing/attendance";
 import {
   checkIn,
   createClub,
@@ -109,6 +109,19 @@ it("says so when the window has closed meanwhile", async () => {
 
   expect(
     await screen.findByText("Teď žádný termín neprobíhá"),
+  ).toBeOnTheScreen();
+});
+
+it("says why when the session has been cancelled meanwhile", async () => {
+  const { owner, member, session } = await createClub(server);
+  await openApp(api, member, { location: fixAt(PIN) });
+  await screen.findByText("Potvrdit účast");
+  await cancelSession(owner, session, "Vysoký průtok");
+
+  await press("Potvrdit účast");
+
+  expect(
+    await screen.findByText("Tento termín je zrušený: Vysoký průtok"),
   ).toBeOnTheScreen();
 });
 

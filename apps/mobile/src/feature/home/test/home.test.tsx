@@ -107,6 +107,18 @@ it("counts unread notices", async () => {
   expect(await screen.findByText("2 oznámení")).toBeOnTheScreen();
 });
 
+it("marks the way on to an unread notice in the activity", async () => {
+  const { owner, member, activity } = await createClub(server);
+  await sendNotice(owner, activity);
+  await openApp(server, member);
+
+  await press(/1 oznámení/);
+
+  expect(await screen.findByHintText("Nepřečtená: 1")).toHaveAccessibleName(
+    "Oznámení",
+  );
+});
+
 it("tells an applicant that the request is waiting", async () => {
   const { member } = await createClub(server, { visibility: "approval" });
 
@@ -119,7 +131,7 @@ it("leads an organizer to the waiting requests", async () => {
   const { owner } = await createClub(server, { visibility: "approval" });
   await openApp(server, owner);
 
-  await press("1 žádost čeká na schválení");
+  await press("Na schválení čeká 1 žádost");
 
   expect(await screen.findByText("Jana Nováková")).toBeOnTheScreen();
 });
