@@ -38,7 +38,7 @@ const project = (platform, testMatch) => ({
   transformIgnorePatterns: [
     `/node_modules/(?!${untranspiledPackages.join("|")})`,
     // These builds of theirs run as they are.
-    "/node_modules/react-native-[^/]+/lib/commonjs/",
+    "/node_modules/react-native-[^/]+/lib/commonjs/.+\\.js$",
   ],
   // Looking a global up is slow in Jest's sandbox.
   sandboxInjectedGlobals: ["Array", "Math", "Object"],
