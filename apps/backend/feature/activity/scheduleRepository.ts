@@ -2,7 +2,18 @@ import type { CalendarDate } from "@lednacek/domain/calendarDate";
 import type { StoredSession } from "@lednacek/domain/scheduleChange";
 import { attendances, sessions } from "@lednacek/drizzle/schema/sessions";
 import { shelvedSessions } from "@lednacek/drizzle/schema/shelvedSessions";
-import { and, eq, exists, gte, inArray, lte, type SQL, sql } from "drizzle-orm";
+import {
+  and,
+  eq,
+  exists,
+  gt,
+  gte,
+  inArray,
+  isNull,
+  lte,
+  type SQL,
+  sql,
+} from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
 
@@ -73,6 +84,25 @@ export function makeScheduleRepository(transaction: Database) {
             placeName: sql`excluded.place_name`,
           },
         });
+    },
+
+    /** A one-off with no pin of its own moves with the activity, so its place's name must too. */
+    async renameUsualPlace(
+      activityId: string,
+      placeName: string,
+      now: Date,
+    ): Promise<void> {
+      await transaction
+        .update(sessions)
+        .set({ placeName })
+        .where(
+          and(
+            eq(sessions.activityId, activityId),
+            eq(sessions.oneOff, true),
+            isNull(sessions.lat),
+            gt(sessions.opensAt, now),
+          ),
+        );
     },
 
     async remove(ids: string[]): Promise<void> {

@@ -47,4 +47,5 @@ export async function storeSessions(
   const { toSave, idsToRemove } = planScheduleChange(stored, wanted, now);
   await schedule.remove(idsToRemove);
   await schedule.save(toSave);
+  await schedule.renameUsualPlace(activity.id, activity.placeName, now);
 }

@@ -137,6 +137,37 @@ it("leaves a one-off session alone, even when a new rule falls on it", async () 
   expect(edited.nextSessions[1]).toMatchObject(oneOff);
 });
 
+describe("when the club moves to the pond", () => {
+  async function placeOfOneOff(oneOff) {
+    const { owner, activity } = await createClub(server, { placeName: "Řeka" });
+    await owner.post(`/activities/${activity.id}/sessions`, {
+      date: "2027-01-10",
+      startTime: "08:15",
+      durationMin: 60,
+      ...oneOff,
+    });
+
+    const moved = await bodyOf(
+      edit(owner, activity, { placeName: "Rybník", ...northOfPin(2000) }),
+    );
+    return moved.nextSessions.find((session) => session.oneOff).placeName;
+  }
+
+  it("a one-off at the usual place moves along", async () => {
+    expect(await placeOfOneOff({ place: null })).toBe("Rybník");
+  });
+
+  it("a one-off with a place of its own stays there", async () => {
+    const place = { placeName: "Ostrov", lat: 50.0787, lng: 14.4127 };
+
+    expect(await placeOfOneOff({ place })).toBe("Ostrov");
+  });
+
+  it("a one-off that has opened keeps its place's name", async () => {
+    expect(await placeOfOneOff({ date: "2027-01-09" })).toBe("Řeka");
+  });
+});
+
 describe("an edit as the window opens", () => {
   it("spares a session checked into through an instance whose clock is ahead", async () => {
     const { owner, member, activity, sessionIn, goToWeek } =
