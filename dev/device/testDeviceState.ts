@@ -3,7 +3,7 @@ import type {
   Confirmation,
   DateQuestion,
   LocationAnswer,
-  PickedPhoto,
+  PickedFile,
   PixelSize,
   PushPermission,
   PushToken,
@@ -21,7 +21,7 @@ export type Answers = {
   dates: string[];
   times: string[];
   confirm: boolean;
-  photos: PickedPhoto[] | Error;
+  photos: PickedFile[] | Error;
   googleIdToken: string | null | Error;
   storedToken: string | null;
   storedInvitation: string | null;

@@ -1,4 +1,5 @@
 import type {
+  PickedFile,
   PickedPhoto,
   PixelSize,
   SharedFile,
@@ -9,7 +10,7 @@ import type { View } from "react-native";
 
 import { blobPhoto } from "../blobPhoto";
 
-export async function pickPhotos(limit: number): Promise<PickedPhoto[]> {
+export async function pickPhotos(limit: number): Promise<PickedFile[]> {
   const input = document.createElement("input");
   input.type = "file";
   input.accept = "image/*";
@@ -19,7 +20,10 @@ export async function pickPhotos(limit: number): Promise<PickedPhoto[]> {
     input.oncancel = resolve;
     input.click();
   });
-  return Promise.all([...(input.files ?? [])].slice(0, limit).map(resize));
+  const files = [...(input.files ?? [])].slice(0, limit);
+  return Promise.all(
+    files.map((file) => resize(file).catch((): PickedFile => "unreadable")),
+  );
 }
 
 async function resize(file: File): Promise<PickedPhoto> {

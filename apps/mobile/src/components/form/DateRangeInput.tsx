@@ -1,9 +1,9 @@
 import type { DateRange } from "@lednacek/domain/calendarDate";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { DateInput, type DateLimits } from "./DateInput";
 import { Field } from "./Field";
+import { FieldPair } from "./FieldPair";
 
 type DateRangeInputProps = DateLimits & {
   value: DateRange;
@@ -19,8 +19,8 @@ export function DateRangeInput({
   const { t } = useTranslation();
 
   return (
-    <View className="flex-row gap-3">
-      <Field label={t("form.from")} className="flex-1">
+    <FieldPair>
+      <Field label={t("form.from")}>
         <DateInput
           label={t("form.from")}
           value={from}
@@ -30,7 +30,7 @@ export function DateRangeInput({
           {...limits}
         />
       </Field>
-      <Field label={t("form.to")} className="flex-1">
+      <Field label={t("form.to")}>
         <DateInput
           label={t("form.to")}
           value={to}
@@ -40,6 +40,6 @@ export function DateRangeInput({
           {...limits}
         />
       </Field>
-    </View>
+    </FieldPair>
   );
 }

@@ -5,12 +5,11 @@ import {
   formatTemperature,
 } from "@lednacek/i18n/formatNumber";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Text } from "../../components/Text";
+import { useIsNarrow } from "../../theme/useIsNarrow";
 import { orDash } from "./figureText";
-
-const USUAL_PHONE_WIDTH = 360;
 
 export function BasicFigureTiles({ figures }: { figures: BasicFigures }) {
   const { t } = useTranslation("statistics");
@@ -32,7 +31,7 @@ export function BasicFigureTiles({ figures }: { figures: BasicFigures }) {
 }
 
 function Tile({ value, caption }: { value: string; caption: string }) {
-  const isNarrow = useWindowDimensions().width < USUAL_PHONE_WIDTH;
+  const isNarrow = useIsNarrow();
 
   return (
     <View
