@@ -1,14 +1,15 @@
 import { sql } from "drizzle-orm";
-import { Hono } from "hono";
+import { type Env, Hono } from "hono";
 import { except } from "hono/combine";
 
 import type { Dependencies } from "./dependencies";
+import type { MakeRoute } from "./feature/feature";
 import { features } from "./feature/features";
 import { answerError } from "./middleware/answerError";
 import { limitBody } from "./middleware/limitBody";
 import { logRequests } from "./middleware/logRequests";
+import { setReplyHeaders } from "./middleware/setReplyHeaders";
 import { requireActiveAccount, requireSignIn } from "./middleware/signedIn";
-import { tellPragueTime } from "./middleware/tellPragueTime";
 import { makePageAssetRoute } from "./page/pageAssetRoute";
 import { notFound } from "./refusal";
 
@@ -20,7 +21,7 @@ export function makeApp(dependencies: Dependencies): Hono {
 
   app.onError(answerError(logger));
   app.notFound((context) => context.json(notFound().body, 404));
-  app.use(logRequests(logger), tellPragueTime(clock));
+  app.use(logRequests(logger), setReplyHeaders(clock));
   app.on(
     ["POST", "PUT", "PATCH", "DELETE"],
     "*",
@@ -38,22 +39,18 @@ export function makeApp(dependencies: Dependencies): Hono {
 
   app.route("/", makePageAssetRoute());
 
+  function add<Context extends Env>(
+    routes: MakeRoute<Hono<Context>>[] = [],
+  ): void {
+    for (const makeRoute of routes) app.route("/", makeRoute(dependencies));
+  }
+
   // Each guard covers every route that is added after it.
-  for (const makeRoute of features.flatMap(
-    (feature) => feature.publicRoutes ?? [],
-  )) {
-    app.route("/", makeRoute(dependencies));
-  }
+  for (const feature of features) add(feature.publicRoutes);
   app.use(requireSignIn(dependencies));
-  for (const makeRoute of features.flatMap(
-    (feature) => feature.accountRoutes ?? [],
-  )) {
-    app.route("/", makeRoute(dependencies));
-  }
+  for (const feature of features) add(feature.accountRoutes);
   app.use(requireActiveAccount);
-  for (const makeRoute of features.flatMap((feature) => feature.routes ?? [])) {
-    app.route("/", makeRoute(dependencies));
-  }
+  for (const feature of features) add(feature.routes);
 
   return app;
 }

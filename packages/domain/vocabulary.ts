@@ -31,3 +31,12 @@ export const ENTRY_SOURCES = ["manual", "attendance"] as const;
 
 export const PUSH_PLATFORMS = ["ios", "android"] as const;
 export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
+
+export const REPORT_SUBJECTS = ["activity", "notice", "member"] as const;
+
+export const REPORT_REASONS = [
+  "offensive",
+  "dangerous",
+  "spam",
+  "other",
+] as const;

@@ -11,7 +11,7 @@ const gridRangeSchema = dateRangeSchema.refine(
   ({ from, to }) => to <= shiftDate(from, MAX_SEASON_YEARS, "year"),
   {
     path: ["to"],
-    error: t("attendance:rangeTooLong"),
+    error: t("attendance:refusal.rangeTooLong"),
     when: ({ issues }) => issues.length === 0,
   },
 );

@@ -55,7 +55,7 @@ export const passwordResetSchema = z.object({
   code: z
     .string()
     .overwrite((typed) => typed.replace(/\D/g, ""))
-    .length(RESET_CODE_LENGTH, t("account:reset.codeShape")),
+    .length(RESET_CODE_LENGTH, t("account:refusal.codeShape")),
   password: newPasswordSchema,
 });
 export type PasswordReset = z.infer<typeof passwordResetSchema>;

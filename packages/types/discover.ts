@@ -14,7 +14,7 @@ import {
 export const MAX_SEARCH_LENGTH = 100;
 export const MAX_FOUND_ACTIVITIES = 100;
 
-export const discoverSchema = z.object({
+export const discoverQuerySchema = z.object({
   q: lineSchema({ min: 0, max: MAX_SEARCH_LENGTH }).default(""),
   kind: orEmpty(z.enum(ACTIVITY_KINDS)),
   north: latitudeSchema.default(90),
@@ -22,11 +22,11 @@ export const discoverSchema = z.object({
   east: longitudeSchema.default(180),
   west: longitudeSchema.default(-180),
   limit: wholeNumberSchema({ min: 1, max: MAX_FOUND_ACTIVITIES }).default(30),
-  /** The `next` of the page before. */
-  after: orEmpty(idSchema),
+  /** The `nextCursor` of the page before. */
+  cursor: orEmpty(idSchema),
 });
 
-export type DiscoverQuery = z.infer<typeof discoverSchema>;
+export type DiscoverQuery = z.infer<typeof discoverQuerySchema>;
 
 export type FoundActivity = Pick<
   Activity,
@@ -41,4 +41,7 @@ export type FoundActivity = Pick<
   | "memberCount"
 >;
 
-export type DiscoverPage = { activities: FoundActivity[]; next: string | null };
+export type DiscoverPage = {
+  activities: FoundActivity[];
+  nextCursor: string | null;
+};

@@ -1,5 +1,11 @@
+import { z } from "zod";
+
+/** An outsider needs the code to reach an activity that is kept out of Discover. */
+export const invitationSchema = z.object({
+  invitation: z.string().max(100).optional(),
+});
+
 export type Invitation = {
-  /** What joining an activity outside Discover asks for. */
   code: string;
   /** The page to share, which opens the app. */
   url: string;

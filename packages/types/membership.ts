@@ -3,10 +3,6 @@ import { z } from "zod";
 
 import { idSchema } from "./fields";
 
-export const joinSchema = z.object({
-  invitation: z.string().max(100).optional(),
-});
-
 export const roleChangeSchema = z.object({ role: z.enum(["admin", "member"]) });
 export type RoleChange = z.infer<typeof roleChangeSchema>;
 

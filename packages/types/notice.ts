@@ -20,7 +20,7 @@ export type NewNotice = z.infer<typeof noticeSchema>;
 
 const HIGHEST_CURSOR = 2 ** 31 - 1;
 
-export const noticePageSchema = z.object({
+export const noticeQuerySchema = z.object({
   cursor: wholeNumberSchema({ min: 1, max: HIGHEST_CURSOR }).default(
     HIGHEST_CURSOR,
   ),

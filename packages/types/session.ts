@@ -5,6 +5,9 @@ import type {
   ActivityKind,
   AttendanceSource,
 } from "@lednacek/domain/vocabulary";
+import { z } from "zod";
+
+import { idSchema } from "./fields";
 
 /** A scheduled meeting. Its times are Prague times with their offset. */
 export type Session = {
@@ -22,6 +25,9 @@ export type Session = {
 
 /** A session as one user sees it. */
 export type OwnSession = Session & { attended: boolean };
+
+/** Left out, it is the last season that has begun. */
+export const seasonQuerySchema = z.object({ seasonId: idSchema.optional() });
 
 export type Season = SeasonDates & { id: string };
 

@@ -4,7 +4,7 @@ import type { Dependencies } from "../dependencies";
 import type { Job } from "../infra/jobs/job";
 import type { SignedInContext } from "../middleware/signedIn";
 
-type MakeRoute<Route> = (dependencies: Dependencies) => Route;
+export type MakeRoute<Route> = (dependencies: Dependencies) => Route;
 
 /** What a feature's `index.ts` offers to the app. Its routes carry their full paths. */
 export type Feature = {

@@ -13,9 +13,8 @@ export type Page = {
   status?: ContentfulStatusCode;
 };
 
-// A page's address can be a secret, so it is neither cached, framed nor passed on.
+// A page's address can be a secret, so it is neither framed nor passed on.
 const PAGE_HEADERS = {
-  "Cache-Control": "no-store",
   "Content-Security-Policy":
     "default-src 'none'; style-src 'unsafe-inline'; img-src 'self'; font-src 'self'; form-action 'self'; frame-ancestors 'none'",
   "Referrer-Policy": "no-referrer",

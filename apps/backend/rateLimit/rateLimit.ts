@@ -12,8 +12,8 @@ function tooOften(waitMs: number): Refusal {
   const minutes = Math.ceil(seconds / 60);
   const message =
     minutes <= 60
-      ? t("account:tooOften.minutes", { count: minutes })
-      : t("account:tooOften.hours", { count: Math.ceil(minutes / 60) });
+      ? t("server:tooOften.minutes", { count: minutes })
+      : t("server:tooOften.hours", { count: Math.ceil(minutes / 60) });
   return new Refusal(
     429,
     { code: "tooOften", message },

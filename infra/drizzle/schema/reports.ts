@@ -1,4 +1,4 @@
-import { REPORT_REASONS, REPORT_SUBJECTS } from "@lednacek/domain/report";
+import { REPORT_REASONS, REPORT_SUBJECTS } from "@lednacek/domain/vocabulary";
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { belongsToActivity } from "./activities";

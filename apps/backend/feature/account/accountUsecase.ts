@@ -2,15 +2,14 @@ import type { ProfileChanges, User } from "@lednacek/types/user";
 
 import type { Dependencies } from "../../dependencies";
 import { notFound } from "../../refusal";
-import type { Caller } from "../auth/signInUsecase";
 import { makeUserRepository } from "./userRepository";
 import { toUser } from "./userView";
 
 export function makeAccountUsecase({ database, clock }: Dependencies) {
   const users = makeUserRepository(database);
 
-  async function read(caller: Caller): Promise<User> {
-    const user = await users.findById(caller.id);
+  async function read(userId: string): Promise<User> {
+    const user = await users.findById(userId);
     if (!user) throw notFound();
     return toUser(user, clock());
   }
@@ -18,10 +17,9 @@ export function makeAccountUsecase({ database, clock }: Dependencies) {
   return {
     read,
 
-    async change(caller: Caller, changes: ProfileChanges): Promise<User> {
-      if (Object.keys(changes).length > 0)
-        await users.update(caller.id, changes);
-      return read(caller);
+    async change(userId: string, changes: ProfileChanges): Promise<User> {
+      if (Object.keys(changes).length > 0) await users.update(userId, changes);
+      return read(userId);
     },
   };
 }

@@ -15,11 +15,11 @@ export function makeDeletionLinkUsecase({
   clock,
   settings,
 }: Dependencies) {
-  const limit = makeMailLimit(database, "deletion");
+  const mailLimit = makeMailLimit(database, "deletion");
 
   return {
     async send(email: string, network: string): Promise<void> {
-      await limit.spend(email, network);
+      await mailLimit.spend(email, network);
       await database.transaction(async (transaction) => {
         const users = makeUserRepository(transaction);
         const user = await users.lockAndFindByEmail(email);

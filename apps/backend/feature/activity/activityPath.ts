@@ -1,4 +1,5 @@
 import { idSchema } from "@lednacek/types/fields";
+import { invitationSchema } from "@lednacek/types/invitation";
 import { z } from "zod";
 
 import { validate } from "../../middleware/validate";
@@ -8,3 +9,5 @@ export const activityPath = validate(
   "param",
   z.object({ activityId: idSchema }),
 );
+
+export const invitationQuery = validate("query", invitationSchema);

@@ -22,41 +22,35 @@ export function makeCorrectionUsecase(dependencies: Dependencies) {
       address: SessionAddress,
       userId: string,
     ): Promise<void> =>
-      changeSession(
-        callerId,
-        address,
-        async ({ transaction, session, now }) => {
-          requireStarted(session, now);
-          if (session.cancelReason !== null)
-            throw notPossible("cancelled", t("session:refusal.cancelled"));
+      changeSession(callerId, address, async (change) => {
+        const { transaction, session, now } = change;
+        requireStarted(session, now);
+        if (session.cancelReason !== null)
+          throw notPossible("cancelled", t("session:refusal.cancelled"));
 
-          const presences = makePresenceRepository(transaction);
-          if (!(await presences.wasEverMember(address.activityId, userId, now)))
-            throw notFound(t("session:refusal.memberNotFound"));
+        const presences = makePresenceRepository(transaction);
+        if (!(await presences.wasEverMember(address.activityId, userId, now)))
+          throw notFound(t("session:refusal.memberNotFound"));
 
-          await presences.record({
-            ...address,
-            userId,
-            recordedById: callerId,
-            confirmedAt: now,
-          });
-          await makeImportRepository(transaction).importMissing(userId, now);
-        },
-      ),
+        await presences.record({
+          ...address,
+          userId,
+          recordedById: callerId,
+          confirmedAt: now,
+        });
+        await makeImportRepository(transaction).importMissing(userId, now);
+      }),
 
     remove: (
       callerId: string,
       address: SessionAddress,
       userId: string,
     ): Promise<void> =>
-      changeSession(
-        callerId,
-        address,
-        async ({ transaction, session, now }) => {
-          requireStarted(session, now);
-          await makePresenceRepository(transaction).remove(session.id, userId);
-          await makeImportRepository(transaction).removeUnattended(userId);
-        },
-      ),
+      changeSession(callerId, address, async (change) => {
+        const { transaction, session, now } = change;
+        requireStarted(session, now);
+        await makePresenceRepository(transaction).remove(session.id, userId);
+        await makeImportRepository(transaction).removeUnattended(userId);
+      }),
   };
 }

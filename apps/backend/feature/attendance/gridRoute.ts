@@ -3,6 +3,7 @@ import { gridQuerySchema } from "@lednacek/types/attendance";
 import { Hono } from "hono";
 
 import type { Dependencies } from "../../dependencies";
+import { downloadHeaders } from "../../downloadHeaders";
 import type { SignedInContext } from "../../middleware/signedIn";
 import { validate } from "../../middleware/validate";
 import { activityPath } from "../activity/activityPath";
@@ -39,10 +40,9 @@ export function makeGridRoute(
           activityId,
           context.req.valid("query"),
         );
-        return context.body(text, 200, {
-          "Content-Type": "text/csv; charset=utf-8",
-          "Content-Disposition": `attachment; filename="${t("attendance:file.name", range)}"`,
-        });
+        const name = t("attendance:file.name", range);
+        const headers = downloadHeaders("text/csv; charset=utf-8", name);
+        return context.body(text, 200, headers);
       },
     );
 }

@@ -13,14 +13,14 @@ export function passAgeGate(
   today: CalendarDate,
 ): Pick<UserRow, "status" | "guardianContact"> {
   if (birthDate > today)
-    throw invalid({ birthDate: t("account:bornInFuture") });
+    throw invalid({ birthDate: t("account:refusal.bornInFuture") });
   if (isTooYoung(birthDate, today))
-    throw invalid({ birthDate: t("account:tooYoung") });
+    throw invalid({ birthDate: t("account:refusal.tooYoung") });
   if (!needsGuardian(birthDate, today))
     return { status: "active", guardianContact: null };
 
   if (!guardianContact)
-    throw invalid({ guardianContact: t("guardian:contactMissing") });
+    throw invalid({ guardianContact: t("guardian:refusal.contactMissing") });
   requireOtherMailbox(guardianContact, email);
   return { status: "pendingGuardian", guardianContact };
 }

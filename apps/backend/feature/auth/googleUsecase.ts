@@ -20,11 +20,11 @@ export function makeGoogleUsecase(dependencies: Dependencies) {
   async function identify(idToken: string) {
     const verification = await googleVerifier.verify(idToken);
     if (verification.outcome === "refused")
-      throw notPossible("googleRefused", t("account:google.refused"));
+      throw notPossible("googleRefused", t("account:refusal.googleRefused"));
     if (verification.outcome === "unavailable")
       throw new Refusal(503, {
         code: "googleUnavailable",
-        message: t("account:google.unavailable"),
+        message: t("account:refusal.googleUnavailable"),
       });
     return { ...verification, email: verification.email.toLowerCase() };
   }
@@ -40,7 +40,7 @@ export function makeGoogleUsecase(dependencies: Dependencies) {
 
       // Nobody has proved that the other account's address is theirs, so the two are never joined.
       if (await users.findByEmail(email))
-        throw notPossible("usePassword", t("account:google.usePassword"));
+        throw notPossible("usePassword", t("account:refusal.usePassword"));
 
       const { displayName, birthDate, guardianContact } = request;
       if (!displayName || !birthDate)

@@ -8,24 +8,25 @@ import { makeUserRepository } from "../account/userRepository";
 import { makeGuessLimit } from "./guessLimit";
 import { beginSignIn } from "./signInUsecase";
 
-const wrongPassword = () => invalid({ password: t("account:wrongPassword") });
+const wrongPassword = () =>
+  invalid({ password: t("account:refusal.wrongPassword") });
 
 export function makePasswordUsecase({ database, clock }: Dependencies) {
   const users = makeUserRepository(database);
-  const guesses = makeGuessLimit(database);
+  const guessLimit = makeGuessLimit(database);
 
   return {
     async signIn(
       { email, password }: SignInRequest,
       network: string,
     ): Promise<SignedIn> {
-      await guesses.spend(email, network);
+      await guessLimit.spend(email, network);
       const checked = await users.findByEmail(email);
       const matches =
         checked?.passwordHash &&
         (await argon2id.verify(checked.passwordHash, password));
       if (!matches) throw wrongPassword();
-      await guesses.refund(email, network);
+      await guessLimit.refund(email, network);
 
       return database.transaction(async (transaction) => {
         // A reset may have changed the password while it was being checked.

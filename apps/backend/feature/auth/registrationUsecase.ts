@@ -20,7 +20,7 @@ type Applicant = Newcomer & {
 export function makeRegistrationUsecase(dependencies: Dependencies) {
   const { database, clock } = dependencies;
   // A whole club registers on one Wi-Fi.
-  const limit = makeRateLimit(database, {
+  const registrationLimit = makeRateLimit(database, {
     name: "register",
     times: 300,
     perMinutes: 60,
@@ -33,7 +33,7 @@ export function makeRegistrationUsecase(dependencies: Dependencies) {
     ): Promise<SignedIn> {
       const now = clock();
       const standing = passAgeGate(applicant, toPragueDate(now));
-      await limit.spend(network);
+      await registrationLimit.spend(network);
       const passwordHash = password && (await argon2id.hash(password));
 
       return database.transaction(async (transaction) => {
@@ -44,7 +44,7 @@ export function makeRegistrationUsecase(dependencies: Dependencies) {
           passwordHash,
           createdAt: now,
         });
-        if (!user) throw invalid({ email: t("account:emailTaken") });
+        if (!user) throw invalid({ email: t("account:refusal.emailTaken") });
         if (user.status === "pendingGuardian")
           await askGuardian(transaction, user, dependencies);
         return beginSignIn(transaction, user, now);

@@ -85,7 +85,7 @@ export function makeResetUsecase({ database, clock }: Dependencies) {
         resetIfCodeMatches(transaction, request, clock()),
       );
       // Refused only after the commit, so that the try stays spent.
-      if (!signedIn) throw invalid({ code: t("account:reset.wrongCode") });
+      if (!signedIn) throw invalid({ code: t("account:refusal.wrongCode") });
       return signedIn;
     },
   };

@@ -7,6 +7,7 @@ import ical, {
 
 import type { ActivityRow } from "../activity/accessRepository";
 import type { SessionRow } from "../session/sessionRepository";
+import { pinOf } from "../session/sessionView";
 
 const REFRESH_SECONDS = 60 * 60;
 
@@ -15,6 +16,7 @@ function toEvent(
   session: SessionRow,
   now: Date,
 ): ICalEventData {
+  const { lat, lng } = pinOf(session, activity);
   const isCancelled = session.cancelReason !== null;
   return {
     id: `${session.id}@lednacek`,
@@ -30,10 +32,7 @@ function toEvent(
     status: isCancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
     location: {
       title: session.placeName,
-      geo: {
-        lat: session.lat ?? activity.lat,
-        lon: session.lng ?? activity.lng,
-      },
+      geo: { lat, lon: lng },
     },
   };
 }

@@ -1,19 +1,17 @@
-import { joinSchema } from "@lednacek/types/membership";
 import { Hono } from "hono";
 import { z } from "zod";
 
 import type { Dependencies } from "../../dependencies";
+import { downloadHeaders } from "../../downloadHeaders";
 import type { SignedInContext } from "../../middleware/signedIn";
 import { validate } from "../../middleware/validate";
-import { activityPath } from "../activity/activityPath";
-import { ownMembershipKey } from "../membership/ownMembershipKey";
+import { activityPath, invitationQuery } from "../activity/activityPath";
 import { makeCalendarUsecase } from "./calendarUsecase";
 
-const FILE_HEADERS = {
-  "Content-Type": "text/calendar; charset=utf-8",
-  "Content-Disposition": 'attachment; filename="terminy.ics"',
-  "Cache-Control": "no-store",
-};
+const FILE_HEADERS = downloadHeaders(
+  "text/calendar; charset=utf-8",
+  "terminy.ics",
+);
 
 const secretPath = validate("param", z.object({ secret: z.base64url() }));
 
@@ -24,17 +22,19 @@ export function makeCalendarRoute(
 
   return new Hono<SignedInContext>()
     .get("/activities/:activityId/calendar", activityPath, async (context) => {
-      const key = ownMembershipKey(context);
-      return context.json(await calendars.show(key));
+      const { caller } = context.var;
+      const { activityId } = context.req.valid("param");
+      return context.json(await calendars.read(caller.id, activityId));
     })
     .get(
       "/activities/:activityId/calendar.ics",
       activityPath,
-      validate("query", joinSchema),
+      invitationQuery,
       async (context) => {
-        const key = ownMembershipKey(context);
+        const { caller } = context.var;
+        const { activityId } = context.req.valid("param");
         const { invitation } = context.req.valid("query");
-        const file = await calendars.exportFile(key, invitation);
+        const file = await calendars.file(caller.id, activityId, invitation);
         return context.body(file, 200, FILE_HEADERS);
       },
     )
@@ -42,16 +42,18 @@ export function makeCalendarRoute(
       "/activities/:activityId/calendar/subscription",
       activityPath,
       async (context) => {
-        const key = ownMembershipKey(context);
-        return context.json(await calendars.subscribe(key));
+        const { caller } = context.var;
+        const { activityId } = context.req.valid("param");
+        return context.json(await calendars.subscribe(caller.id, activityId));
       },
     )
     .delete(
       "/activities/:activityId/calendar/subscription",
       activityPath,
       async (context) => {
-        const key = ownMembershipKey(context);
-        await calendars.unsubscribe(key);
+        const { caller } = context.var;
+        const { activityId } = context.req.valid("param");
+        await calendars.unsubscribe(caller.id, activityId);
         return context.body(null, 204);
       },
     );

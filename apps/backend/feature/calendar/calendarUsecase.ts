@@ -13,7 +13,7 @@ import {
   makeAccessRepository,
 } from "../activity/accessRepository";
 import { requireMember, requireVisible } from "../activity/accessRules";
-import type { MembershipKey } from "../membership/membershipRepository";
+import { makeChangeActivity } from "../activity/changeActivity";
 import { toSession } from "../session/sessionView";
 import { toCalendarFile } from "./calendarFile";
 import { makeCalendarRepository } from "./calendarRepository";
@@ -23,11 +23,9 @@ const HISTORY_MIN = 365 * 24 * 60;
 // The phone writes events one by one and cannot take them back.
 const MAX_SESSIONS_FOR_PHONE = 200;
 
-export function makeCalendarUsecase({
-  database,
-  clock,
-  settings,
-}: Dependencies) {
+export function makeCalendarUsecase(dependencies: Dependencies) {
+  const { database, clock, settings } = dependencies;
+  const changeActivity = makeChangeActivity(dependencies);
   const access = makeAccessRepository(database);
   const calendars = makeCalendarRepository(database);
   const subscriptions = makeSubscriptionRepository(database);
@@ -43,13 +41,13 @@ export function makeCalendarUsecase({
   }
 
   return {
-    async show(key: MembershipKey): Promise<ActivityCalendar> {
+    async read(userId: string, activityId: string): Promise<ActivityCalendar> {
       const { activity, membership } = requireVisible(
-        await access.find(key.activityId, key.userId),
+        await access.find(activityId, userId),
       );
       const [sessions, secret] = await Promise.all([
         calendars.listUpcoming(activity.id, clock(), MAX_SESSIONS_FOR_PHONE),
-        subscriptions.findSecret(key),
+        subscriptions.findSecret({ activityId, userId }),
       ]);
       return {
         activityName: activity.name,
@@ -59,35 +57,37 @@ export function makeCalendarUsecase({
       };
     },
 
-    async exportFile(key: MembershipKey, invitation?: string): Promise<string> {
-      const found = await access.find(key.activityId, key.userId);
+    async file(
+      userId: string,
+      activityId: string,
+      invitation?: string,
+    ): Promise<string> {
+      const found = await access.find(activityId, userId);
       return fileOf(requireVisible(found, invitation).activity);
     },
 
     async subscribedFile(secret: string): Promise<string> {
       const activity = await subscriptions.findActivity(secret, clock());
-      if (!activity) throw notFound(t("calendar:subscriptionEnded"));
+      if (!activity) throw notFound(t("calendar:refusal.subscriptionEnded"));
       return fileOf(activity);
     },
 
     /** Under the activity's lock, so that no subscription outlives a removal made meanwhile. */
-    subscribe: (key: MembershipKey): Promise<CalendarSubscription> =>
-      database.transaction(async (transaction) => {
-        requireMember(
-          await makeAccessRepository(transaction).lockAndFind(
-            key.activityId,
-            key.userId,
-          ),
-        );
+    subscribe: (
+      userId: string,
+      activityId: string,
+    ): Promise<CalendarSubscription> =>
+      changeActivity(userId, activityId, async (change) => {
+        requireMember(change.access);
         const secret = await makeSubscriptionRepository(
-          transaction,
-        ).keepOrInsert(key, randomToken());
+          change.transaction,
+        ).keepOrInsert({ activityId, userId }, randomToken());
         return { url: addressOf(secret) };
       }),
 
-    async unsubscribe(key: MembershipKey): Promise<void> {
-      requireMember(await access.find(key.activityId, key.userId));
-      await subscriptions.remove(key);
+    async unsubscribe(userId: string, activityId: string): Promise<void> {
+      requireMember(await access.find(activityId, userId));
+      await subscriptions.remove({ activityId, userId });
     },
   };
 }

@@ -5,7 +5,7 @@ import type { DiscoverPage, DiscoverQuery } from "@lednacek/types/discover";
 import { and, between, eq, like, not, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
-import { inCzechOrder } from "../../infra/database/queryTools";
+import { inCzechOrder, toPage } from "../../infra/database/queryTools";
 import { isActiveUserId } from "../account/userRepository";
 
 const isDiscoverable = and(
@@ -44,7 +44,7 @@ export function makeDiscoverRepository(database: Database) {
 
   return {
     async search(query: DiscoverQuery, now: Date): Promise<DiscoverPage> {
-      const { q, kind, north, south, east, west, after, limit } = query;
+      const { q, kind, north, south, east, west, cursor, limit } = query;
       const found = await database
         .select({
           id: activities.id,
@@ -65,15 +65,14 @@ export function makeDiscoverRepository(database: Database) {
             between(activities.lat, south, north),
             between(activities.lng, west, east),
             kind ? eq(activities.kind, kind) : undefined,
-            after ? comesAfter(after) : undefined,
+            cursor ? comesAfter(cursor) : undefined,
           ),
         )
         .orderBy(inCzechOrder(activities.name), activities.id)
         .limit(limit + 1);
 
-      const page = found.slice(0, limit);
-      const last = found.length > limit ? page.at(-1) : undefined;
-      return { activities: page, next: last?.id ?? null };
+      const { rows, nextCursor } = toPage(found, limit, ({ id }) => id);
+      return { activities: rows, nextCursor };
     },
   };
 }

@@ -1,4 +1,4 @@
-import { discoverSchema } from "@lednacek/types/discover";
+import { discoverQuerySchema } from "@lednacek/types/discover";
 import { Hono } from "hono";
 
 import type { Dependencies } from "../../dependencies";
@@ -14,7 +14,7 @@ export function makeDiscoverRoute({
 
   return new Hono<SignedInContext>().get(
     "/activities",
-    validate("query", discoverSchema),
+    validate("query", discoverQuerySchema),
     async (context) =>
       context.json(
         await activities.search(context.req.valid("query"), clock()),

@@ -8,5 +8,5 @@ export function requireOtherMailbox(
   childEmail: string,
 ): void {
   if (isSameMailbox(guardianContact, childEmail))
-    throw invalid({ guardianContact: t("guardian:contactIsOwn") });
+    throw invalid({ guardianContact: t("guardian:refusal.contactIsOwn") });
 }

@@ -13,7 +13,7 @@ export function makeRequestRoute(
 
   return new Hono<SignedInContext>()
     .post("/me/guardian/resend", async (context) =>
-      context.json(await requests.resend(context.var.caller)),
+      context.json(await requests.resend(context.var.caller.id)),
     )
     .put(
       "/me/guardian",
@@ -21,7 +21,7 @@ export function makeRequestRoute(
       async (context) => {
         const { guardianContact } = context.req.valid("json");
         return context.json(
-          await requests.resend(context.var.caller, guardianContact),
+          await requests.resend(context.var.caller.id, guardianContact),
         );
       },
     );

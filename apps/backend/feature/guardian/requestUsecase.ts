@@ -6,19 +6,18 @@ import { makeRateLimit } from "../../rateLimit/rateLimit";
 import { invalid, notPossible } from "../../refusal";
 import { makeUserRepository, type UserRow } from "../account/userRepository";
 import { toUser } from "../account/userView";
-import type { Caller } from "../auth/signInUsecase";
 import { askGuardian } from "./guardianMails";
 import { requireOtherMailbox } from "./guardianRules";
 
 function requireCorrectable(child: UserRow, guardianContact: string): void {
   if (child.guardianFixed && guardianContact !== child.guardianContact)
-    throw invalid({ guardianContact: t("guardian:contactFixed") });
+    throw invalid({ guardianContact: t("guardian:refusal.contactFixed") });
   requireOtherMailbox(guardianContact, child.email);
 }
 
 export function makeRequestUsecase(dependencies: Dependencies) {
   const { database, clock } = dependencies;
-  const limit = makeRateLimit(database, {
+  const requestLimit = makeRateLimit(database, {
     name: "guardianRequest",
     times: 5,
     perMinutes: 60,
@@ -26,13 +25,13 @@ export function makeRequestUsecase(dependencies: Dependencies) {
 
   return {
     /** Asks the guardian again, at a corrected address if one is given. */
-    async resend(caller: Caller, correction?: string): Promise<User> {
-      await limit.spend(caller.id);
+    async resend(userId: string, correction?: string): Promise<User> {
+      await requestLimit.spend(userId);
       return database.transaction(async (transaction) => {
         const users = makeUserRepository(transaction);
-        const child = await users.lockAndFind(caller.id);
+        const child = await users.lockAndFind(userId);
         if (!child || toUser(child, clock()).status !== "pendingGuardian")
-          throw notPossible("notWaiting", t("guardian:notWaiting"));
+          throw notPossible("notWaiting", t("guardian:refusal.notWaiting"));
         if (correction) requireCorrectable(child, correction);
 
         const changes = {

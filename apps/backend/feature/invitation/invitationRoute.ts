@@ -19,7 +19,7 @@ export function makeInvitationRoute(
       async (context) => {
         const { activityId } = context.req.valid("param");
         return context.json(
-          await invitations.read(context.var.caller, activityId),
+          await invitations.read(context.var.caller.id, activityId),
         );
       },
     )
@@ -29,7 +29,7 @@ export function makeInvitationRoute(
       async (context) => {
         const { activityId } = context.req.valid("param");
         return context.json(
-          await invitations.renew(context.var.caller, activityId),
+          await invitations.renew(context.var.caller.id, activityId),
         );
       },
     );

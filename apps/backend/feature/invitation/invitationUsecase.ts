@@ -6,17 +6,15 @@ import {
   type ActivityRow,
   makeAccessRepository,
 } from "../activity/accessRepository";
-import {
-  requireAdministrator,
-  requireMember,
-  requireNotArchived,
-} from "../activity/accessRules";
-import type { Caller } from "../auth/signInUsecase";
+import { requireMember } from "../activity/accessRules";
+import { makeManageActivity } from "../activity/changeActivity";
 import { makeInvitationRepository } from "./invitationRepository";
 
 const CODE_SHAPE = /^[\w-]+$/;
 
-export function makeInvitationUsecase({ database, settings }: Dependencies) {
+export function makeInvitationUsecase(dependencies: Dependencies) {
+  const { database, settings } = dependencies;
+  const manageActivity = makeManageActivity(dependencies);
   const access = makeAccessRepository(database);
   const invitations = makeInvitationRepository(database);
 
@@ -25,22 +23,13 @@ export function makeInvitationUsecase({ database, settings }: Dependencies) {
   }
 
   return {
-    async read(caller: Caller, activityId: string): Promise<Invitation> {
-      const { activity } = requireMember(
-        await access.find(activityId, caller.id),
-      );
+    async read(userId: string, activityId: string): Promise<Invitation> {
+      const { activity } = requireMember(await access.find(activityId, userId));
       return toInvitation(activity.invitationCode);
     },
 
-    renew(caller: Caller, activityId: string): Promise<Invitation> {
-      return database.transaction(async (transaction) => {
-        const { activity } = requireAdministrator(
-          await makeAccessRepository(transaction).lockAndFind(
-            activityId,
-            caller.id,
-          ),
-        );
-        requireNotArchived(activity);
+    renew(userId: string, activityId: string): Promise<Invitation> {
+      return manageActivity(userId, activityId, async ({ transaction }) => {
         const code = randomToken();
         await makeInvitationRepository(transaction).replaceCode(
           activityId,

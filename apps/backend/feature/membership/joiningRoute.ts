@@ -1,4 +1,4 @@
-import { joinSchema } from "@lednacek/types/membership";
+import { invitationSchema } from "@lednacek/types/invitation";
 import { Hono } from "hono";
 
 import type { Dependencies } from "../../dependencies";
@@ -6,8 +6,6 @@ import type { SignedInContext } from "../../middleware/signedIn";
 import { validate } from "../../middleware/validate";
 import { activityPath } from "../activity/activityPath";
 import { makeJoiningUsecase } from "./joiningUsecase";
-import { toMembership } from "./membershipView";
-import { ownMembershipKey } from "./ownMembershipKey";
 
 export function makeJoiningRoute(
   dependencies: Dependencies,
@@ -18,15 +16,19 @@ export function makeJoiningRoute(
     .post(
       "/activities/:activityId/join",
       activityPath,
-      validate("json", joinSchema),
+      validate("json", invitationSchema),
       async (context) => {
-        const key = ownMembershipKey(context);
+        const { caller } = context.var;
+        const { activityId } = context.req.valid("param");
         const { invitation } = context.req.valid("json");
-        return context.json(toMembership(await joining.join(key, invitation)));
+        return context.json(
+          await joining.join(caller.id, activityId, invitation),
+        );
       },
     )
     .post("/activities/:activityId/leave", activityPath, async (context) => {
-      const key = ownMembershipKey(context);
-      return context.json(toMembership(await joining.leave(key)));
+      const { caller } = context.var;
+      const { activityId } = context.req.valid("param");
+      return context.json(await joining.leave(caller.id, activityId));
     });
 }

@@ -1,25 +1,24 @@
 import { t } from "@lednacek/i18n";
+import type { Membership } from "@lednacek/types/membership";
 
 import type { Dependencies } from "../../dependencies";
 import type { Database } from "../../infra/database/database";
 import { makeRateLimit } from "../../rateLimit/rateLimit";
 import { forbidden, notPossible } from "../../refusal";
-import { makeAccessRepository } from "../activity/accessRepository";
 import { requireNotArchived, requireVisible } from "../activity/accessRules";
+import { makeChangeActivity } from "../activity/changeActivity";
 import { makeSubscriptionRepository } from "../calendar/subscriptionRepository";
 import { notifyMembers } from "../notification/notifyMembers";
 import { joinRequestPush } from "./joinPushes";
 import {
   type MembershipKey,
-  type MembershipRow,
   makeMembershipRepository,
 } from "./membershipRepository";
+import { toMembership } from "./membershipView";
 
 // Both count requests too, so an approval always has room.
 const MAX_PEOPLE_IN_ACTIVITY = 2000;
 const MAX_ACTIVITIES_OF_USER = 100;
-// Each new request notifies the administrators.
-const JOINS_TO_ONE_ACTIVITY = { name: "join", times: 20, perMinutes: 24 * 60 };
 
 async function requireRoom(
   transaction: Database,
@@ -40,54 +39,50 @@ async function requireRoom(
     );
 }
 
-/** What users do with their own membership. Repeating either call changes nothing. */
-export function makeJoiningUsecase({ database, clock }: Dependencies) {
-  const joinLimit = makeRateLimit(database, JOINS_TO_ONE_ACTIVITY);
-
-  async function admitOrApply(
-    transaction: Database,
-    key: MembershipKey,
-    invitation?: string,
-  ): Promise<MembershipRow> {
-    const access = await makeAccessRepository(transaction).lockAndFind(
-      key.activityId,
-      key.userId,
-    );
-    const { activity } = requireVisible(access, invitation);
-    const memberships = makeMembershipRepository(transaction);
-    const current = await memberships.find(key);
-    if (current?.state === "active") return current;
-
-    requireNotArchived(activity);
-    if (current?.state !== "pending") await requireRoom(transaction, key);
-    if (activity.visibility === "public" && !current?.needsApproval)
-      return memberships.activate({ ...key, role: "member", now: clock() });
-    if (current?.state === "pending") return current;
-
-    await notifyMembers(transaction, joinRequestPush(activity));
-    return memberships.request(key, clock());
-  }
+/** What users do with their own membership. A repeated call changes nothing. */
+export function makeJoiningUsecase(dependencies: Dependencies) {
+  const changeActivity = makeChangeActivity(dependencies);
+  // Each new request notifies the administrators.
+  const joinLimit = makeRateLimit(dependencies.database, {
+    name: "join",
+    times: 20,
+    perMinutes: 24 * 60,
+  });
 
   return {
     async join(
-      key: MembershipKey,
+      userId: string,
+      activityId: string,
       invitation?: string,
-    ): Promise<MembershipRow> {
-      await joinLimit.spend(key.userId, key.activityId);
-      return database.transaction((transaction) =>
-        admitOrApply(transaction, key, invitation),
-      );
+    ): Promise<Membership> {
+      await joinLimit.spend(userId, activityId);
+      const key = { activityId, userId };
+
+      return changeActivity(userId, activityId, async (change) => {
+        const { transaction, access, now } = change;
+        const { activity } = requireVisible(access, invitation);
+        const memberships = makeMembershipRepository(transaction);
+        const current = await memberships.find(key);
+        if (current?.state === "active") return current;
+
+        requireNotArchived(activity);
+        if (current?.state !== "pending") await requireRoom(transaction, key);
+        if (activity.visibility === "public" && !current?.needsApproval)
+          return memberships.activate({ ...key, role: "member", now });
+        if (current?.state === "pending") return current;
+
+        await notifyMembers(transaction, joinRequestPush(activity));
+        return memberships.request(key, now);
+      }).then(toMembership);
     },
 
     /** Also withdraws a request. */
-    leave: (key: MembershipKey): Promise<MembershipRow> =>
-      database.transaction(async (transaction) => {
-        requireVisible(
-          await makeAccessRepository(transaction).lockAndFind(
-            key.activityId,
-            key.userId,
-          ),
-        );
+    leave(userId: string, activityId: string): Promise<Membership> {
+      const key = { activityId, userId };
+
+      return changeActivity(userId, activityId, async (change) => {
+        const { transaction, access, now } = change;
+        requireVisible(access);
         const memberships = makeMembershipRepository(transaction);
         const current = await memberships.find(key);
         if (current?.state === "left") return current;
@@ -100,7 +95,8 @@ export function makeJoiningUsecase({ database, clock }: Dependencies) {
           );
 
         await makeSubscriptionRepository(transaction).remove(key);
-        return memberships.end(key, "left", clock());
-      }),
+        return memberships.end(key, "left", now);
+      }).then(toMembership);
+    },
   };
 }

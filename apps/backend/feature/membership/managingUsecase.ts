@@ -2,16 +2,11 @@ import { toPragueDate } from "@lednacek/domain/pragueTime";
 import type { RoleChange } from "@lednacek/types/membership";
 
 import type { Dependencies } from "../../dependencies";
-import type { Database } from "../../infra/database/database";
+import { requireOwner } from "../activity/accessRules";
 import {
-  type ActivityRow,
-  makeAccessRepository,
-} from "../activity/accessRepository";
-import {
-  requireAdministrator,
-  requireNotArchived,
-  requireOwner,
-} from "../activity/accessRules";
+  makeChangeActivity,
+  makeManageActivity,
+} from "../activity/changeActivity";
 import { makeSubscriptionRepository } from "../calendar/subscriptionRepository";
 import { notifyMembers } from "../notification/notifyMembers";
 import { type Decision, joinDecisionPush } from "./joinPushes";
@@ -19,91 +14,62 @@ import {
   requireApplicant,
   requireMemberBelowOwner,
   requirePossibleOwner,
-  type Target,
 } from "./managingRules";
 import {
   type MembershipKey,
-  type MembershipRow,
   makeMembershipRepository,
 } from "./membershipRepository";
+import { toMembership } from "./membershipView";
 import { makeRosterRepository } from "./rosterRepository";
 
-type Locked = {
-  transaction: Database;
-  activity: ActivityRow;
-  target: Target | undefined;
-};
-
 /** What administrators do with the memberships of others. */
-export function makeManagingUsecase({ database, clock }: Dependencies) {
-  function asAdministrator(
-    callerId: string,
-    key: MembershipKey,
-    change: (locked: Locked) => Promise<MembershipRow>,
-  ): Promise<MembershipRow> {
-    return database.transaction(async (transaction) => {
-      const access = await makeAccessRepository(transaction).lockAndFind(
-        key.activityId,
-        callerId,
-      );
-      const { activity } = requireAdministrator(access);
-      requireNotArchived(activity);
-      const target = await makeRosterRepository(transaction).find(key, clock());
-      return change({ transaction, activity, target });
-    });
-  }
+export function makeManagingUsecase(dependencies: Dependencies) {
+  const changeActivity = makeChangeActivity(dependencies);
+  const manageActivity = makeManageActivity(dependencies);
 
   return {
-    decide: (callerId: string, key: MembershipKey, decision: Decision) =>
-      asAdministrator(
-        callerId,
-        key,
-        async ({ transaction, activity, target }) => {
-          requireApplicant(target);
-          const push = joinDecisionPush(activity, key.userId, decision);
-          await notifyMembers(transaction, push);
-          const memberships = makeMembershipRepository(transaction);
-          return decision === "approved"
-            ? memberships.activate({ ...key, role: "member", now: clock() })
-            : memberships.end(key, "rejected", clock());
-        },
-      ),
+    decide: (userId: string, key: MembershipKey, decision: Decision) =>
+      manageActivity(userId, key.activityId, async (change) => {
+        const { transaction, activity, now } = change;
+        const target = await makeRosterRepository(transaction).find(key, now);
+        requireApplicant(target);
 
-    changeRole: (callerId: string, key: MembershipKey, { role }: RoleChange) =>
-      asAdministrator(callerId, key, ({ transaction, target }) => {
-        requireMemberBelowOwner(target);
-        return makeMembershipRepository(transaction).setRole(key, role);
-      }),
-
-    remove: (callerId: string, key: MembershipKey) =>
-      asAdministrator(callerId, key, async ({ transaction, target }) => {
-        requireMemberBelowOwner(target);
-        await makeSubscriptionRepository(transaction).remove(key);
+        const push = joinDecisionPush(activity, key.userId, decision);
+        await notifyMembers(transaction, push);
         const memberships = makeMembershipRepository(transaction);
-        return memberships.end(key, "removed", clock());
-      }),
+        return decision === "approved"
+          ? memberships.activate({ ...key, role: "member", now })
+          : memberships.end(key, "rejected", now);
+      }).then(toMembership),
+
+    setRole: (userId: string, key: MembershipKey, { role }: RoleChange) =>
+      manageActivity(userId, key.activityId, async ({ transaction, now }) => {
+        const target = await makeRosterRepository(transaction).find(key, now);
+        requireMemberBelowOwner(target);
+
+        return makeMembershipRepository(transaction).setRole(key, role);
+      }).then(toMembership),
+
+    remove: (userId: string, key: MembershipKey) =>
+      manageActivity(userId, key.activityId, async ({ transaction, now }) => {
+        const target = await makeRosterRepository(transaction).find(key, now);
+        requireMemberBelowOwner(target);
+
+        await makeSubscriptionRepository(transaction).remove(key);
+        return makeMembershipRepository(transaction).end(key, "removed", now);
+      }).then(toMembership),
 
     /** The former owner stays as an administrator. It works in the archive too, so they can leave. */
-    transferOwnership: (
-      callerId: string,
-      key: MembershipKey,
-    ): Promise<MembershipRow> =>
-      database.transaction(async (transaction) => {
-        requireOwner(
-          await makeAccessRepository(transaction).lockAndFind(
-            key.activityId,
-            callerId,
-          ),
-        );
-        const target = await makeRosterRepository(transaction).find(
-          key,
-          clock(),
-        );
-        requirePossibleOwner(target, toPragueDate(clock()));
+    transferOwnership: (userId: string, key: MembershipKey) =>
+      changeActivity(userId, key.activityId, async (change) => {
+        const { transaction, access, now } = change;
+        requireOwner(access);
+        const target = await makeRosterRepository(transaction).find(key, now);
+        requirePossibleOwner(target, toPragueDate(now));
 
         const memberships = makeMembershipRepository(transaction);
-        await memberships.setRole({ ...key, userId: callerId }, "admin");
+        await memberships.setRole({ ...key, userId }, "admin");
         return memberships.setRole(key, "owner");
-      }),
+      }).then(toMembership),
   };
 }

@@ -8,7 +8,6 @@ import type { SignedInContext } from "../../middleware/signedIn";
 import { validate } from "../../middleware/validate";
 import { activityPath } from "../activity/activityPath";
 import { makeManagingUsecase } from "./managingUsecase";
-import { toMembership } from "./membershipView";
 import { makeRosterUsecase } from "./rosterUsecase";
 
 const memberPath = validate(
@@ -24,31 +23,30 @@ export function makeMemberRoute(
 
   return new Hono<SignedInContext>()
     .get("/activities/:activityId/members", activityPath, async (context) => {
+      const { caller } = context.var;
       const { activityId } = context.req.valid("param");
-      return context.json(await roster.list(activityId, context.var.caller.id));
+      return context.json(await roster.list(caller.id, activityId));
     })
     .post(
       "/activities/:activityId/members/:userId/approve",
       memberPath,
       async (context) => {
-        const approved = await managing.decide(
-          context.var.caller.id,
-          context.req.valid("param"),
-          "approved",
+        const { caller } = context.var;
+        const member = context.req.valid("param");
+        return context.json(
+          await managing.decide(caller.id, member, "approved"),
         );
-        return context.json(toMembership(approved));
       },
     )
     .post(
       "/activities/:activityId/members/:userId/reject",
       memberPath,
       async (context) => {
-        const rejected = await managing.decide(
-          context.var.caller.id,
-          context.req.valid("param"),
-          "rejected",
+        const { caller } = context.var;
+        const member = context.req.valid("param");
+        return context.json(
+          await managing.decide(caller.id, member, "rejected"),
         );
-        return context.json(toMembership(rejected));
       },
     )
     .put(
@@ -56,23 +54,19 @@ export function makeMemberRoute(
       memberPath,
       validate("json", roleChangeSchema),
       async (context) => {
-        const changed = await managing.changeRole(
-          context.var.caller.id,
-          context.req.valid("param"),
-          context.req.valid("json"),
-        );
-        return context.json(toMembership(changed));
+        const { caller } = context.var;
+        const member = context.req.valid("param");
+        const change = context.req.valid("json");
+        return context.json(await managing.setRole(caller.id, member, change));
       },
     )
     .delete(
       "/activities/:activityId/members/:userId",
       memberPath,
       async (context) => {
-        const removed = await managing.remove(
-          context.var.caller.id,
-          context.req.valid("param"),
-        );
-        return context.json(toMembership(removed));
+        const { caller } = context.var;
+        const member = context.req.valid("param");
+        return context.json(await managing.remove(caller.id, member));
       },
     )
     .post(
@@ -80,15 +74,12 @@ export function makeMemberRoute(
       activityPath,
       validate("json", transferSchema),
       async (context) => {
-        const key = {
-          ...context.req.valid("param"),
-          ...context.req.valid("json"),
-        };
-        const owner = await managing.transferOwnership(
-          context.var.caller.id,
-          key,
+        const { caller } = context.var;
+        const { activityId } = context.req.valid("param");
+        const { userId } = context.req.valid("json");
+        return context.json(
+          await managing.transferOwnership(caller.id, { activityId, userId }),
         );
-        return context.json(toMembership(owner));
       },
     );
 }

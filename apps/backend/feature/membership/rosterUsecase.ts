@@ -1,5 +1,6 @@
 import { memberNameFor } from "@lednacek/domain/memberName";
 import { toPragueTime } from "@lednacek/domain/pragueTime";
+import { canManage } from "@lednacek/domain/roles";
 import type { MemberList } from "@lednacek/types/membership";
 
 import type { Dependencies } from "../../dependencies";
@@ -12,12 +13,11 @@ export function makeRosterUsecase({ database, clock }: Dependencies) {
   const roster = makeRosterRepository(database);
 
   return {
-    async list(activityId: string, readerId: string): Promise<MemberList> {
-      const reader = requireMember(await access.find(activityId, readerId));
+    async list(userId: string, activityId: string): Promise<MemberList> {
+      const reader = requireMember(await access.find(activityId, userId));
       const people = await roster.list(activityId, clock());
       const members = people.filter(({ state }) => state === "active");
-      const canDecide = reader.role !== "member" && !reader.activity.archived;
-      const applicants = canDecide
+      const applicants = canManage(reader.role, reader.activity)
         ? people.filter(({ state }) => state === "pending")
         : [];
 

@@ -1,6 +1,6 @@
 import { idSchema } from "@lednacek/types/fields";
 import {
-  noticePageSchema,
+  noticeQuerySchema,
   noticeSchema,
   readMarkerSchema,
 } from "@lednacek/types/notice";
@@ -11,7 +11,6 @@ import type { Dependencies } from "../../dependencies";
 import type { SignedInContext } from "../../middleware/signedIn";
 import { validate } from "../../middleware/validate";
 import { activityPath } from "../activity/activityPath";
-import { ownMembershipKey } from "../membership/ownMembershipKey";
 import { makeNoticeUsecase } from "./noticeUsecase";
 
 const noticePath = validate(
@@ -28,11 +27,12 @@ export function makeNoticeRoute(
     .get(
       "/activities/:activityId/notices",
       activityPath,
-      validate("query", noticePageSchema),
+      validate("query", noticeQuerySchema),
       async (context) => {
-        const key = ownMembershipKey(context);
+        const { caller } = context.var;
+        const { activityId } = context.req.valid("param");
         const { cursor } = context.req.valid("query");
-        return context.json(await notices.list(key, cursor));
+        return context.json(await notices.list(caller.id, activityId, cursor));
       },
     )
     .post(
@@ -40,8 +40,10 @@ export function makeNoticeRoute(
       activityPath,
       validate("json", noticeSchema),
       async (context) => {
-        const key = ownMembershipKey(context);
-        const notice = await notices.send(key, context.req.valid("json"));
+        const { caller } = context.var;
+        const { activityId } = context.req.valid("param");
+        const fields = context.req.valid("json");
+        const notice = await notices.send(caller.id, activityId, fields);
         return context.json(notice, 201);
       },
     )
@@ -50,8 +52,10 @@ export function makeNoticeRoute(
       activityPath,
       validate("json", readMarkerSchema),
       async (context) => {
-        const key = ownMembershipKey(context);
-        await notices.markReadUpTo(key, context.req.valid("json").noticeId);
+        const { caller } = context.var;
+        const { activityId } = context.req.valid("param");
+        const { noticeId } = context.req.valid("json");
+        await notices.markReadUpTo(caller.id, activityId, noticeId);
         return context.body(null, 204);
       },
     )
@@ -59,8 +63,9 @@ export function makeNoticeRoute(
       "/activities/:activityId/notices/:noticeId",
       noticePath,
       async (context) => {
-        const key = ownMembershipKey(context);
-        await notices.remove(key, context.req.valid("param").noticeId);
+        const { caller } = context.var;
+        const { activityId, noticeId } = context.req.valid("param");
+        await notices.remove(caller.id, activityId, noticeId);
         return context.body(null, 204);
       },
     );

@@ -4,19 +4,15 @@ import { t } from "@lednacek/i18n";
 import type { NewNotice, Notice, NoticePage } from "@lednacek/types/notice";
 
 import type { Dependencies } from "../../dependencies";
-import type { Database } from "../../infra/database/database";
+import { toPage } from "../../infra/database/queryTools";
 import { makeRateLimit } from "../../rateLimit/rateLimit";
 import { notFound } from "../../refusal";
 import {
   type ActivityRow,
   makeAccessRepository,
 } from "../activity/accessRepository";
-import {
-  requireAdministrator,
-  requireMember,
-  requireNotArchived,
-} from "../activity/accessRules";
-import type { MembershipKey } from "../membership/membershipRepository";
+import { requireAdministrator, requireMember } from "../activity/accessRules";
+import { makeManageActivity } from "../activity/changeActivity";
 import { notifyMembers } from "../notification/notifyMembers";
 import type { Push } from "../notification/push";
 import { makeNoticeRepository } from "./noticeRepository";
@@ -24,7 +20,6 @@ import { toNotice } from "./noticeView";
 import { makeReadMarkerRepository } from "./readMarkerRepository";
 
 const PAGE_SIZE = 20;
-const NOTICES_OF_USER = { name: "notice", times: 20, perMinutes: 24 * 60 };
 
 function noticePush(
   activity: ActivityRow,
@@ -41,81 +36,74 @@ function noticePush(
   };
 }
 
-export function makeNoticeUsecase({ database, clock }: Dependencies) {
+export function makeNoticeUsecase(dependencies: Dependencies) {
+  const { database, clock } = dependencies;
   const access = makeAccessRepository(database);
-  const sendLimit = makeRateLimit(database, NOTICES_OF_USER);
-
-  async function store(
-    transaction: Database,
-    author: MembershipKey,
-    { id = randomUUID(), ...text }: NewNotice,
-  ): Promise<Notice> {
-    const sender = requireAdministrator(
-      await makeAccessRepository(transaction).lockAndFind(
-        author.activityId,
-        author.userId,
-      ),
-    );
-    requireNotArchived(sender.activity);
-
-    const notices = makeNoticeRepository(transaction);
-    if (await notices.insertUnlessTaken(author, { id, ...text }, clock())) {
-      await notifyMembers(
-        transaction,
-        noticePush(sender.activity, author.userId, text),
-      );
-    } else {
-      await notices.rewordOwn(author, { id, ...text });
-    }
-
-    const stored = await notices.findShown(author, id, clock());
-    if (stored?.notice.authorId !== author.userId) throw notFound();
-    return toNotice(stored, sender);
-  }
+  const readMarkers = makeReadMarkerRepository(database);
+  const manageActivity = makeManageActivity(dependencies);
+  const sendLimit = makeRateLimit(database, {
+    name: "notice",
+    times: 20,
+    perMinutes: 24 * 60,
+  });
 
   return {
-    async list(key: MembershipKey, cursor: number): Promise<NoticePage> {
-      const reader = requireMember(
-        await access.find(key.activityId, key.userId),
-      );
+    async list(
+      userId: string,
+      activityId: string,
+      cursor: number,
+    ): Promise<NoticePage> {
+      const reader = requireMember(await access.find(activityId, userId));
       const found = await makeNoticeRepository(database).listShown(
-        key,
+        { activityId, userId },
         { before: cursor, limit: PAGE_SIZE + 1 },
         clock(),
       );
-      const page = found.slice(0, PAGE_SIZE);
-      const lastOfFullPage = found.length > PAGE_SIZE ? page.at(-1) : undefined;
+      const page = toPage(found, PAGE_SIZE, ({ notice }) => notice.serial);
+
       return {
         activityName: reader.activity.name,
         role: reader.role,
         archived: reader.activity.archived,
-        notices: page.map((shown) => toNotice(shown, reader)),
-        nextCursor: lastOfFullPage?.notice.serial ?? null,
+        notices: page.rows.map((shown) => toNotice(shown, reader)),
+        nextCursor: page.nextCursor,
       };
     },
 
-    async send(author: MembershipKey, notice: NewNotice): Promise<Notice> {
-      await sendLimit.spend(author.userId);
-      return database.transaction((transaction) =>
-        store(transaction, author, notice),
-      );
+    async send(
+      userId: string,
+      activityId: string,
+      { id = randomUUID(), ...text }: NewNotice,
+    ): Promise<Notice> {
+      await sendLimit.spend(userId);
+      const author = { activityId, userId };
+
+      return manageActivity(userId, activityId, async (change) => {
+        const { transaction, activity, role, now } = change;
+        const notices = makeNoticeRepository(transaction);
+        if (await notices.insertUnlessTaken(author, { id, ...text }, now))
+          await notifyMembers(transaction, noticePush(activity, userId, text));
+        else await notices.rewordOwn(author, { id, ...text });
+
+        const stored = await notices.findShown(author, id, now);
+        if (stored?.notice.authorId !== userId) throw notFound();
+        return toNotice(stored, { activity, role });
+      });
     },
 
     async markReadUpTo(
-      { activityId, userId }: MembershipKey,
+      userId: string,
+      activityId: string,
       noticeId: string,
     ): Promise<void> {
       requireMember(await access.find(activityId, userId));
-      await makeReadMarkerRepository(database).moveTo(
-        noticeId,
-        activityId,
-        userId,
-      );
+      await readMarkers.moveTo(noticeId, activityId, userId);
     },
 
     /** Possible in the archive too, where notices stay readable. */
     async remove(
-      { activityId, userId }: MembershipKey,
+      userId: string,
+      activityId: string,
       noticeId: string,
     ): Promise<void> {
       requireAdministrator(await access.find(activityId, userId));

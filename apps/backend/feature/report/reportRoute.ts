@@ -5,7 +5,6 @@ import type { Dependencies } from "../../dependencies";
 import type { SignedInContext } from "../../middleware/signedIn";
 import { validate } from "../../middleware/validate";
 import { activityPath } from "../activity/activityPath";
-import { ownMembershipKey } from "../membership/ownMembershipKey";
 import { makeReportUsecase } from "./reportUsecase";
 
 export function makeReportRoute(
@@ -18,8 +17,9 @@ export function makeReportRoute(
     activityPath,
     validate("json", reportSchema),
     async (context) => {
-      const reporter = ownMembershipKey(context);
-      await reports.send(reporter, context.req.valid("json"));
+      const { caller } = context.var;
+      const { activityId } = context.req.valid("param");
+      await reports.send(caller.id, activityId, context.req.valid("json"));
       return context.body(null, 204);
     },
   );

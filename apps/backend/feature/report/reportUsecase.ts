@@ -16,15 +16,17 @@ import { makeNoticeRepository } from "../notice/noticeRepository";
 import { type Evidence, reportMail } from "./reportMail";
 import { makeReportRepository } from "./reportRepository";
 
-const REPORTS_OF_USER = { name: "report", times: 10, perMinutes: 24 * 60 };
-
 type Content = Pick<Evidence, "text" | "authorId">;
 
 export function makeReportUsecase({ database, clock, settings }: Dependencies) {
   const access = makeAccessRepository(database);
   const roster = makeRosterRepository(database);
   const notices = makeNoticeRepository(database);
-  const reportLimit = makeRateLimit(database, REPORTS_OF_USER);
+  const reportLimit = makeRateLimit(database, {
+    name: "report",
+    times: 10,
+    perMinutes: 24 * 60,
+  });
 
   async function findContent(
     activity: ActivityRow,
@@ -54,22 +56,27 @@ export function makeReportUsecase({ database, clock, settings }: Dependencies) {
   }
 
   return {
-    async send(reporter: MembershipKey, report: Report): Promise<void> {
+    async send(
+      userId: string,
+      activityId: string,
+      report: Report,
+    ): Promise<void> {
       const { invitation, ...fields } = report;
-      const found = await access.find(reporter.activityId, reporter.userId);
+      const found = await access.find(activityId, userId);
       const { activity } =
         report.subject === "activity"
           ? requireVisible(found, invitation)
           : requireMember(found);
+      const reporter = { activityId, userId };
       const content = await findContent(activity, reporter, report);
-      if (!content) throw notFound(t("report:subjectGone"));
+      if (!content) throw notFound(t("report:refusal.subjectGone"));
 
-      await reportLimit.spend(reporter.userId);
+      await reportLimit.spend(userId);
       await database.transaction(async (transaction) => {
         const stored = await makeReportRepository(transaction).insert({
           ...fields,
           activityId: activity.id,
-          reporterId: reporter.userId,
+          reporterId: userId,
           createdAt: clock(),
         });
         const evidence = { ...content, activityName: activity.name };

@@ -10,7 +10,7 @@ import { makeSessionRepository } from "./sessionRepository";
 
 export function makeEditSessionUsecase(dependencies: Dependencies) {
   const changeSession = makeChangeSession(dependencies);
-  const limit = makeAnnouncementLimit(dependencies.database);
+  const announcementLimit = makeAnnouncementLimit(dependencies.database);
 
   return {
     /** A reason cancels the session, and null undoes that. */
@@ -19,7 +19,7 @@ export function makeEditSessionUsecase(dependencies: Dependencies) {
       address: SessionAddress,
       cancelReason: string | null,
     ): Promise<void> {
-      await limit.spend(userId);
+      await announcementLimit.spend(userId);
       await changeSession(userId, address, async (change) => {
         const { transaction, session } = change;
         await makeSessionRepository(transaction).update(session.id, {

@@ -5,12 +5,9 @@ import type { NewSession } from "@lednacek/types/sessionChanges";
 
 import type { Dependencies } from "../../dependencies";
 import { notPossible } from "../../refusal";
+import { makeManageActivity } from "../activity/changeActivity";
 import { announceChange, makeAnnouncementLimit } from "./announceChange";
-import {
-  lockAsAdministrator,
-  makeChangeSession,
-  type SessionChange,
-} from "./changeSession";
+import { makeChangeSession, type SessionChange } from "./changeSession";
 import type { SessionAddress } from "./sessionPath";
 import { makeSessionRepository } from "./sessionRepository";
 import { toSession } from "./sessionView";
@@ -38,9 +35,9 @@ async function requireRemovable({
 }
 
 export function makeOneOffUsecase(dependencies: Dependencies) {
-  const { database, clock } = dependencies;
+  const manageActivity = makeManageActivity(dependencies);
   const changeSession = makeChangeSession(dependencies);
-  const limit = makeAnnouncementLimit(database);
+  const announcementLimit = makeAnnouncementLimit(dependencies.database);
 
   return {
     async add(
@@ -48,20 +45,11 @@ export function makeOneOffUsecase(dependencies: Dependencies) {
       activityId: string,
       fields: NewSession,
     ): Promise<Session> {
-      await limit.spend(userId);
-      return database.transaction(async (transaction) => {
-        const activity = await lockAsAdministrator(
-          transaction,
-          activityId,
-          userId,
-        );
-        const now = clock();
+      await announcementLimit.spend(userId);
+      return manageActivity(userId, activityId, async (change) => {
+        const { transaction, activity, now } = change;
         const session = await storeOneOff(transaction, activity, fields, now);
-        await announceChange(
-          "added",
-          { transaction, activity, session, now },
-          userId,
-        );
+        await announceChange("added", { ...change, session }, userId);
         return toSession(session);
       });
     },

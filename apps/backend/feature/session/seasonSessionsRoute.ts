@@ -1,7 +1,6 @@
-import { idSchema } from "@lednacek/types/fields";
+import { seasonQuerySchema } from "@lednacek/types/session";
 import { newSessionSchema } from "@lednacek/types/sessionChanges";
 import { Hono } from "hono";
-import { z } from "zod";
 
 import type { Dependencies } from "../../dependencies";
 import type { SignedInContext } from "../../middleware/signedIn";
@@ -10,13 +9,6 @@ import { activityPath } from "../activity/activityPath";
 import { makeOneOffUsecase } from "./oneOffUsecase";
 import { makeReadSessionUsecase } from "./readSessionUsecase";
 
-const PATH = "/activities/:activityId/sessions";
-
-const seasonQuery = validate(
-  "query",
-  z.object({ seasonId: idSchema.optional() }),
-);
-
 export function makeSeasonSessionsRoute(
   dependencies: Dependencies,
 ): Hono<SignedInContext> {
@@ -24,15 +16,20 @@ export function makeSeasonSessionsRoute(
   const oneOffs = makeOneOffUsecase(dependencies);
 
   return new Hono<SignedInContext>()
-    .get(PATH, activityPath, seasonQuery, async (context) => {
-      const { activityId } = context.req.valid("param");
-      const { seasonId } = context.req.valid("query");
-      return context.json(
-        await sessions.list(context.var.caller.id, activityId, seasonId),
-      );
-    })
+    .get(
+      "/activities/:activityId/sessions",
+      activityPath,
+      validate("query", seasonQuerySchema),
+      async (context) => {
+        const { activityId } = context.req.valid("param");
+        const { seasonId } = context.req.valid("query");
+        return context.json(
+          await sessions.list(context.var.caller.id, activityId, seasonId),
+        );
+      },
+    )
     .post(
-      PATH,
+      "/activities/:activityId/sessions",
       activityPath,
       validate("json", newSessionSchema),
       async (context) => {

@@ -21,3 +21,14 @@ export function onlyRow<Row>([row]: Row[]): Row {
 export function inCzechOrder(text: SQLWrapper): SQL {
   return sql`${text} collate "cs-CZ-x-icu"`;
 }
+
+/** Ask the database for one row more than `size`: it tells whether another page follows. */
+export function toPage<Row, Cursor>(
+  found: Row[],
+  size: number,
+  cursorOf: (row: Row) => Cursor,
+): { rows: Row[]; nextCursor: Cursor | null } {
+  const rows = found.slice(0, size);
+  const last = found.length > size ? rows.at(-1) : undefined;
+  return { rows, nextCursor: last ? cursorOf(last) : null };
+}

@@ -103,7 +103,7 @@ function memberCalls({ stranger, seasonId, params }) {
   const complaint = { reason: "other", details: "Není to pravda.", invitation };
   return {
     "GET /activities": {
-      query: { ...area, q: "otu", kind: "coldWater", limit: 5, after: NEW_ID },
+      query: { ...area, q: "otu", kind: "coldWater", limit: 5, cursor: NEW_ID },
     },
     "GET /activities/:activityId": { query: { invitation } },
     "POST /activities/:activityId/join": { by: stranger, json: { invitation } },

@@ -1,24 +1,15 @@
-import { spawnSync } from "node:child_process";
-
 import { registerChild } from "@lednacek/dev/testing/guardians";
 import { registerPerson } from "@lednacek/dev/testing/people";
 import { expect, it } from "vitest";
 
 import { changeUser } from "../../../test/changeUser";
+import { runScript } from "../../../test/runScript";
 import { serverForTests } from "../../../test/serverForTests";
 import { tablesHolding } from "../../../test/tablesHolding";
 
 const server = serverForTests();
 
-const runCommand = (...words) =>
-  spawnSync(
-    process.execPath,
-    ["--import", "tsx", "apps/backend/deleteAccount.ts", ...words],
-    {
-      env: { ...process.env, DATABASE_URL: server.databaseUrl },
-      encoding: "utf8",
-    },
-  );
+const runCommand = (...words) => runScript(server, "deleteAccount.ts", words);
 
 it("deletes the account at an address, however it is typed", async () => {
   const person = await registerPerson(server, { email: "jana@example.com" });

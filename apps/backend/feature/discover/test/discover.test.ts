@@ -18,7 +18,7 @@ async function searchAmong(...activities: object[]) {
       `/activities?${new URLSearchParams(query)}`,
     );
     const names = body.activities.map(({ name }: FoundActivity) => name);
-    return { names, next: body.next };
+    return { names, nextCursor: body.nextCursor };
   };
 }
 
@@ -116,10 +116,10 @@ it("pages through equal names without losing or repeating one", async () => {
   const search = await searchAmong(...named("Hora", "Chata", "Čapek", "Hora"));
 
   const first = await search({ limit: "2" });
-  const second = await search({ limit: "2", after: first.next });
+  const second = await search({ limit: "2", cursor: first.nextCursor });
 
   expect(first.names).toEqual(["Čapek", "Hora"]);
-  expect(second).toEqual({ names: ["Hora", "Chata"], next: null });
+  expect(second).toEqual({ names: ["Hora", "Chata"], nextCursor: null });
 });
 
 it("leaves out an activity that is kept out of Discover", async () => {
@@ -128,7 +128,7 @@ it("leaves out an activity that is kept out of Discover", async () => {
   expect((await search()).names).toEqual([]);
 });
 
-it.each(["kind=sauna", "north=91", "limit=101", "after=1", "q=%00"])(
+it.each(["kind=sauna", "north=91", "limit=101", "cursor=1", "q=%00"])(
   "refuses the search %s",
   async (query) => {
     const person = await registerPerson(server);

@@ -1,4 +1,3 @@
-import { spawnSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
 
 import { createClub } from "@lednacek/dev/testing/clubs";
@@ -10,6 +9,7 @@ import {
   changeUser,
   PENDING_CHILD,
 } from "../../../test/changeUser";
+import { runScript } from "../../../test/runScript";
 import { serverForTests } from "../../../test/serverForTests";
 import { makeModerationUsecase } from "../moderationUsecase";
 
@@ -17,15 +17,7 @@ const server = serverForTests();
 
 const moderation = makeModerationUsecase(server.dependencies);
 
-const runCommand = (...words: string[]) =>
-  spawnSync(
-    process.execPath,
-    ["--import", "tsx", "apps/backend/moderate.ts", ...words],
-    {
-      env: { ...process.env, DATABASE_URL: server.databaseUrl },
-      encoding: "utf8",
-    },
-  );
+const runCommand = (...words) => runScript(server, "moderate.ts", words);
 
 it("locks a user out by the operator's command", async () => {
   const person = await registerPerson(server);

@@ -12,7 +12,7 @@ function summaryOf({ data, error }: Loadable<DiscoverPage>): string {
   if (!data) return t("discover:searching");
   const count = data.activities.length;
   if (count === 0) return t("discover:noneHere");
-  return t(data.next ? "discover:tooMany" : "discover:inView", { count });
+  return t(data.nextCursor ? "discover:tooMany" : "discover:inView", { count });
 }
 
 export function RegionSummary({ query }: { query: Loadable<DiscoverPage> }) {

@@ -25,9 +25,9 @@ export function useFoundActivities(search: Search) {
   const fetchPage = useFetchPage();
   return useInfiniteQuery({
     queryKey: [...queryRoots.activities, "found", search],
-    queryFn: ({ pageParam }) => fetchPage({ ...search, after: pageParam }),
+    queryFn: ({ pageParam }) => fetchPage({ ...search, cursor: pageParam }),
     initialPageParam: "",
-    getNextPageParam: (page) => page.next,
+    getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.activities),
     placeholderData: keepPreviousData,
   });

@@ -1,4 +1,4 @@
-import { REPORT_REASONS } from "@lednacek/domain/report";
+import { REPORT_REASONS } from "@lednacek/domain/vocabulary";
 import { REPORT_DETAILS_LENGTH } from "@lednacek/types/report";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import Phone from "lucide-react-native/icons/phone";
