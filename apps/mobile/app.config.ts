@@ -13,6 +13,8 @@ import {
 } from "./app.permissions";
 import type { Services } from "./src/device/Services";
 
+const NAME = "Ledňáček";
+
 const { env } = process;
 const appId = env.APP_ID || "cz.lednacek.app";
 const buildNumber = env.BUILD_NUMBER || "1";
@@ -58,7 +60,7 @@ export default function makeConfig({ projectRoot }: ConfigContext): ExpoConfig {
   };
 
   return {
-    name: "Ledňáček",
+    name: NAME,
     slug: "lednacek",
     version: "1.0.0",
     platforms: ["ios", "android"],
@@ -74,6 +76,8 @@ export default function makeConfig({ projectRoot }: ConfigContext): ExpoConfig {
       googleServicesFile: iosFirebase,
       config: { usesNonExemptEncryption: false },
       infoPlist: {
+        // The system's question before Google sign-in would use the Xcode project's name, "Ledek".
+        CFBundleName: NAME,
         CFBundleDevelopmentRegion: "cs",
         CFBundleLocalizations: ["cs"],
       },
@@ -126,6 +130,6 @@ export default function makeConfig({ projectRoot }: ConfigContext): ExpoConfig {
         },
       ],
     ],
-    extra: services,
+    extra: { apiUrl: env.EXPO_PUBLIC_API_URL, ...services },
   };
 }

@@ -14,34 +14,43 @@ import { QueryProvider } from "./api/QueryProvider";
 import { MenuProvider } from "./components/MenuContext";
 import { ToastHost } from "./components/ToastHost";
 import type { Device } from "./device/Device";
-import { DeviceProvider } from "./device/DeviceContext";
+import { DeviceProvider, useDevice } from "./device/DeviceContext";
 import { AuthProvider } from "./feature/auth/AuthContext";
 import { Navigation } from "./navigation/Navigation";
 import { useFontsSettled } from "./theme/useFontsSettled";
 
 type AppProps = { apiUrl: string; device: Device };
 
+/** The splash stays until the first view is drawn, which waits for the fonts and the stored sign-in. */
 export function App({ apiUrl, device }: AppProps) {
-  if (!useFontsSettled()) return null;
+  const areFontsSettled = useFontsSettled();
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <DeviceProvider device={device}>
+        <QueryProvider>
+          <AuthProvider apiUrl={apiUrl}>
+            {areFontsSettled && <RootView />}
+          </AuthProvider>
+        </QueryProvider>
+      </DeviceProvider>
+    </I18nextProvider>
+  );
+}
+
+function RootView() {
+  const { Overlay } = useDevice();
 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <I18nextProvider i18n={i18n}>
-            <DeviceProvider device={device}>
-              <StatusBar style="auto" />
-              <QueryProvider>
-                <AuthProvider apiUrl={apiUrl}>
-                  <MenuProvider>
-                    <Navigation />
-                  </MenuProvider>
-                </AuthProvider>
-              </QueryProvider>
-              <ToastHost />
-              <device.Overlay />
-            </DeviceProvider>
-          </I18nextProvider>
+          <StatusBar style="auto" />
+          <MenuProvider>
+            <Navigation />
+          </MenuProvider>
+          <ToastHost />
+          <Overlay />
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

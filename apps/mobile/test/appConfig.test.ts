@@ -90,6 +90,10 @@ describe("the native projects that Expo resolves", () => {
     });
   });
 
+  it("name the app with its accents in iOS's own questions", () => {
+    expect(infoPlist.CFBundleName).toBe("Ledňáček");
+  });
+
   it("open lednacek:// links on iOS", () => {
     expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain(
       "lednacek",
@@ -160,7 +164,9 @@ describe("a release", () => {
     },
   );
 
-  it("goes ahead with an https address", () => {
-    expect(release("https://api.example.com").name).toBe("Ledňáček");
+  it("carries its https address", () => {
+    expect(release("https://api.example.com").extra.apiUrl).toBe(
+      "https://api.example.com",
+    );
   });
 });

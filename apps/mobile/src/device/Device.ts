@@ -85,7 +85,7 @@ export type Device = {
     openSettings: () => Promise<void>;
     /** A web page opens over the app; any other scheme goes to the system. */
     open: (url: string) => Promise<void>;
-    /** The `lednacek://` link that started the app. */
+    /** The `lednacek://` link that started the app. It is given once. */
     getInitial: () => Promise<string | null>;
     subscribe: (listener: (url: string) => void) => Unsubscribe;
   };

@@ -32,10 +32,22 @@ export function GoogleMap({
   const colors = useColors();
   const map = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
+  const shownFocus = useRef(focus);
 
+  // The first focus is left to `initialRegion`: Android's map can be ready before it has a size,
+  // and moving it then crashes the app.
   useEffect(() => {
-    if (isReady) map.current?.animateToRegion(regionAround(focus));
+    if (!isReady || focus === shownFocus.current) return;
+    shownFocus.current = focus;
+    map.current?.animateToRegion(regionAround(focus));
   }, [isReady, focus]);
+
+  function becomeReady() {
+    // Android says so again on each return to the screen, wherever the map has been moved.
+    if (isReady) return;
+    setIsReady(true);
+    onRegionChange?.(boundsOf(regionAround(focus)));
+  }
 
   function pressAt({ latitude, longitude }: LatLng) {
     onPress?.({ lat: latitude, lng: longitude });
@@ -57,10 +69,7 @@ export function GoogleMap({
         pitchEnabled={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onMapReady={() => {
-          setIsReady(true);
-          onRegionChange?.(boundsOf(regionAround(focus)));
-        }}
+        onMapReady={becomeReady}
         onRegionChangeComplete={(region) => onRegionChange?.(boundsOf(region))}
         onPress={({ nativeEvent }) => {
           if (nativeEvent.action !== "marker-press")

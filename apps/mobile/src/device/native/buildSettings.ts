@@ -10,8 +10,9 @@ export function readServices(): Services {
 }
 
 export function readApiUrl(): string {
-  if (process.env.EXPO_PUBLIC_API_URL)
-    return process.env.EXPO_PUBLIC_API_URL.replace(/\/$/, "");
+  // Not from `process.env`, where Metro's cache could bake in an earlier build's address.
+  const apiUrl: string | undefined = Constants.expoConfig?.extra?.apiUrl;
+  if (apiUrl) return apiUrl.replace(/\/$/, "");
 
   // Only a development build gets here. Its server runs on the machine that runs Metro.
   const metroHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, "");

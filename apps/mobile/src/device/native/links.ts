@@ -16,6 +16,8 @@ export const links: Device["links"] = {
   },
   async getInitial() {
     const url = Linking.getLinkingURL();
+    // Android's process outlives a closed app, which would follow the link again when reopened.
+    Linking.clearInitialURL();
     return url && isAppLink(url) ? url : null;
   },
   subscribe(listener) {

@@ -20,8 +20,7 @@ export function makeShare(): Device["share"] {
 
   return {
     async file({ name, mimeType, bytes }) {
-      // The name may come from an activity's, such as "Sezona 2026/27".
-      const file = new File(Paths.cache, name.replace(/[/\\:*?"<>|#%]/g, "-"));
+      const file = new File(Paths.cache, name);
       file.create({ overwrite: true });
       await file.write(bytes);
       await openSheet(file.uri, mimeType);

@@ -1,3 +1,5 @@
+import Constants from "expo-constants";
+
 import { readApiUrl } from "../buildSettings";
 
 jest.mock("expo-constants", () => ({
@@ -5,13 +7,13 @@ jest.mock("expo-constants", () => ({
 }));
 
 it("uses the build's address without its last slash", () => {
-  process.env.EXPO_PUBLIC_API_URL = "https://api.example.com/";
+  Constants.expoConfig.extra = { apiUrl: "https://api.example.com/" };
 
   expect(readApiUrl()).toBe("https://api.example.com");
 });
 
 it("looks for the server beside Metro when the build has no address", () => {
-  process.env.EXPO_PUBLIC_API_URL = "";
+  Constants.expoConfig.extra = { apiUrl: "" };
 
   expect(readApiUrl()).toBe("http://192.0.2.7:3000");
 });

@@ -7,6 +7,8 @@ jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn() }));
 jest.mock("expo-linking", () => ({
   openURL: jest.fn(),
   addEventListener: jest.fn(),
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
 }));
 
 it("opens a web page over the app", async () => {
@@ -30,4 +32,15 @@ it("passes on the app's own links, and not Google's redirect", () => {
   receive({ url: "lednacek://activities/1" });
 
   expect(heard).toEqual(["lednacek://activities/1"]);
+});
+
+it("gives the link that started the app only once", async () => {
+  Linking.getLinkingURL.mockReturnValue("lednacek://activities/1");
+  Linking.clearInitialURL.mockImplementation(() =>
+    Linking.getLinkingURL.mockReturnValue(null),
+  );
+
+  const answers = [await links.getInitial(), await links.getInitial()];
+
+  expect(answers).toEqual(["lednacek://activities/1", null]);
 });
