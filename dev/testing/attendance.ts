@@ -1,6 +1,7 @@
 import { shiftDate } from "@lednacek/domain/calendarDate";
 import { pragueInstant } from "@lednacek/domain/pragueTime";
 import { sessionIdOf } from "@lednacek/domain/schedule";
+import type { Ranking } from "@lednacek/types/ranking";
 
 import { bodyOf, type Client } from "./client";
 import { checkIn, createClub } from "./clubs";
@@ -34,6 +35,20 @@ export function recordPresence(
   return bodyOf(
     administrator.put(`/sessions/${session.id}/attendances/${member.id}`),
   );
+}
+
+/** The member's own line of the ranking, as `4/5`. */
+export async function ownScore(
+  member: Client,
+  activity: { id: string },
+  seasonId?: string,
+) {
+  const season = seasonId ? `&seasonId=${seasonId}` : "";
+  const { rows }: Ranking = await bodyOf(
+    member.get(`/ranking?activityId=${activity.id}${season}`),
+  );
+  const own = rows.find((row) => row.isOwn);
+  return `${own?.attended}/${own?.held}`;
 }
 
 /**

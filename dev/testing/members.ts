@@ -10,6 +10,12 @@ export function memberPath(activity: WithId, person: WithId): string {
   return `/activities/${activity.id}/members/${person.id}`;
 }
 
+export function promote(owner: Client, activity: WithId, member: WithId) {
+  return bodyOf(
+    owner.put(`${memberPath(activity, member)}/role`, { role: "admin" }),
+  );
+}
+
 /** For a public activity. */
 export async function addAdministrator(
   server: Pick<TestServer, "send">,
@@ -17,9 +23,7 @@ export async function addAdministrator(
   activity: WithId,
 ) {
   const administrator = await addMember(server, activity, "Milan Řezníček");
-  await bodyOf(
-    owner.put(`${memberPath(activity, administrator)}/role`, { role: "admin" }),
-  );
+  await promote(owner, activity, administrator);
   return administrator;
 }
 

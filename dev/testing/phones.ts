@@ -18,3 +18,11 @@ export async function phonesReached(
     .flatMap(({ tokens }) => tokens.map(({ token }) => token))
     .sort();
 }
+
+/** The text of each push so far, with plain spaces. */
+export async function pushedTexts(
+  server: Pick<TestServer, "pushes">,
+): Promise<string[]> {
+  const pushes = await server.pushes();
+  return pushes.map(({ message }) => message.body.replaceAll("\u00a0", " "));
+}

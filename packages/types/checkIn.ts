@@ -7,7 +7,7 @@ export const fixSchema = z.object({
   lat: latitudeSchema,
   lng: longitudeSchema,
   /** In metres. */
-  accuracy: orEmpty(z.number().min(0, t("checkIn:negativeAccuracy"))),
+  accuracy: orEmpty(z.number().min(0, t("checkIn:refusal.negativeAccuracy"))),
 });
 
 export type Fix = z.infer<typeof fixSchema>;

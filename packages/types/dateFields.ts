@@ -45,3 +45,5 @@ export const openDateRangeSchema = z
     path: ["to"],
     error: t("validation:dateOrder"),
   });
+
+export type OpenDateRange = z.infer<typeof openDateRangeSchema>;

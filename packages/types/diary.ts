@@ -43,7 +43,10 @@ export const entryFieldsSchema = z.object({
   note: orEmpty(paragraphsSchema({ min: 1, max: MAX_NOTE_LENGTH })),
   photoIds: z
     .array(idSchema)
-    .max(MAX_ENTRY_PHOTOS, t("photo:tooManyInEntry", { max: MAX_ENTRY_PHOTOS }))
+    .max(
+      MAX_ENTRY_PHOTOS,
+      t("photo:refusal.tooManyInEntry", { max: MAX_ENTRY_PHOTOS }),
+    )
     .overwrite((ids) => [...new Set(ids)])
     .default([]),
 });

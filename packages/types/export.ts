@@ -13,9 +13,6 @@ export const EXPORT_MIME_TYPES: Record<ExportFormat, string> = {
   json: "application/json",
 };
 
-/** No range at all is the whole diary. */
-export type ExportRange = z.infer<typeof openDateRangeSchema>;
-
 export const exportQuerySchema = openDateRangeSchema.safeExtend({
   format: z
     .string()

@@ -1,6 +1,11 @@
 import type { Score } from "@lednacek/domain/consistency";
 
-import type { SeasonChoice } from "./session";
+import { idSchema } from "./fields";
+import { type SeasonChoice, seasonQuerySchema } from "./session";
+
+export const rankingQuerySchema = seasonQuerySchema.extend({
+  activityId: idSchema,
+});
 
 export type RankingRow = Score & {
   place: number;

@@ -75,6 +75,16 @@ export function makeUserRepository(database: Database) {
     lockAndFind: (id: string) => lockWhere(eq(users.id, id)),
     lockAndFindByEmail: (email: string) => lockWhere(eq(users.email, email)),
 
+    /** A weaker lock, which holds up none of the user's check-ins. False once the account is gone. */
+    async lock(id: string): Promise<boolean> {
+      const locked = await database
+        .select({ id: users.id })
+        .from(users)
+        .where(eq(users.id, id))
+        .for("no key update");
+      return locked.length > 0;
+    },
+
     async update(id: string, changes: Partial<UserRow>): Promise<void> {
       await database.update(users).set(changes).where(eq(users.id, id));
     },

@@ -44,7 +44,6 @@ export function makeAccessRepository(database: Database) {
   return {
     find,
 
-    /** Changes to one activity take turns: call this first in each transaction that makes one. */
     async lockAndFind(
       activityId: string,
       userId: string,

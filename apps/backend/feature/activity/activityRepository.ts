@@ -1,7 +1,6 @@
 import { toSearchText } from "@lednacek/domain/searchText";
 import { activities } from "@lednacek/drizzle/schema/activities";
 import { memberships } from "@lednacek/drizzle/schema/memberships";
-import { users } from "@lednacek/drizzle/schema/users";
 import { formatKind } from "@lednacek/i18n/formatActivity";
 import type { ActivityFields } from "@lednacek/types/activity";
 import { and, count, eq, not } from "drizzle-orm";
@@ -50,13 +49,8 @@ export function makeActivityRepository(database: Database) {
         .where(eq(activities.id, activityId));
     },
 
-    /** Counts what the user owns outside the archive. The lock keeps two requests from both fitting. */
-    async lockOwnerAndCount(userId: string): Promise<number> {
-      await database
-        .select({ id: users.id })
-        .from(users)
-        .where(eq(users.id, userId))
-        .for("no key update");
+    /** Counts what the user owns outside the archive. */
+    async countOwned(userId: string): Promise<number> {
       const { owned } = await database
         .select({ owned: count() })
         .from(memberships)

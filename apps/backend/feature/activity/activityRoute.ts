@@ -5,7 +5,7 @@ import { Hono } from "hono";
 import type { Dependencies } from "../../dependencies";
 import type { SignedInContext } from "../../middleware/signedIn";
 import { validate } from "../../middleware/validate";
-import { activityPath } from "./activityPath";
+import { activityPath, invitationQuery } from "./activityPath";
 import { makeActivityUsecase } from "./activityUsecase";
 import { makeDetailUsecase } from "./detailUsecase";
 
@@ -15,45 +15,59 @@ export function makeActivityRoute(
 ): Hono<SignedInContext> {
   const activities = makeActivityUsecase(dependencies);
   const details = makeDetailUsecase(dependencies);
-  const activityBody = validate("json", activitySchema);
-  const seasonBody = validate("json", seasonSchema);
 
   return new Hono<SignedInContext>()
-    .basePath("/activities")
-    .post("/", activityBody, async (context) => {
+    .post("/activities", validate("json", activitySchema), async (context) => {
       const { caller } = context.var;
       const id = await activities.create(caller, context.req.valid("json"));
-      return context.json(await details.read(caller, id), 201);
+      return context.json(await details.read(caller.id, id), 201);
     })
-    .get("/:activityId", activityPath, async (context) => {
+    .get(
+      "/activities/:activityId",
+      activityPath,
+      invitationQuery,
+      async (context) => {
+        const { caller } = context.var;
+        const { activityId } = context.req.valid("param");
+        const { invitation } = context.req.valid("query");
+        return context.json(
+          await details.read(caller.id, activityId, invitation),
+        );
+      },
+    )
+    .put(
+      "/activities/:activityId",
+      activityPath,
+      validate("json", activitySchema),
+      async (context) => {
+        const { caller } = context.var;
+        const { activityId } = context.req.valid("param");
+        await activities.edit(caller, activityId, context.req.valid("json"));
+        return context.json(await details.read(caller.id, activityId));
+      },
+    )
+    .delete("/activities/:activityId", activityPath, async (context) => {
       const { caller } = context.var;
       const { activityId } = context.req.valid("param");
-      const invitation = context.req.query("invitation");
-      return context.json(await details.read(caller, activityId, invitation));
+      await activities.archive(caller.id, activityId);
+      return context.json(await details.read(caller.id, activityId));
     })
-    .put("/:activityId", activityPath, activityBody, async (context) => {
+    .post("/activities/:activityId/restore", activityPath, async (context) => {
       const { caller } = context.var;
       const { activityId } = context.req.valid("param");
-      await activities.edit(caller, activityId, context.req.valid("json"));
-      return context.json(await details.read(caller, activityId));
+      await activities.restore(caller.id, activityId);
+      return context.json(await details.read(caller.id, activityId));
     })
-    .delete("/:activityId", activityPath, async (context) => {
-      const { caller } = context.var;
-      const { activityId } = context.req.valid("param");
-      await activities.archive(caller, activityId);
-      return context.json(await details.read(caller, activityId));
-    })
-    .post("/:activityId/restore", activityPath, async (context) => {
-      const { caller } = context.var;
-      const { activityId } = context.req.valid("param");
-      await activities.restore(caller, activityId);
-      return context.json(await details.read(caller, activityId));
-    })
-    .post("/:activityId/seasons", activityPath, seasonBody, async (context) => {
-      const { caller } = context.var;
-      const { activityId } = context.req.valid("param");
-      const season = context.req.valid("json");
-      await activities.startSeason(caller, activityId, season);
-      return context.json(await details.read(caller, activityId), 201);
-    });
+    .post(
+      "/activities/:activityId/seasons",
+      activityPath,
+      validate("json", seasonSchema),
+      async (context) => {
+        const { caller } = context.var;
+        const { activityId } = context.req.valid("param");
+        const season = context.req.valid("json");
+        await activities.startSeason(caller.id, activityId, season);
+        return context.json(await details.read(caller.id, activityId), 201);
+      },
+    );
 }

@@ -10,16 +10,13 @@ import type { Database } from "../../infra/database/database";
 import { makeRateLimit } from "../../rateLimit/rateLimit";
 import { forbidden, notPossible } from "../../refusal";
 import { randomToken } from "../../secretToken";
+import { makeUserRepository } from "../account/userRepository";
 import type { Caller } from "../auth/signInUsecase";
 import { makeMembershipRepository } from "../membership/membershipRepository";
-import { type Access, makeAccessRepository } from "./accessRepository";
-import {
-  requireAdministrator,
-  requireNotArchived,
-  requireOwner,
-} from "./accessRules";
+import { requireOwner } from "./accessRules";
 import { makeActivityRepository } from "./activityRepository";
 import { archiveActivity, restoreActivity } from "./archiveActivity";
+import { makeChangeActivity, makeManageActivity } from "./changeActivity";
 import { addSeason, editSeason } from "./seasonChanges";
 import { makeSeasonRepository } from "./seasonRepository";
 import { storeSessions } from "./storeSessions";
@@ -28,10 +25,11 @@ const MAX_OWNED_ACTIVITIES = 30;
 
 async function requireRoomForOneMore(
   transaction: Database,
-  owner: Caller,
+  ownerId: string,
 ): Promise<void> {
-  const activities = makeActivityRepository(transaction);
-  const owned = await activities.lockOwnerAndCount(owner.id);
+  // The lock keeps two requests from both fitting.
+  await makeUserRepository(transaction).lock(ownerId);
+  const owned = await makeActivityRepository(transaction).countOwned(ownerId);
   if (owned < MAX_OWNED_ACTIVITIES) return;
   throw notPossible(
     "tooManyOwned",
@@ -39,9 +37,12 @@ async function requireRoomForOneMore(
   );
 }
 
-export function makeActivityUsecase({ database, clock }: Dependencies) {
+export function makeActivityUsecase(dependencies: Dependencies) {
+  const { database, clock } = dependencies;
+  const changeActivity = makeChangeActivity(dependencies);
+  const manageActivity = makeManageActivity(dependencies);
   // The archive has no limit, so without this one an account could fill it without end.
-  const creations = makeRateLimit(database, {
+  const creationLimit = makeRateLimit(database, {
     name: "newActivity",
     times: 60,
     perMinutes: 24 * 60,
@@ -50,27 +51,13 @@ export function makeActivityUsecase({ database, clock }: Dependencies) {
   const mayList = ({ birthDate }: Caller, role: Role): boolean =>
     mayDecideListing({ role, birthDate }, toPragueDate(clock()));
 
-  function whileLocked(
-    caller: Caller,
-    activityId: string,
-    change: (transaction: Database, access?: Access) => Promise<void>,
-  ): Promise<void> {
-    return database.transaction(async (transaction) => {
-      const access = makeAccessRepository(transaction);
-      await change(
-        transaction,
-        await access.lockAndFind(activityId, caller.id),
-      );
-    });
-  }
-
   return {
     /** Gives the new activity's id. */
     async create(caller: Caller, fields: ActivityFields): Promise<string> {
-      await creations.spend(caller.id);
+      await creationLimit.spend(caller.id);
       const listed = mayList(caller, "owner") && (fields.listed ?? true);
       return database.transaction(async (transaction) => {
-        await requireRoomForOneMore(transaction, caller);
+        await requireRoomForOneMore(transaction, caller.id);
         const now = clock();
         const activity = await makeActivityRepository(transaction).insert(
           { ...fields, listed },
@@ -94,14 +81,12 @@ export function makeActivityUsecase({ database, clock }: Dependencies) {
       activityId: string,
       fields: ActivityFields,
     ): Promise<void> {
-      return whileLocked(caller, activityId, async (transaction, access) => {
-        const { activity, role } = requireAdministrator(access);
-        requireNotArchived(activity);
+      return manageActivity(caller.id, activityId, async (change) => {
+        const { transaction, activity, role, now } = change;
         const listed = fields.listed ?? activity.listed;
         if (listed !== activity.listed && !mayList(caller, role))
           throw forbidden("listingLocked", t("activity:refusal.listingLocked"));
 
-        const now = clock();
         await editSeason(transaction, { activityId, fields, now });
         const edited = await makeActivityRepository(transaction).update(
           activityId,
@@ -112,31 +97,31 @@ export function makeActivityUsecase({ database, clock }: Dependencies) {
     },
 
     startSeason(
-      caller: Caller,
+      userId: string,
       activityId: string,
       fields: SeasonFields,
     ): Promise<void> {
-      return whileLocked(caller, activityId, async (transaction, access) => {
-        const { activity } = requireAdministrator(access);
-        requireNotArchived(activity);
-        const now = clock();
+      return manageActivity(userId, activityId, async (change) => {
+        const { transaction, activity, now } = change;
         await addSeason(transaction, { activityId, fields, now });
         await storeSessions(transaction, activity, now);
       });
     },
 
-    archive(caller: Caller, activityId: string): Promise<void> {
-      return whileLocked(caller, activityId, async (transaction, access) => {
+    archive(userId: string, activityId: string): Promise<void> {
+      return changeActivity(userId, activityId, async (change) => {
+        const { transaction, access, now } = change;
         requireOwner(access);
-        await archiveActivity(transaction, activityId, clock());
+        await archiveActivity(transaction, activityId, now);
       });
     },
 
-    restore(caller: Caller, activityId: string): Promise<void> {
-      return whileLocked(caller, activityId, async (transaction, access) => {
+    restore(userId: string, activityId: string): Promise<void> {
+      return changeActivity(userId, activityId, async (change) => {
+        const { transaction, access, now } = change;
         if (!requireOwner(access).activity.archived) return;
-        await requireRoomForOneMore(transaction, caller);
-        await restoreActivity(transaction, activityId, clock());
+        await requireRoomForOneMore(transaction, userId);
+        await restoreActivity(transaction, activityId, now);
       });
     },
   };

@@ -1,11 +1,14 @@
 import { toPragueDate, toPragueTime } from "@lednacek/domain/pragueTime";
+import { canManage } from "@lednacek/domain/roles";
 import { seasonInPlay } from "@lednacek/domain/season";
+import { t } from "@lednacek/i18n";
 import type { Activity } from "@lednacek/types/activity";
 import type { ActivitySeason } from "@lednacek/types/season";
+import type { OwnSession } from "@lednacek/types/session";
 
 import type { Dependencies } from "../../dependencies";
 import { notFound } from "../../refusal";
-import type { Caller } from "../auth/signInUsecase";
+import type { OwnSessionRow } from "../session/sessionRepository";
 import { toOwnSession } from "../session/sessionView";
 import { makeAccessRepository } from "./accessRepository";
 import { requireVisible } from "./accessRules";
@@ -21,6 +24,13 @@ function toSeason(season: SeasonRow): ActivitySeason {
   };
 }
 
+/** The reason for a cancellation is written for members, and can name people. */
+function toOutsiderSession(row: OwnSessionRow): OwnSession {
+  const session = toOwnSession(row);
+  const cancelReason = session.cancelReason && t("session:reasonForMembers");
+  return { ...session, cancelReason };
+}
+
 export function makeDetailUsecase({ database, clock }: Dependencies) {
   const access = makeAccessRepository(database);
   const details = makeDetailRepository(database);
@@ -28,26 +38,27 @@ export function makeDetailUsecase({ database, clock }: Dependencies) {
 
   return {
     async read(
-      caller: Caller,
+      userId: string,
       activityId: string,
       invitation?: string,
     ): Promise<Activity> {
       const { activity, membership } = requireVisible(
-        await access.find(activityId, caller.id),
+        await access.find(activityId, userId),
         invitation,
       );
       const now = clock();
       const [allSeasons, people, nextSessions] = await Promise.all([
         seasons.list(activityId),
         details.people(activityId, now),
-        details.nextSessions(activityId, caller.id, now),
+        details.nextSessions(activityId, userId, now),
       ]);
       const season = seasonInPlay(allSeasons, toPragueDate(now));
       // The activity went with its owner's account a moment ago.
       if (!season) throw notFound();
 
       const nextSeason = allSeasons[allSeasons.indexOf(season) + 1];
-      const administers = membership !== null && membership.role !== "member";
+      const isMember = membership?.state === "active";
+      const isManager = isMember && canManage(membership.role, activity);
       return {
         id: activity.id,
         name: activity.name,
@@ -66,11 +77,12 @@ export function makeDetailUsecase({ database, clock }: Dependencies) {
         createdAt: toPragueTime(activity.createdAt),
         ...toSeason(season),
         nextSeason: nextSeason ? toSeason(nextSeason) : null,
-        nextSessions: nextSessions.map(toOwnSession),
+        nextSessions: nextSessions.map(
+          isMember ? toOwnSession : toOutsiderSession,
+        ),
         ownerId: people.ownerId,
         memberCount: people.memberCount,
-        requestCount:
-          administers && !activity.archived ? people.requestCount : 0,
+        requestCount: isManager ? people.requestCount : 0,
         membership,
       };
     },

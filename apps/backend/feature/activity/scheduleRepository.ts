@@ -1,9 +1,11 @@
 import type { CalendarDate } from "@lednacek/domain/calendarDate";
 import type { StoredSession } from "@lednacek/domain/scheduleChange";
+import { seasons } from "@lednacek/drizzle/schema/activities";
 import { attendances, sessions } from "@lednacek/drizzle/schema/sessions";
 import { shelvedSessions } from "@lednacek/drizzle/schema/shelvedSessions";
 import {
   and,
+  between,
   eq,
   exists,
   gt,
@@ -18,6 +20,14 @@ import {
 import type { Database } from "../../infra/database/database";
 
 export type NewSessionRow = typeof sessions.$inferInsert;
+
+function isComingOneOff(activityId: string, now: Date): SQL | undefined {
+  return and(
+    eq(sessions.activityId, activityId),
+    eq(sessions.oneOff, true),
+    gt(sessions.opensAt, now),
+  );
+}
 
 /** Writes an activity's stored sessions. Use it in a transaction that has locked the activity. */
 export function makeScheduleRepository(transaction: Database) {
@@ -95,12 +105,20 @@ export function makeScheduleRepository(transaction: Database) {
       await transaction
         .update(sessions)
         .set({ placeName })
+        .where(and(isComingOneOff(activityId, now), isNull(sessions.lat)));
+    },
+
+    /** After the seasons' dates have moved, a one-off counts in the season that it now falls in. */
+    async followSeasons(activityId: string, now: Date): Promise<void> {
+      await transaction
+        .update(sessions)
+        .set({ seasonId: sql`${seasons.id}` })
+        .from(seasons)
         .where(
           and(
-            eq(sessions.activityId, activityId),
-            eq(sessions.oneOff, true),
-            isNull(sessions.lat),
-            gt(sessions.opensAt, now),
+            isComingOneOff(activityId, now),
+            eq(seasons.activityId, activityId),
+            between(sessions.date, seasons.startDate, seasons.endDate),
           ),
         );
     },

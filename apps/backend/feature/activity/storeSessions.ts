@@ -48,4 +48,5 @@ export async function storeSessions(
   await schedule.remove(idsToRemove);
   await schedule.save(toSave);
   await schedule.renameUsualPlace(activity.id, activity.placeName, now);
+  await schedule.followSeasons(activity.id, now);
 }

@@ -12,19 +12,19 @@ export function makeCorrectionRoute(
 
   return new Hono<SignedInContext>()
     .put(
-      "/sessions/:session/attendances/:userId",
+      "/sessions/:sessionId/attendances/:userId",
       sessionMemberPath,
       async (context) => {
-        const { session, userId } = context.req.valid("param");
+        const { userId, ...session } = context.req.valid("param");
         await corrections.record(context.var.caller.id, session, userId);
         return context.body(null, 204);
       },
     )
     .delete(
-      "/sessions/:session/attendances/:userId",
+      "/sessions/:sessionId/attendances/:userId",
       sessionMemberPath,
       async (context) => {
-        const { session, userId } = context.req.valid("param");
+        const { userId, ...session } = context.req.valid("param");
         await corrections.remove(context.var.caller.id, session, userId);
         return context.body(null, 204);
       },

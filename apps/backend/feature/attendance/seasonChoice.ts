@@ -1,6 +1,5 @@
 import { pragueSpan, toPragueDate } from "@lednacek/domain/pragueTime";
-import type { SeasonDates } from "@lednacek/domain/season";
-import { seasonToShow } from "@lednacek/domain/seasonToShow";
+import { type SeasonDates, seasonToShow } from "@lednacek/domain/season";
 import type { Season, SeasonChoice } from "@lednacek/types/session";
 
 import { notFound } from "../../refusal";

@@ -13,11 +13,11 @@ export function makeCheckInRoute(
   const { checkIn } = makeCheckInUsecase(dependencies);
 
   return new Hono<SignedInContext>().post(
-    "/sessions/:session/checkin",
+    "/sessions/:sessionId/checkin",
     sessionPath,
     validate("json", fixSchema),
     async (context) => {
-      const { session } = context.req.valid("param");
+      const session = context.req.valid("param");
       const fix = context.req.valid("json");
       return context.json(await checkIn(context.var.caller.id, session, fix));
     },

@@ -58,8 +58,8 @@ export function makeEntryRoute(
       await writer.remove(context.var.caller.id, entryId);
       return context.body(null, 204);
     })
-    .get("/diary/imports/:session", sessionPath, async (context) => {
-      const { sessionId } = context.req.valid("param").session;
+    .get("/diary/imports/:sessionId", sessionPath, async (context) => {
+      const { sessionId } = context.req.valid("param");
       return context.json(
         await reader.readImport(context.var.caller.id, sessionId),
       );

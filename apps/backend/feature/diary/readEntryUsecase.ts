@@ -1,18 +1,22 @@
-import { pragueSpan } from "@lednacek/domain/pragueTime";
 import { t } from "@lednacek/i18n";
 import type { DiaryEntry, EntryPage, EntryQuery } from "@lednacek/types/diary";
 import type { ComparedEntry } from "@lednacek/types/entryComparison";
 
 import type { Dependencies } from "../../dependencies";
+import { toPage } from "../../infra/database/queryTools";
 import { notFound } from "../../refusal";
 import { makeComparisonRepository } from "./comparisonRepository";
-import { makeEntryRepository } from "./entryRepository";
+import { type EntryRow, makeEntryRepository } from "./entryRepository";
+import { entrySpan } from "./entryTime";
 import { toEntry } from "./entryView";
 import { makeImportRepository } from "./importRepository";
 
 const PAGE_SIZE = 50;
-const ALL_TIME = { from: "1900-01-01", to: "2099-12-31" };
 const LOWEST_ID = "00000000-0000-0000-0000-000000000000";
+
+function cursorOf({ at, id }: EntryRow): string {
+  return `${at.toISOString()}_${id}`;
+}
 
 export function makeReadEntryUsecase({ database }: Dependencies) {
   const entries = makeEntryRepository(database);
@@ -24,24 +28,17 @@ export function makeReadEntryUsecase({ database }: Dependencies) {
       userId: string,
       { type, from, to, cursor }: EntryQuery,
     ): Promise<EntryPage> {
-      const { start, end } = pragueSpan({
-        from: from ?? ALL_TIME.from,
-        to: to ?? ALL_TIME.to,
-      });
+      const { start, end } = entrySpan({ from, to });
       const before = cursor ?? { at: end, id: LOWEST_ID };
-      // One row more than a page tells whether another page follows.
-      const rows = await entries.listPage({
+      const found = await entries.listPage({
         userId,
         type,
         start,
         before,
         limit: PAGE_SIZE + 1,
       });
-      const last = rows.length > PAGE_SIZE && rows[PAGE_SIZE - 1];
-      return {
-        entries: rows.slice(0, PAGE_SIZE).map(toEntry),
-        nextCursor: last ? `${last.at.toISOString()}_${last.id}` : null,
-      };
+      const { rows, nextCursor } = toPage(found, PAGE_SIZE, cursorOf);
+      return { entries: rows.map(toEntry), nextCursor };
     },
 
     async read(userId: string, id: string): Promise<ComparedEntry> {
@@ -52,7 +49,7 @@ export function makeReadEntryUsecase({ database }: Dependencies) {
         entries.listPage({
           userId,
           type: entry.type,
-          start: new Date(ALL_TIME.from),
+          start: entrySpan({ from: null, to: null }).start,
           before: { at: entry.at, id },
           limit: 1,
         }),

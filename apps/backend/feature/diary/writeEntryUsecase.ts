@@ -5,8 +5,8 @@ import type { DiaryEntry, EntryFields, NewEntry } from "@lednacek/types/diary";
 
 import type { Dependencies } from "../../dependencies";
 import { notFound } from "../../refusal";
+import { makeUserRepository } from "../account/userRepository";
 import { claimPhotos, discardPhotos } from "../photo/photoLifecycle";
-import { makePhotoRepository } from "../photo/photoRepository";
 import {
   type EntryValues,
   makeEntryRepository,
@@ -57,7 +57,7 @@ export function makeWriteEntryUsecase({ database, clock }: Dependencies) {
     async remove(userId: string, id: string): Promise<void> {
       const wasRemoved = await database.transaction(async (transaction) => {
         // The user first, as in deleting the account, or each could wait for the other.
-        await makePhotoRepository(transaction).lockOwner(userId);
+        await makeUserRepository(transaction).lock(userId);
         const entry = await makeEntryRepository(transaction).remove(userId, id);
         if (!entry) return false;
         if (entry.sessionId)

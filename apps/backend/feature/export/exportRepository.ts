@@ -5,7 +5,7 @@ import type { Database } from "../../infra/database/database";
 import { onlyRow } from "../../infra/database/queryTools";
 import type { EntryRow } from "../diary/entryRepository";
 
-export type ExportFilter = { userId: string; start: Date; end: Date };
+type ExportFilter = { userId: string; start: Date; end: Date };
 
 const BATCH_SIZE = 250;
 

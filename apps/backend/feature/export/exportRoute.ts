@@ -7,6 +7,7 @@ import {
 import { Hono } from "hono";
 
 import type { Dependencies } from "../../dependencies";
+import { downloadHeaders } from "../../downloadHeaders";
 import type { SignedInContext } from "../../middleware/signedIn";
 import { validate } from "../../middleware/validate";
 import { makeExportUsecase } from "./exportUsecase";
@@ -21,11 +22,11 @@ export function makeExportRoute(
       const query = context.req.valid("query");
       const file = await exporter.write(context.var.caller.id, query);
       const charset = query.format === "xls" ? "" : "; charset=utf-8";
-      return context.body(file, 200, {
-        "Content-Type": EXPORT_MIME_TYPES[query.format] + charset,
-        "Content-Disposition": `attachment; filename="${exportFileName(query)}"`,
-        "Cache-Control": "no-store",
-      });
+      const headers = downloadHeaders(
+        EXPORT_MIME_TYPES[query.format] + charset,
+        exportFileName(query),
+      );
+      return context.body(file, 200, headers);
     })
     .get(
       "/export/count",

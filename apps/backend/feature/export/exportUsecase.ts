@@ -1,29 +1,19 @@
-import { pragueSpan } from "@lednacek/domain/pragueTime";
 import { t } from "@lednacek/i18n";
 import { formatNumber } from "@lednacek/i18n/formatNumber";
-import { EARLIEST_ENTRY_DATE } from "@lednacek/types/diary";
-import type {
-  ExportCount,
-  ExportQuery,
-  ExportRange,
-} from "@lednacek/types/export";
+import type { OpenDateRange } from "@lednacek/types/dateFields";
+import type { ExportCount, ExportQuery } from "@lednacek/types/export";
 
 import type { Dependencies } from "../../dependencies";
 import { makeRateLimit } from "../../rateLimit/rateLimit";
 import { notPossible } from "../../refusal";
-import { type ExportFilter, makeExportRepository } from "./exportRepository";
+import { entrySpan } from "../diary/entryTime";
+import { makeExportRepository } from "./exportRepository";
 import { writeTextFile } from "./textFile";
 import { makeWorkbookWriter } from "./workbookWriter";
 
 // Both bound the memory that writing a workbook takes.
 const MAX_XLS_ENTRIES = 15_000;
 const MAX_XLS_NOTE_LENGTH = 3_000_000;
-const LATEST_DATE = "2099-12-31";
-
-function toFilter(userId: string, { from, to }: ExportRange): ExportFilter {
-  const range = { from: from ?? EARLIEST_ENTRY_DATE, to: to ?? LATEST_DATE };
-  return { userId, ...pragueSpan(range) };
-}
 
 /** Takes a piece only when the last one has been sent. A failure breaks the download off. */
 function toDownload(
@@ -63,8 +53,8 @@ export function makeExportUsecase({ database }: Dependencies) {
   });
 
   return {
-    async count(userId: string, range: ExportRange): Promise<ExportCount> {
-      return { count: await entries.count(toFilter(userId, range)) };
+    async count(userId: string, range: OpenDateRange): Promise<ExportCount> {
+      return { count: await entries.count({ userId, ...entrySpan(range) }) };
     },
 
     async write(
@@ -72,7 +62,7 @@ export function makeExportUsecase({ database }: Dependencies) {
       { format, ...range }: ExportQuery,
     ): Promise<ReadableStream> {
       await exportLimit.spend(userId);
-      const filter = toFilter(userId, range);
+      const filter = { userId, ...entrySpan(range) };
       if (format !== "xls")
         return toDownload(writeTextFile(entries.readInBatches(filter), format));
 

@@ -5,6 +5,7 @@ import { fileURLToPath } from "node:url";
 
 import { t } from "@lednacek/i18n";
 
+import { oneAtATime } from "../../oneAtATime";
 import { type EntryBatches, headerRow, toTableRow } from "./entryTable";
 
 const SCRIPT = fileURLToPath(new URL("./workbookProcess.ts", import.meta.url));
@@ -45,14 +46,5 @@ async function writeInOwnProcess(batches: EntryBatches): Promise<Buffer[]> {
  * whole server. So it runs in a short-lived process, and only one at a time.
  */
 export function makeWorkbookWriter() {
-  let queue: Promise<unknown> = Promise.resolve();
-
-  return (batches: EntryBatches): Promise<Buffer[]> => {
-    const workbook = queue.then(() => writeInOwnProcess(batches));
-    queue = workbook.then(
-      () => undefined,
-      () => undefined,
-    );
-    return workbook;
-  };
+  return oneAtATime(writeInOwnProcess);
 }

@@ -13,7 +13,7 @@ export function makeForecastUsecase({
   clock,
   logger,
 }: Dependencies) {
-  const lookUps = makeRateLimit(database, {
+  const lookUpLimit = makeRateLimit(database, {
     name: "forecast",
     times: 60,
     perMinutes: 60,
@@ -23,7 +23,7 @@ export function makeForecastUsecase({
     logger.warn(describeFault(error), "forecast failed");
     throw new Refusal(503, {
       code: "forecastFailed",
-      message: t("diary:forecast.failed"),
+      message: t("diary:refusal.forecastFailed"),
     });
   }
 
@@ -33,15 +33,15 @@ export function makeForecastUsecase({
       { at, ...pin }: ForecastQuery,
     ): Promise<AirForecast> {
       if (!forecast)
-        throw notPossible("noForecast", t("diary:forecast.notConfigured"));
+        throw notPossible("noForecast", t("diary:refusal.noForecast"));
 
       const instant = at ? readEntryTime(at, clock()) : clock();
-      await lookUps.spend(userId);
+      await lookUpLimit.spend(userId);
       const airC = await forecast
         .airTemperature(pin, instant)
         .catch(refuseAsFailed);
       if (airC === undefined)
-        throw notPossible("noForecastThen", t("diary:forecast.noValue"));
+        throw notPossible("noForecastThen", t("diary:refusal.noForecastThen"));
       return { airC };
     },
   };

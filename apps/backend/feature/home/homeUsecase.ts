@@ -1,5 +1,6 @@
 import { pragueInstant, toPragueDate } from "@lednacek/domain/pragueTime";
-import { seasonToShow } from "@lednacek/domain/seasonToShow";
+import { canManage } from "@lednacek/domain/roles";
+import { seasonToShow } from "@lednacek/domain/season";
 import type { Home } from "@lednacek/types/home";
 
 import type { Dependencies } from "../../dependencies";
@@ -25,7 +26,7 @@ export function makeHomeUsecase({ database, clock }: Dependencies) {
       const activityIds = joined.map(({ activity }) => activity.id);
       const seasonIds = joined.flatMap(({ season }) => season?.id ?? []);
       const managedIds = joined
-        .filter(({ activity }) => activity.role !== "member")
+        .filter(({ activity }) => canManage(activity.role, activity))
         .map(({ activity }) => activity.id);
       const midnight = pragueInstant(today, "00:00");
       const [agenda, history, requests] = await Promise.all([

@@ -1,6 +1,7 @@
 import { t } from "@lednacek/i18n";
 import sharp from "sharp";
 
+import { oneAtATime } from "../../oneAtATime";
 import { invalid } from "../../refusal";
 
 type EncodedPhoto = { bytes: Uint8Array; width: number; height: number };
@@ -15,10 +16,11 @@ sharp.cache(false);
 sharp.concurrency(1);
 
 function refuseAsNoPhoto(): never {
-  throw invalid({ photo: t("photo:notPhoto") });
+  throw invalid({ photo: t("photo:refusal.notPhoto") });
 }
 
-async function reencode(original: Buffer): Promise<EncodedPhoto> {
+async function reencode(file: Blob): Promise<EncodedPhoto> {
+  const original = Buffer.from(await file.arrayBuffer());
   if (!PHOTO_SIGNATURE.test(original.toString("latin1", 0, 12)))
     refuseAsNoPhoto();
 
@@ -27,9 +29,11 @@ async function reencode(original: Buffer): Promise<EncodedPhoto> {
     .metadata()
     .catch(refuseAsNoPhoto);
   if (width * height > MAX_MEGAPIXELS * 1_000_000)
-    throw invalid({ photo: t("photo:tooManyPixels", { max: MAX_MEGAPIXELS }) });
+    throw invalid({
+      photo: t("photo:refusal.tooManyPixels", { max: MAX_MEGAPIXELS }),
+    });
   // 16 bits a colour would double the memory, and the app never sends them.
-  if (depth !== "uchar") throw invalid({ photo: t("photo:tooDeep") });
+  if (depth !== "uchar") throw invalid({ photo: t("photo:refusal.tooDeep") });
 
   const { data, info } = await image
     .rotate()
@@ -43,13 +47,5 @@ async function reencode(original: Buffer): Promise<EncodedPhoto> {
 
 /** Makes upright JPEGs without metadata, one at a time, so that only one is ever unpacked in memory. */
 export function makePhotoEncoder() {
-  let lastInLine: Promise<unknown> = Promise.resolve();
-
-  return (file: Blob): Promise<EncodedPhoto> => {
-    const encoded = lastInLine.then(async () =>
-      reencode(Buffer.from(await file.arrayBuffer())),
-    );
-    lastInLine = Promise.allSettled([encoded]);
-    return encoded;
-  };
+  return oneAtATime(reencode);
 }

@@ -18,7 +18,7 @@ export async function claimPhotos(
     now,
   );
   if (ownCount < photoIds.length)
-    throw invalid({ photoIds: t("photo:goneFromEntry") });
+    throw invalid({ photoIds: t("photo:refusal.goneFromEntry") });
 }
 
 /** After photos left an entry. One that another entry shows stays. */
@@ -33,12 +33,11 @@ export async function discardPhotos(
   });
 }
 
-/** Call it in the transaction that deletes the account, before the user's row goes. */
+/** Call it in the transaction that deletes the account, with the user's row locked and still there. */
 export async function discardPhotosOfUser(
   transaction: Database,
   userId: string,
 ): Promise<void> {
   const photos = makePhotoRepository(transaction);
-  await photos.lockOwner(userId);
   await queueFileRemoval(transaction, await photos.removeAllOf(userId));
 }

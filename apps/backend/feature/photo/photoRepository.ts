@@ -1,6 +1,5 @@
 import { diaryEntries } from "@lednacek/drizzle/schema/diary";
 import { photos } from "@lednacek/drizzle/schema/photos";
-import { users } from "@lednacek/drizzle/schema/users";
 import { and, eq, inArray, lt, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
@@ -31,16 +30,6 @@ export function makePhotoRepository(database: Database) {
   }
 
   return {
-    /** Makes one user's uploads and the deletion of their account take turns. False once it is gone. */
-    async lockOwner(userId: string): Promise<boolean> {
-      const owners = await database
-        .select({ id: users.id })
-        .from(users)
-        .where(eq(users.id, userId))
-        .for("no key update");
-      return owners.length > 0;
-    },
-
     countOf: async (userId: string): Promise<number> =>
       database.$count(photos, eq(photos.userId, userId)),
 

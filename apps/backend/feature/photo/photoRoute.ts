@@ -12,7 +12,10 @@ import { makePhotoUsecase } from "./photoUsecase";
 
 const MAX_MEGABYTES = 4;
 
-const uploadSchema = z.object({ [PHOTO_PART]: z.file(t("photo:missing")) });
+const photoPath = validate("param", z.object({ photoId: idSchema }));
+const uploadSchema = z.object({
+  [PHOTO_PART]: z.file(t("photo:refusal.missing")),
+});
 
 export function makePhotoRoute(
   dependencies: Dependencies,
@@ -24,7 +27,7 @@ export function makePhotoRoute(
       "/photos",
       limitBody(
         MAX_MEGABYTES * 1024 * 1024,
-        t("photo:tooLarge", { max: MAX_MEGABYTES }),
+        t("photo:refusal.tooLarge", { max: MAX_MEGABYTES }),
       ),
       validate("form", uploadSchema),
       async (context) => {
@@ -35,20 +38,9 @@ export function makePhotoRoute(
         );
       },
     )
-    .get(
-      "/photos/:photoId",
-      validate("param", z.object({ photoId: idSchema })),
-      async (context) => {
-        const { photoId } = context.req.valid("param");
-        return context.body(
-          await photos.read(context.var.caller.id, photoId),
-          200,
-          {
-            "Content-Type": "image/jpeg",
-            // A phone can pass to another user, so no copy may stay on its disk.
-            "Cache-Control": "no-store",
-          },
-        );
-      },
-    );
+    .get("/photos/:photoId", photoPath, async (context) => {
+      const { photoId } = context.req.valid("param");
+      const bytes = await photos.read(context.var.caller.id, photoId);
+      return context.body(bytes, 200, { "Content-Type": "image/jpeg" });
+    });
 }

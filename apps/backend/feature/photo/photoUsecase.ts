@@ -7,6 +7,7 @@ import type { StoredPhoto } from "@lednacek/types/photo";
 import type { Dependencies } from "../../dependencies";
 import { makeRateLimit } from "../../rateLimit/rateLimit";
 import { notFound, notPossible } from "../../refusal";
+import { makeUserRepository } from "../account/userRepository";
 import { requireOpenDiary } from "../diary/requireOpenDiary";
 import { makePhotoEncoder } from "./photoEncoder";
 import { removeStrayFilesJob } from "./photoJobs";
@@ -22,7 +23,7 @@ export function makePhotoUsecase({
   photoStorage,
 }: Dependencies) {
   const encode = makePhotoEncoder();
-  const uploads = makeRateLimit(database, {
+  const uploadLimit = makeRateLimit(database, {
     name: "photoUpload",
     times: 200,
     perMinutes: 60,
@@ -31,11 +32,15 @@ export function makePhotoUsecase({
   function record(photo: PhotoRow): Promise<void> {
     return database.transaction(async (transaction) => {
       const photos = makePhotoRepository(transaction);
-      if (!(await photos.lockOwner(photo.userId))) throw notFound();
+      // One user's uploads and the deletion of their account take turns.
+      if (!(await makeUserRepository(transaction).lock(photo.userId)))
+        throw notFound();
       if ((await photos.countOf(photo.userId)) >= MAX_PHOTOS_PER_USER)
         throw notPossible(
           "tooManyPhotos",
-          t("photo:tooMany", { max: formatNumber(MAX_PHOTOS_PER_USER) }),
+          t("photo:refusal.tooMany", {
+            max: formatNumber(MAX_PHOTOS_PER_USER),
+          }),
         );
       await photos.insert(photo);
     });
@@ -44,7 +49,7 @@ export function makePhotoUsecase({
   return {
     async upload(userId: string, file: Blob): Promise<StoredPhoto> {
       await requireOpenDiary(database, userId);
-      await uploads.spend(userId);
+      await uploadLimit.spend(userId);
       const { bytes, ...size } = await encode(file);
       const id = randomUUID();
       const storagePath = `${id.slice(0, 2)}/${id}.jpg`;
@@ -63,7 +68,7 @@ export function makePhotoUsecase({
     async read(userId: string, id: string): Promise<Uint8Array<ArrayBuffer>> {
       const path = await makePhotoRepository(database).findPath(userId, id);
       const bytes = path && (await photoStorage.read(path));
-      if (!bytes) throw notFound(t("photo:notFound"));
+      if (!bytes) throw notFound(t("photo:refusal.notFound"));
       return bytes;
     },
   };

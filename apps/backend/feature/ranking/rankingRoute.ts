@@ -1,16 +1,10 @@
-import { idSchema } from "@lednacek/types/fields";
+import { rankingQuerySchema } from "@lednacek/types/ranking";
 import { Hono } from "hono";
-import { z } from "zod";
 
 import type { Dependencies } from "../../dependencies";
 import type { SignedInContext } from "../../middleware/signedIn";
 import { validate } from "../../middleware/validate";
 import { makeRankingUsecase } from "./rankingUsecase";
-
-const rankingQuery = validate(
-  "query",
-  z.object({ activityId: idSchema, seasonId: idSchema.optional() }),
-);
 
 export function makeRankingRoute(
   dependencies: Dependencies,
@@ -19,7 +13,7 @@ export function makeRankingRoute(
 
   return new Hono<SignedInContext>().get(
     "/ranking",
-    rankingQuery,
+    validate("query", rankingQuerySchema),
     async (context) => {
       const { activityId, seasonId } = context.req.valid("query");
       return context.json(

@@ -1,4 +1,5 @@
 import { markOf, periodInSeason, scoreOf } from "@lednacek/domain/consistency";
+import { canManage } from "@lednacek/domain/roles";
 import type { SeasonSessions, SessionDetail } from "@lednacek/types/session";
 
 import type { Dependencies } from "../../dependencies";
@@ -9,7 +10,7 @@ import { makePeriodRepository } from "../attendance/periodRepository";
 import { makePresenceRepository } from "../attendance/presenceRepository";
 import { chooseSeason, spanOf } from "../attendance/seasonChoice";
 import { requireSession } from "./changeSession";
-import { canManage, toSessionDetail } from "./sessionDetailView";
+import { toSessionDetail } from "./sessionDetailView";
 import type { SessionAddress } from "./sessionPath";
 import { makeSessionRepository } from "./sessionRepository";
 import { toOwnSession } from "./sessionView";
@@ -48,7 +49,7 @@ export function makeReadSessionUsecase({ database, clock }: Dependencies) {
         ...choice,
         sessions: marked,
         score: scoreOf(marked.map(({ mark }) => mark)),
-        canManage: canManage(reader),
+        canManage: canManage(reader.role, reader.activity),
       };
     },
 

@@ -1,6 +1,7 @@
 import { isCheckInOpen } from "@lednacek/domain/checkIn";
 import { memberNameFor } from "@lednacek/domain/memberName";
 import { toPragueDate, toPragueTime } from "@lednacek/domain/pragueTime";
+import { canManage } from "@lednacek/domain/roles";
 import type { SessionDetail, SessionMember } from "@lednacek/types/session";
 
 import type { MemberAccess } from "../activity/accessRules";
@@ -9,10 +10,6 @@ import type { SessionRow } from "./sessionRepository";
 import { pinOf, toSession } from "./sessionView";
 
 type Reader = MemberAccess & { userId: string };
-
-export function canManage({ role, activity }: MemberAccess): boolean {
-  return role !== "member" && !activity.archived;
-}
 
 function toSessionMember(
   { userId, displayName, attendance, recordedBy }: PresenceRow,
@@ -56,7 +53,7 @@ export function toSessionDetail(
     hasOwnPin: session.lat !== null,
     waterC: session.waterC,
     archived: activity.archived,
-    canManage: canManage(reader),
+    canManage: canManage(reader.role, activity),
     attendeeCount: present.length,
     members: shown.map((row) => toSessionMember(row, reader)),
   };

@@ -6,19 +6,29 @@ import { validate } from "../../middleware/validate";
 /** A session, and the activity whose id its own begins with. */
 export type SessionAddress = { activityId: string; sessionId: string };
 
-const sessionSchema = z
-  .string()
-  .regex(/^[\da-f-]{36}_\d{4}-\d\d-\d\d_\d{4}$/)
-  .transform((sessionId) => ({ activityId: sessionId.slice(0, 36), sessionId }))
-  .pipe(z.object({ activityId: idSchema, sessionId: z.string() }));
+const sessionIdSchema = z.templateLiteral([
+  z.uuid(),
+  z.string().regex(/_\d{4}-\d\d-\d\d_\d{4}/),
+]);
 
-/** For every route under `/sessions/:session`. */
+function withActivityId<Path extends { sessionId: string }>(
+  path: Path,
+): Path & SessionAddress {
+  return {
+    ...path,
+    activityId: path.sessionId.slice(0, path.sessionId.indexOf("_")),
+  };
+}
+
+/** For every route under `/sessions/:sessionId`. */
 export const sessionPath = validate(
   "param",
-  z.object({ session: sessionSchema }),
+  z.object({ sessionId: sessionIdSchema }).transform(withActivityId),
 );
 
 export const sessionMemberPath = validate(
   "param",
-  z.object({ session: sessionSchema, userId: idSchema }),
+  z
+    .object({ sessionId: sessionIdSchema, userId: idSchema })
+    .transform(withActivityId),
 );

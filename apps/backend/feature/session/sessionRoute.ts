@@ -20,37 +20,41 @@ export function makeSessionRoute(
   const edits = makeEditSessionUsecase(dependencies);
 
   return new Hono<SignedInContext>()
-    .get("/sessions/:session", sessionPath, async (context) => {
-      const { session } = context.req.valid("param");
+    .get("/sessions/:sessionId", sessionPath, async (context) => {
+      const session = context.req.valid("param");
       return context.json(await sessions.read(context.var.caller.id, session));
     })
-    .delete("/sessions/:session", sessionPath, async (context) => {
-      const { session } = context.req.valid("param");
+    .delete("/sessions/:sessionId", sessionPath, async (context) => {
+      const session = context.req.valid("param");
       await oneOffs.remove(context.var.caller.id, session);
       return context.body(null, 204);
     })
     .put(
-      "/sessions/:session/cancellation",
+      "/sessions/:sessionId/cancellation",
       sessionPath,
       validate("json", cancellationSchema),
       async (context) => {
-        const { session } = context.req.valid("param");
+        const session = context.req.valid("param");
         const { reason } = context.req.valid("json");
         await edits.setCancelReason(context.var.caller.id, session, reason);
         return context.body(null, 204);
       },
     )
-    .delete("/sessions/:session/cancellation", sessionPath, async (context) => {
-      const { session } = context.req.valid("param");
-      await edits.setCancelReason(context.var.caller.id, session, null);
-      return context.body(null, 204);
-    })
+    .delete(
+      "/sessions/:sessionId/cancellation",
+      sessionPath,
+      async (context) => {
+        const session = context.req.valid("param");
+        await edits.setCancelReason(context.var.caller.id, session, null);
+        return context.body(null, 204);
+      },
+    )
     .put(
-      "/sessions/:session/water",
+      "/sessions/:sessionId/water",
       sessionPath,
       validate("json", waterReadingSchema),
       async (context) => {
-        const { session } = context.req.valid("param");
+        const session = context.req.valid("param");
         const { waterC } = context.req.valid("json");
         await edits.setWaterTemperature(context.var.caller.id, session, waterC);
         return context.body(null, 204);

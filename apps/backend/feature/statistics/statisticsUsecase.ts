@@ -21,14 +21,14 @@ function longestFirst(first: TypeStreak, second: TypeStreak): number {
 }
 
 export function makeStatisticsUsecase({ database, clock }: Dependencies) {
-  const repository = makeStatisticsRepository(database);
+  const statistics = makeStatisticsRepository(database);
 
   return {
     async ofPeriod(
       userId: string,
       { type, ...range }: StatisticsQuery,
     ): Promise<Statistics> {
-      const entries = await repository.listEntries({
+      const entries = await statistics.listEntries({
         userId,
         type,
         ...pragueSpan(range),
@@ -42,14 +42,14 @@ export function makeStatisticsUsecase({ database, clock }: Dependencies) {
     ): Promise<Highlights> {
       const filter = { userId, type, ...pragueSpan(range) };
       const [placeName, photoIds] = await Promise.all([
-        repository.mostVisitedPlace(filter),
-        repository.newestPhotoIds(filter, MAX_OFFERED_PHOTOS),
+        statistics.mostVisitedPlace(filter),
+        statistics.newestPhotoIds(filter, MAX_OFFERED_PHOTOS),
       ]);
       return { placeName, photoIds };
     },
 
     async streaks(userId: string): Promise<Streaks> {
-      const weeks = await repository.listWeeksWithEntry(userId);
+      const weeks = await statistics.listWeeksWithEntry(userId);
       const today = toPragueDate(clock());
       const streaks = ENTRY_TYPES.map((type) => {
         const mondays = weeks

@@ -66,7 +66,7 @@ export async function furnish(server) {
     ...(await mailSecrets(server, member)),
     params: {
       activityId: activity.id,
-      session: session.id,
+      sessionId: session.id,
       userId: member.id,
       noticeId: (await sendNotice(owner, activity)).id,
       entryId: (await addEntry(member, { photoIds: [photoId] })).id,

@@ -88,12 +88,15 @@ function organizerCalls({ owner: by, applicant, oneOff, params }) {
       by,
       json: { date: "2027-01-21", startTime: "17:00", durationMin: 60, place },
     },
-    "DELETE /sessions/:session": { by, params: { session: oneOff.id } },
-    "PUT /sessions/:session/cancellation": { by, json: { reason: "Povodeň" } },
-    "DELETE /sessions/:session/cancellation": { by },
-    "PUT /sessions/:session/water": { by, json: { waterC: 2.8 } },
-    "PUT /sessions/:session/attendances/:userId": { by },
-    "DELETE /sessions/:session/attendances/:userId": { by },
+    "DELETE /sessions/:sessionId": { by, params: { sessionId: oneOff.id } },
+    "PUT /sessions/:sessionId/cancellation": {
+      by,
+      json: { reason: "Povodeň" },
+    },
+    "DELETE /sessions/:sessionId/cancellation": { by },
+    "PUT /sessions/:sessionId/water": { by, json: { waterC: 2.8 } },
+    "PUT /sessions/:sessionId/attendances/:userId": { by },
+    "DELETE /sessions/:sessionId/attendances/:userId": { by },
   };
 }
 
@@ -114,7 +117,7 @@ function memberCalls({ stranger, seasonId, params }) {
     "POST /activities/:activityId/reports": {
       json: { ...complaint, subject: "notice", subjectId: noticeId },
     },
-    "POST /sessions/:session/checkin": { json: FIX },
+    "POST /sessions/:sessionId/checkin": { json: FIX },
     "GET /ranking": { query: { activityId, seasonId } },
   };
 }
@@ -137,7 +140,7 @@ function diaryCalls({ owner, params }) {
     "POST /diary/entries": { json: { ...entry, id: NEW_ID } },
     "PUT /diary/entries/:entryId": { json: entry },
     "GET /diary/entries": { query: { ...JANUARY_SWIMS, cursor } },
-    "GET /diary/imports/:session": { by: owner },
+    "GET /diary/imports/:sessionId": { by: owner },
     "GET /diary/statistics": { query: JANUARY_SWIMS },
     "GET /diary/highlights": { query: JANUARY_SWIMS },
     "POST /photos": { form: { photo: PHOTO } },

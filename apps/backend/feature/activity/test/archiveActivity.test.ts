@@ -1,14 +1,16 @@
 import {
   cancelSession,
+  ownScore,
   startSeason,
   weeks,
 } from "@lednacek/dev/testing/attendance";
 import { bodyOf, type Client } from "@lednacek/dev/testing/client";
 import { checkIn, createClub } from "@lednacek/dev/testing/clubs";
+import { promote } from "@lednacek/dev/testing/members";
 import { describe, expect, it } from "vitest";
 
 import { serverForTests } from "../../../test/serverForTests";
-import { addOneOff, edit, promote, scoreOf } from "./organizing";
+import { addOneOff, edit } from "./organizing";
 
 const server = serverForTests();
 
@@ -54,7 +56,7 @@ describe("an archived activity", () => {
 
     await bodyOf(archive(owner, activity));
 
-    expect(await scoreOf(member, activity)).toBe("1/1");
+    expect(await ownScore(member, activity)).toBe("1/1");
   });
 });
 
@@ -80,7 +82,7 @@ describe("a restored activity", () => {
     await bodyOf(restore(owner, activity));
     await attend([7], member);
 
-    expect(await scoreOf(member, activity)).toBe("3/3");
+    expect(await ownScore(member, activity)).toBe("3/3");
   });
 
   it("is the same after each call was sent twice", async () => {

@@ -1,5 +1,6 @@
 import {
   cancelSession,
+  ownScore,
   startSeason,
   weeks,
 } from "@lednacek/dev/testing/attendance";
@@ -11,17 +12,11 @@ import {
   northOfPin,
   PIN,
 } from "@lednacek/dev/testing/clubs";
+import { promote } from "@lednacek/dev/testing/members";
 import { describe, expect, it } from "vitest";
 
 import { serverForTests } from "../../../test/serverForTests";
-import {
-  addOneOff,
-  edit,
-  nextStarts,
-  promote,
-  saturdayAt,
-  scoreOf,
-} from "./organizing";
+import { addOneOff, edit, nextStarts, saturdayAt } from "./organizing";
 
 const server = serverForTests();
 const toNine = { rules: [saturdayAt("09:00")] };
@@ -47,7 +42,7 @@ it("keeps a perfect score when the hour moves", async () => {
 
   await bodyOf(edit(owner, activity, toNine));
 
-  expect(await scoreOf(member, activity)).toBe("4/4");
+  expect(await ownScore(member, activity)).toBe("4/4");
 });
 
 it("keeps the score when the season's start moves past held sessions", async () => {
@@ -56,7 +51,7 @@ it("keeps the score when the season's start moves past held sessions", async () 
 
   await bodyOf(edit(owner, activity, { seasonStart: "2026-11-20" }));
 
-  expect(await scoreOf(member, activity)).toBe("3/4");
+  expect(await ownScore(member, activity)).toBe("3/4");
 });
 
 it("adds no absences for a new weekday's past dates", async () => {
@@ -66,7 +61,7 @@ it("adds no absences for a new weekday's past dates", async () => {
 
   await bodyOf(edit(owner, activity, { rules: [wednesday] }));
 
-  expect(await scoreOf(member, activity)).toBe("2/2");
+  expect(await ownScore(member, activity)).toBe("2/2");
 });
 
 describe("a session that has opened", () => {
@@ -179,7 +174,7 @@ describe("an edit as the window opens", () => {
     await bodyOf(edit(owner, activity, toNine));
 
     await goToWeek(1);
-    expect(await scoreOf(member, activity)).toBe("1/1");
+    expect(await ownScore(member, activity)).toBe("1/1");
   });
 
   it("loses none of the check-ins that race with it", async () => {
@@ -205,7 +200,7 @@ describe("an edit as the window opens", () => {
     server.replace({ clock });
     await goToWeek(1);
     const scores = await Promise.all(
-      members.map((member) => scoreOf(member, activity)),
+      members.map((member) => ownScore(member, activity)),
     );
     expect(scores).toEqual(
       replies.map(({ body }) => (body.outcome === "confirmed" ? "1/1" : "0/1")),

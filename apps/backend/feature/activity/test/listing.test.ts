@@ -3,10 +3,11 @@ import {
   guardianDecides,
   registerChild,
 } from "@lednacek/dev/testing/guardians";
+import { promote } from "@lednacek/dev/testing/members";
 import { expect, it } from "vitest";
 
 import { serverForTests } from "../../../test/serverForTests";
-import { edit, promote } from "./organizing";
+import { edit } from "./organizing";
 
 const server = serverForTests();
 

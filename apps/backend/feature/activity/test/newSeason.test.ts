@@ -1,10 +1,10 @@
-import { startSeason } from "@lednacek/dev/testing/attendance";
+import { ownScore, startSeason } from "@lednacek/dev/testing/attendance";
 import { bodyOf, type Client } from "@lednacek/dev/testing/client";
 import { checkIn, createClub } from "@lednacek/dev/testing/clubs";
 import { describe, expect, it } from "vitest";
 
 import { serverForTests } from "../../../test/serverForTests";
-import { edit, nextStarts, saturdayAt, scoreOf } from "./organizing";
+import { addOneOff, edit, nextStarts, saturdayAt } from "./organizing";
 
 const server = serverForTests();
 
@@ -31,8 +31,8 @@ it("starts the members afresh and keeps the old season's ranking", async () => {
   await server.setClock("2027-10-02T09:10:00+02:00");
   await checkIn(member, renewed.nextSessions[0]);
 
-  expect(await scoreOf(member, activity)).toBe("1/1");
-  expect(await scoreOf(member, activity, activity.seasonId)).toBe("2/21");
+  expect(await ownScore(member, activity)).toBe("1/1");
+  expect(await ownScore(member, activity, activity.seasonId)).toBe("2/21");
 });
 
 it("keeps the old season's grid readable", async () => {
@@ -63,8 +63,8 @@ it("takes next winter's dates typed into an edit as a new season", async () => {
   await bodyOf(edit(owner, activity, nextWinter));
   await server.setClock("2027-10-03T12:00:00+02:00");
 
-  expect(await scoreOf(member, activity)).toBe("0/1");
-  expect(await scoreOf(member, activity, activity.seasonId)).toBe("1/21");
+  expect(await ownScore(member, activity)).toBe("0/1");
+  expect(await ownScore(member, activity, activity.seasonId)).toBe("1/21");
 });
 
 it("is not an ordinary member's to start", async () => {
@@ -171,4 +171,19 @@ describe("made while the old one still runs", () => {
 
     expect(reply.body.fields.seasonEnd).toMatch(/začíná 1\.\s10\.\s2027/);
   });
+});
+
+it("takes over a one-off session that falls within its dates", async () => {
+  const { owner, activity } = await createClub(server);
+  const oneOff = await addOneOff(owner, activity, "2027-03-17");
+  await bodyOf(edit(owner, activity, { seasonEnd: "2027-02-28" }));
+
+  const { nextSeason } = await bodyOf(
+    addSeason(owner, activity, { seasonStart: "2027-03-01" }),
+  );
+
+  const { body } = await owner.get(
+    `/activities/${activity.id}/sessions?seasonId=${nextSeason.seasonId}`,
+  );
+  expect(body.sessions).toContainEqual(expect.objectContaining(oneOff));
 });

@@ -1,7 +1,6 @@
 import { bodyOf, type Client } from "@lednacek/dev/testing/client";
 import { activityFields } from "@lednacek/dev/testing/clubs";
 import type { Activity } from "@lednacek/types/activity";
-import type { Ranking } from "@lednacek/types/ranking";
 
 type Identified = { id: string };
 
@@ -24,32 +23,9 @@ export function addOneOff(
   return bodyOf(organizer.post(`/activities/${activity.id}/sessions`, slot));
 }
 
-export function promote(
-  owner: Client,
-  activity: Identified,
-  member: Identified,
-) {
-  const path = `/activities/${activity.id}/members/${member.id}/role`;
-  return bodyOf(owner.put(path, { role: "admin" }));
-}
-
 /** `["2027-01-09 08:00", …]` */
 export function nextStarts({ nextSessions }: Activity): string[] {
   return nextSessions.map(({ startsAt }) =>
     startsAt.slice(0, 16).replace("T", " "),
   );
-}
-
-/** The member's own line of the ranking, as `4/5`. */
-export async function scoreOf(
-  member: Client,
-  activity: Identified,
-  seasonId?: string,
-) {
-  const season = seasonId ? `&seasonId=${seasonId}` : "";
-  const { rows }: Ranking = await bodyOf(
-    member.get(`/ranking?activityId=${activity.id}${season}`),
-  );
-  const own = rows.find((row) => row.isOwn);
-  return `${own?.attended}/${own?.held}`;
 }

@@ -1,3 +1,4 @@
+import { cancelSession } from "@lednacek/dev/testing/attendance";
 import { bodyOf } from "@lednacek/dev/testing/client";
 import { checkIn, createClub } from "@lednacek/dev/testing/clubs";
 import {
@@ -70,3 +71,13 @@ it.each(["0b6f3c1e-7a52-4d0c-9a41-5f2e8c7d1b90", "nonsense"])(
     expect((await person.get(`/activities/${id}`)).status).toBe(404);
   },
 );
+
+it("tells a stranger that a session is cancelled, but not why", async () => {
+  const { owner, activity, session } = await createClub(server);
+  await cancelSession(owner, session, "Věra Horáková je v nemocnici");
+  const stranger = await registerPerson(server);
+
+  const { body } = await stranger.get(`/activities/${activity.id}`);
+
+  expect(body.nextSessions[0].cancelReason).toBe("důvod vidí jen členové");
+});

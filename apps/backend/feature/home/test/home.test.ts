@@ -1,5 +1,5 @@
 import { cancelSession, startSeason } from "@lednacek/dev/testing/attendance";
-import type { Client } from "@lednacek/dev/testing/client";
+import { bodyOf, type Client } from "@lednacek/dev/testing/client";
 import {
   checkIn,
   createActivity,
@@ -121,4 +121,14 @@ it("takes five queries however many activities an organizer has", async () => {
   const withFour = await countQueries(() => owner.get("/home"));
 
   expect([withOne, withFour]).toEqual([5, 5]);
+});
+
+it("counts no waiting requests in the archive, where nobody can decide them", async () => {
+  const { owner, activity } = await createClub(server, {
+    visibility: "approval",
+  });
+
+  await bodyOf(owner.delete(`/activities/${activity.id}`));
+
+  expect(await activitiesOf(owner)).toMatchObject([{ waitingRequests: 0 }]);
 });

@@ -88,7 +88,7 @@ async function createEverybody({ listed = true } = {}) {
     },
     ids: {
       activityId: activity.id,
-      session: session.id,
+      sessionId: session.id,
       userId: bystander.id,
       noticeId: notice.id,
     },

@@ -2,7 +2,7 @@ import { activityFields, PIN } from "@lednacek/dev/testing/clubs";
 
 export type Ids = {
   activityId: string;
-  session: string;
+  sessionId: string;
   userId: string;
   noticeId: string;
 };
@@ -48,8 +48,8 @@ export const activityRoutes: Record<string, Rule> = {
   "PUT /activities/:activityId/calendar/subscription": { for: "members" },
   "DELETE /activities/:activityId/calendar/subscription": { for: "members" },
   "GET /ranking": { for: "members", query: "?activityId=:activityId" },
-  "GET /sessions/:session": { for: "members" },
-  "POST /sessions/:session/checkin": { for: "members", body: () => PIN },
+  "GET /sessions/:sessionId": { for: "members" },
+  "POST /sessions/:sessionId/checkin": { for: "members", body: () => PIN },
 
   "PUT /activities/:activityId": {
     for: "administrators",
@@ -89,18 +89,18 @@ export const activityRoutes: Record<string, Rule> = {
     for: "administrators",
     body: () => ({ date: "2027-01-20", startTime: "17:00", durationMin: 60 }),
   },
-  "DELETE /sessions/:session": { for: "administrators" },
-  "PUT /sessions/:session/cancellation": {
+  "DELETE /sessions/:sessionId": { for: "administrators" },
+  "PUT /sessions/:sessionId/cancellation": {
     for: "administrators",
     body: () => ({ reason: "Vysoký průtok" }),
   },
-  "DELETE /sessions/:session/cancellation": { for: "administrators" },
-  "PUT /sessions/:session/water": {
+  "DELETE /sessions/:sessionId/cancellation": { for: "administrators" },
+  "PUT /sessions/:sessionId/water": {
     for: "administrators",
     body: () => ({ waterC: 3 }),
   },
-  "PUT /sessions/:session/attendances/:userId": { for: "administrators" },
-  "DELETE /sessions/:session/attendances/:userId": { for: "administrators" },
+  "PUT /sessions/:sessionId/attendances/:userId": { for: "administrators" },
+  "DELETE /sessions/:sessionId/attendances/:userId": { for: "administrators" },
 
   "DELETE /activities/:activityId": { for: "owner" },
   "POST /activities/:activityId/restore": { for: "owner" },

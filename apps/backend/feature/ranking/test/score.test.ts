@@ -1,5 +1,6 @@
 import {
   cancelSession,
+  ownScore,
   recordPresence,
   startSeason,
   weeks,
@@ -19,20 +20,12 @@ const server = serverForTests();
 /** 34 Saturdays. */
 const LONG_SEASON = { seasonEnd: "2027-06-30" };
 
-async function scoreOf(person, activity, query = "") {
-  const { rows } = await bodyOf(
-    person.get(`/ranking?activityId=${activity.id}${query}`),
-  );
-  const { attended, held } = rows.find((row) => row.isOwn);
-  return `${attended}/${held}`;
-}
-
 it("counts a session that nobody attended", async () => {
   const { member, activity, attend } = await startSeason(server, LONG_SEASON);
 
   await attend(weeks(4, 30), member);
 
-  expect(await scoreOf(member, activity)).toBe("27/30");
+  expect(await ownScore(member, activity)).toBe("27/30");
 });
 
 it("counts a check-in at once on both sides, even before the start", async () => {
@@ -43,7 +36,7 @@ it("counts a check-in at once on both sides, even before the start", async () =>
 
   await checkIn(member, sessionIn(5));
 
-  expect(await scoreOf(member, activity)).toBe("5/5");
+  expect(await ownScore(member, activity)).toBe("5/5");
 });
 
 it.each([
@@ -57,7 +50,7 @@ it.each([
 
     await goToWeek(5, time);
 
-    expect(await scoreOf(member, activity)).toBe(score);
+    expect(await ownScore(member, activity)).toBe(score);
   },
 );
 
@@ -68,7 +61,7 @@ it("gives 1/1 to somebody who joins during a session and checks in", async () =>
 
   await checkIn(newcomer, sessionIn(5));
 
-  expect(await scoreOf(newcomer, activity)).toBe("1/1");
+  expect(await ownScore(newcomer, activity)).toBe("1/1");
 });
 
 it("holds no session against somebody who joined after it began", async () => {
@@ -78,7 +71,7 @@ it("holds no session against somebody who joined after it began", async () => {
 
   await goToWeek(5, "12:00");
 
-  expect(await scoreOf(newcomer, activity)).toBe("0/0");
+  expect(await ownScore(newcomer, activity)).toBe("0/0");
 });
 
 it("takes a session that is cancelled afterwards off both sides", async () => {
@@ -88,7 +81,7 @@ it("takes a session that is cancelled afterwards off both sides", async () => {
 
   await cancelSession(owner, sessionIn(3));
 
-  expect(await scoreOf(member, activity)).toBe("4/4");
+  expect(await ownScore(member, activity)).toBe("4/4");
 });
 
 it("does not let a flat battery cost a member their 100 %", async () => {
@@ -98,7 +91,7 @@ it("does not let a flat battery cost a member their 100 %", async () => {
 
   await recordPresence(owner, sessionIn(2), member);
 
-  expect(await scoreOf(member, activity)).toBe("3/3");
+  expect(await ownScore(member, activity)).toBe("3/3");
 });
 
 it("keeps the score when the weekly time moves", async () => {
@@ -110,7 +103,7 @@ it("keeps the score when the weekly time moves", async () => {
     owner.put(`/activities/${activity.id}`, activityFields({ rules })),
   );
 
-  expect(await scoreOf(member, activity)).toBe("5/5");
+  expect(await ownScore(member, activity)).toBe("5/5");
 });
 
 it("wipes out no absence when a member leaves and returns", async () => {
@@ -126,7 +119,7 @@ it("wipes out no absence when a member leaves and returns", async () => {
   await member.post(`/activities/${activity.id}/join`);
   await attend([31], member);
 
-  expect(await scoreOf(member, activity)).toBe("11/31");
+  expect(await ownScore(member, activity)).toBe("11/31");
 });
 
 it("starts a member who returns next season afresh, and keeps their last season", async () => {
@@ -146,8 +139,6 @@ it("starts a member who returns next season afresh, and keeps their last season"
   await member.post(`/activities/${activity.id}/join`);
   await attend([52], member);
 
-  expect(await scoreOf(member, activity)).toBe("1/1");
-  expect(
-    await scoreOf(member, activity, `&seasonId=${activity.seasonId}`),
-  ).toBe("10/30");
+  expect(await ownScore(member, activity)).toBe("1/1");
+  expect(await ownScore(member, activity, activity.seasonId)).toBe("10/30");
 });

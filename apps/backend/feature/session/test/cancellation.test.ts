@@ -4,11 +4,10 @@ import {
 } from "@lednacek/dev/testing/attendance";
 import { checkIn, createClub } from "@lednacek/dev/testing/clubs";
 import { entriesOf } from "@lednacek/dev/testing/diary";
-import { registerPhones } from "@lednacek/dev/testing/phones";
+import { pushedTexts, registerPhones } from "@lednacek/dev/testing/phones";
 import { expect, it } from "vitest";
 
 import { serverForTests } from "../../../test/serverForTests";
-import { pushedTexts } from "./pushedTexts";
 
 const server = serverForTests();
 

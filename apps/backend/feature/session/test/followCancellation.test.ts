@@ -1,19 +1,18 @@
 import {
   cancelSession,
+  ownScore,
   restoreSession,
   startSeason,
 } from "@lednacek/dev/testing/attendance";
 import { bodyOf } from "@lednacek/dev/testing/client";
-import { registerPhones } from "@lednacek/dev/testing/phones";
+import { pushedTexts, registerPhones } from "@lednacek/dev/testing/phones";
 import { MARKS } from "@lednacek/domain/consistency";
 import { describe, expect, it } from "vitest";
 
 import { changeUser } from "../../../test/changeUser";
 import { serverForTests } from "../../../test/serverForTests";
-import { scoreOf } from "../../activity/test/organizing";
 import { readEvents } from "../../calendar/test/readEvents";
 import { reminderJob } from "../../notification/reminderJob";
-import { pushedTexts } from "./pushedTexts";
 
 const server = serverForTests();
 
@@ -105,7 +104,7 @@ describe.each([
     const { member, activity, goToWeek } = await setUp();
     await goToWeek(2);
 
-    expect(await scoreOf(member, activity)).toBe(expected.score);
+    expect(await ownScore(member, activity)).toBe(expected.score);
   });
 
   it("decides the score on Home", async () => {

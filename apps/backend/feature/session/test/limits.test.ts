@@ -1,11 +1,11 @@
 import { cancelSession } from "@lednacek/dev/testing/attendance";
 import { bodyOf } from "@lednacek/dev/testing/client";
 import { createClub } from "@lednacek/dev/testing/clubs";
+import { promote } from "@lednacek/dev/testing/members";
 import { shiftDate } from "@lednacek/domain/calendarDate";
 import { expect, it } from "vitest";
 
 import { serverForTests } from "../../../test/serverForTests";
-import { promote } from "../../activity/test/organizing";
 
 const server = serverForTests();
 

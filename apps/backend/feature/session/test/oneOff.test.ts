@@ -1,4 +1,4 @@
-import { cancelSession } from "@lednacek/dev/testing/attendance";
+import { cancelSession, ownScore } from "@lednacek/dev/testing/attendance";
 import { bodyOf } from "@lednacek/dev/testing/client";
 import {
   checkIn,
@@ -6,13 +6,11 @@ import {
   northOfPin,
   PIN,
 } from "@lednacek/dev/testing/clubs";
-import { registerPhones } from "@lednacek/dev/testing/phones";
+import { pushedTexts, registerPhones } from "@lednacek/dev/testing/phones";
 import { expect, it } from "vitest";
 
 import { serverForTests } from "../../../test/serverForTests";
-import { scoreOf } from "../../activity/test/organizing";
 import { readEvents } from "../../calendar/test/readEvents";
-import { pushedTexts } from "./pushedTexts";
 
 const server = serverForTests();
 
@@ -92,7 +90,7 @@ it("counts a one-off session in the score", async () => {
 
   await server.setClock("2027-01-14T12:00:00+01:00");
 
-  expect(await scoreOf(member, activity)).toBe("0/1");
+  expect(await ownScore(member, activity)).toBe("0/1");
 });
 
 it("puts a one-off session and its place in the calendar", async () => {

@@ -1,8 +1,8 @@
+import type { OpenDateRange } from "@lednacek/types/dateFields";
 import {
   EXPORT_MIME_TYPES,
   type ExportCount,
   type ExportQuery,
-  type ExportRange,
   exportFileName,
 } from "@lednacek/types/export";
 import { useMutation, useQuery } from "@tanstack/react-query";
@@ -11,7 +11,7 @@ import { queryRoots } from "../../api/queryKeys";
 import { useApi } from "../../api/useApi";
 import { useDevice } from "../../device/DeviceContext";
 
-export function useExportCount(range: ExportRange) {
+export function useExportCount(range: OpenDateRange) {
   const api = useApi();
   return useQuery({
     queryKey: [...queryRoots.diary, "exportCount", range],
