@@ -38,6 +38,7 @@ export function makeTestDevice(firstAnswers: Partial<Answers> = {}) {
   const online = makeStore(true);
   const links = makeChannel<string>();
   const pushTokens = makeChannel<PushToken>();
+  const pushArrivals = makeChannel<void>();
   const pushTaps = makeChannel<unknown>();
   const tapsBeforeLaunch: unknown[] = [];
 
@@ -85,6 +86,7 @@ export function makeTestDevice(firstAnswers: Partial<Answers> = {}) {
       },
       getToken: async () => answers.pushToken,
       onTokenChange: pushTokens.subscribe,
+      onArrival: pushArrivals.subscribe,
       onTap(listener) {
         for (const data of tapsBeforeLaunch.splice(0)) listener(data);
         return pushTaps.subscribe(listener);
@@ -150,6 +152,7 @@ export function makeTestDevice(firstAnswers: Partial<Answers> = {}) {
     setOnline: online.set,
     openLink: links.send,
     rotatePushToken: pushTokens.send,
+    receivePush: pushArrivals.send,
     /** Before the app is rendered, this is the tap that starts it. */
     tapPush(data: unknown) {
       if (pushTaps.hasListeners()) pushTaps.send(data);

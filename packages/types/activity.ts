@@ -54,10 +54,16 @@ export const activitySchema = settingsSchema.safeExtend({
   lng: longitudeSchema,
 });
 
+export const newActivitySchema = activitySchema.safeExtend({
+  /** The app makes the id, so that a repeated request makes no second activity. */
+  id: idSchema.optional(),
+});
+
 /** The editor holds both coordinates in one field. */
 export const activityFormSchema = settingsSchema.safeExtend({ pin: pinSchema });
 
 export type ActivityFields = z.infer<typeof activitySchema>;
+export type NewActivity = z.infer<typeof newActivitySchema>;
 
 /** An activity as one user sees it, with the season in play. */
 export type Activity = ActivityFields &

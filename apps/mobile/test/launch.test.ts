@@ -27,6 +27,7 @@ jest.mock("expo-linking", () => ({
 }));
 jest.mock("expo-notifications", () => ({
   setNotificationHandler() {},
+  addNotificationReceivedListener: () => ({ remove() {} }),
   addNotificationResponseReceivedListener: () => ({ remove() {} }),
   getLastNotificationResponse: () => null,
 }));

@@ -69,6 +69,7 @@ export function makeBrowserDevice(): { device: Device; controls: Controls } {
       },
       getToken: async () => null,
       onTokenChange: () => doNothing,
+      onArrival: () => doNothing,
       onTap: () => doNothing,
     },
     photos: { pick: pickPhotos },

@@ -21,16 +21,18 @@ function toColumns(settings: Settings) {
 
 export function makeActivityRepository(database: Database) {
   return {
-    insert(
-      settings: Settings,
+    /** Undefined when the id is taken. */
+    async insert(
+      settings: Settings & { id: string },
       invitationCode: string,
       createdAt: Date,
-    ): Promise<ActivityRow> {
-      return database
+    ): Promise<ActivityRow | undefined> {
+      const [activity] = await database
         .insert(activities)
         .values({ ...toColumns(settings), invitationCode, createdAt })
-        .returning()
-        .then(onlyRow);
+        .onConflictDoNothing({ target: activities.id })
+        .returning();
+      return activity;
     },
 
     update(activityId: string, settings: Settings): Promise<ActivityRow> {

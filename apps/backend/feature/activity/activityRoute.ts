@@ -1,4 +1,4 @@
-import { activitySchema } from "@lednacek/types/activity";
+import { activitySchema, newActivitySchema } from "@lednacek/types/activity";
 import { seasonSchema } from "@lednacek/types/season";
 import { Hono } from "hono";
 
@@ -17,11 +17,15 @@ export function makeActivityRoute(
   const details = makeDetailUsecase(dependencies);
 
   return new Hono<SignedInContext>()
-    .post("/activities", validate("json", activitySchema), async (context) => {
-      const { caller } = context.var;
-      const id = await activities.create(caller, context.req.valid("json"));
-      return context.json(await details.read(caller.id, id), 201);
-    })
+    .post(
+      "/activities",
+      validate("json", newActivitySchema),
+      async (context) => {
+        const { caller } = context.var;
+        const id = await activities.create(caller, context.req.valid("json"));
+        return context.json(await details.read(caller.id, id), 201);
+      },
+    )
     .get(
       "/activities/:activityId",
       activityPath,

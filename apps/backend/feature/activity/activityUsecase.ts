@@ -1,8 +1,10 @@
+import { randomUUID } from "node:crypto";
+
 import { mayDecideListing } from "@lednacek/domain/listing";
 import { toPragueDate } from "@lednacek/domain/pragueTime";
 import type { Role } from "@lednacek/domain/vocabulary";
 import { t } from "@lednacek/i18n";
-import type { ActivityFields } from "@lednacek/types/activity";
+import type { ActivityFields, NewActivity } from "@lednacek/types/activity";
 import type { SeasonFields } from "@lednacek/types/season";
 
 import type { Dependencies } from "../../dependencies";
@@ -51,50 +53,67 @@ export function makeActivityUsecase(dependencies: Dependencies) {
   const mayList = ({ birthDate }: Caller, role: Role): boolean =>
     mayDecideListing({ role, birthDate }, toPragueDate(clock()));
 
+  /** False when an activity has this id already. */
+  function insert(
+    ownerId: string,
+    settings: ActivityFields & { id: string; listed: boolean },
+  ): Promise<boolean> {
+    return database.transaction(async (transaction) => {
+      const now = clock();
+      const activity = await makeActivityRepository(transaction).insert(
+        settings,
+        randomToken(),
+        now,
+      );
+      if (!activity) return false;
+
+      await requireRoomForOneMore(transaction, ownerId);
+      await makeMembershipRepository(transaction).activate({
+        activityId: activity.id,
+        userId: ownerId,
+        role: "owner",
+        now,
+      });
+      await makeSeasonRepository(transaction).insert(activity.id, settings);
+      await storeSessions(transaction, activity, now);
+      return true;
+    });
+  }
+
+  function edit(
+    caller: Caller,
+    activityId: string,
+    fields: ActivityFields,
+  ): Promise<void> {
+    return manageActivity(caller.id, activityId, async (change) => {
+      const { transaction, activity, role, now } = change;
+      const listed = fields.listed ?? activity.listed;
+      if (listed !== activity.listed && !mayList(caller, role))
+        throw forbidden("listingLocked", t("activity:refusal.listingLocked"));
+
+      await editSeason(transaction, { activityId, fields, now });
+      const edited = await makeActivityRepository(transaction).update(
+        activityId,
+        { ...fields, listed },
+      );
+      await storeSessions(transaction, edited, now);
+    });
+  }
+
   return {
-    /** Gives the new activity's id. */
-    async create(caller: Caller, fields: ActivityFields): Promise<string> {
+    /** Gives the activity's id. A repeated request edits what the first one made. */
+    async create(
+      caller: Caller,
+      { id = randomUUID(), ...fields }: NewActivity,
+    ): Promise<string> {
       await creationLimit.spend(caller.id);
       const listed = mayList(caller, "owner") && (fields.listed ?? true);
-      return database.transaction(async (transaction) => {
-        await requireRoomForOneMore(transaction, caller.id);
-        const now = clock();
-        const activity = await makeActivityRepository(transaction).insert(
-          { ...fields, listed },
-          randomToken(),
-          now,
-        );
-        await makeMembershipRepository(transaction).activate({
-          activityId: activity.id,
-          userId: caller.id,
-          role: "owner",
-          now,
-        });
-        await makeSeasonRepository(transaction).insert(activity.id, fields);
-        await storeSessions(transaction, activity, now);
-        return activity.id;
-      });
+      const isNew = await insert(caller.id, { ...fields, id, listed });
+      if (!isNew) await edit(caller, id, { ...fields, listed });
+      return id;
     },
 
-    edit(
-      caller: Caller,
-      activityId: string,
-      fields: ActivityFields,
-    ): Promise<void> {
-      return manageActivity(caller.id, activityId, async (change) => {
-        const { transaction, activity, role, now } = change;
-        const listed = fields.listed ?? activity.listed;
-        if (listed !== activity.listed && !mayList(caller, role))
-          throw forbidden("listingLocked", t("activity:refusal.listingLocked"));
-
-        await editSeason(transaction, { activityId, fields, now });
-        const edited = await makeActivityRepository(transaction).update(
-          activityId,
-          { ...fields, listed },
-        );
-        await storeSessions(transaction, edited, now);
-      });
-    },
+    edit,
 
     startSeason(
       userId: string,

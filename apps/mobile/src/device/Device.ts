@@ -110,6 +110,8 @@ export type Device = {
     /** Null where the phone or the build cannot receive pushes. Never rejects. */
     getToken: () => Promise<PushToken | null>;
     onTokenChange: (listener: (token: PushToken) => void) => Unsubscribe;
+    /** Tells of a push that arrives while the app is open. */
+    onArrival: (listener: () => void) => Unsubscribe;
     /** Gives each tapped push's data once, beginning with the tap that started the app. */
     onTap: (listener: (data: unknown) => void) => Unsubscribe;
   };

@@ -41,6 +41,11 @@ export function makePush(): Device["push"] {
       });
       return () => subscription.remove();
     },
+    onArrival(listener) {
+      const subscription =
+        Notifications.addNotificationReceivedListener(listener);
+      return () => subscription.remove();
+    },
     onTap(listener) {
       function handleTap({ notification }: Notifications.NotificationResponse) {
         const { identifier, content } = notification.request;

@@ -1,4 +1,8 @@
-import type { Activity, ActivityFields } from "@lednacek/types/activity";
+import type {
+  Activity,
+  ActivityFields,
+  NewActivity,
+} from "@lednacek/types/activity";
 import type { SeasonFields } from "@lednacek/types/season";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
@@ -39,13 +43,17 @@ function useActivityChange<Input = void>(
   });
 }
 
-/** Creates an activity when there is no id yet. */
-export function useSaveActivity(activityId?: string) {
+export function useCreateActivity() {
+  const api = useApi();
+  return useActivityChange((activity: NewActivity) =>
+    api.post("/activities", activity),
+  );
+}
+
+export function useEditActivity(activityId: string) {
   const api = useApi();
   return useActivityChange((fields: ActivityFields) =>
-    activityId
-      ? api.put(`/activities/${activityId}`, fields)
-      : api.post("/activities", fields),
+    api.put(`/activities/${activityId}`, fields),
   );
 }
 

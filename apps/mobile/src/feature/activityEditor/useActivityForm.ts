@@ -8,7 +8,7 @@ import {
   activityFormSchema,
 } from "@lednacek/types/activity";
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import type { z } from "zod";
 
@@ -16,7 +16,11 @@ import { usePragueNow } from "../../api/usePragueNow";
 import type { Form } from "../../components/form/form";
 import { useLeaveGuard } from "../../components/form/useLeaveGuard";
 import { useSubmit } from "../../components/form/useSubmit";
-import { useSaveActivity } from "../activity/activityQueries";
+import { useDevice } from "../../device/DeviceContext";
+import {
+  useCreateActivity,
+  useEditActivity,
+} from "../activity/activityQueries";
 import { useAskPushPermission } from "../notification/pushQueries";
 
 type Values = z.input<typeof activityFormSchema>;
@@ -59,7 +63,10 @@ function useSuggestedEnd(form: ActivityForm, isNew: boolean): void {
 export function useActivityForm(activity: Activity | undefined) {
   const navigation = useNavigation();
   const today = datePart(usePragueNow());
-  const save = useSaveActivity(activity?.id);
+  const [newId] = useState(useDevice().randomUuid);
+  const activityId = activity?.id ?? newId;
+  const createActivity = useCreateActivity();
+  const editActivity = useEditActivity(activityId);
   const askPushPermission = useAskPushPermission();
   const form: ActivityForm = useForm({
     resolver: zodResolver(activityFormSchema),
@@ -69,8 +76,11 @@ export function useActivityForm(activity: Activity | undefined) {
   const { allowLeaving } = useLeaveGuard(form);
 
   const submission = useSubmit(form, async ({ pin, ...fields }) => {
-    const { id: activityId } = await save.mutateAsync({ ...fields, ...pin });
-    if (activity) return navigation.goBack();
+    if (activity) {
+      await editActivity.mutateAsync({ ...fields, ...pin });
+      return navigation.goBack();
+    }
+    await createActivity.mutateAsync({ id: activityId, ...fields, ...pin });
     navigation.dispatch(StackActions.replace("Activity", { activityId }));
     askPushPermission();
   });

@@ -11,7 +11,7 @@ import { usePragueNow } from "../../api/usePragueNow";
 import { useLeaveGuard } from "../../components/form/useLeaveGuard";
 import { useSubmit } from "../../components/form/useSubmit";
 import { showToast } from "../../components/toast";
-import { useSaveActivity, useStartSeason } from "../activity/activityQueries";
+import { useEditActivity, useStartSeason } from "../activity/activityQueries";
 
 function seasonAfter(
   { seasonStart, seasonEnd, rules }: SeasonFields,
@@ -29,7 +29,7 @@ export function useSeasonForm(activity: Activity) {
   const navigation = useNavigation();
   const today = datePart(usePragueNow());
   const startSeason = useStartSeason(activity.id);
-  const saveActivity = useSaveActivity(activity.id);
+  const editActivity = useEditActivity(activity.id);
   const { nextSeason } = activity;
   const form = useForm({
     resolver: zodResolver(seasonSchema),
@@ -39,7 +39,7 @@ export function useSeasonForm(activity: Activity) {
 
   const submission = useSubmit(form, async (season) => {
     if (nextSeason)
-      await saveActivity.mutateAsync({ ...activity, ...nextSeason, ...season });
+      await editActivity.mutateAsync({ ...activity, ...nextSeason, ...season });
     else await startSeason.mutateAsync(season);
     showToast(t("activity:season.saved"));
     navigation.goBack();

@@ -1,6 +1,6 @@
 import { useUser } from "../auth/authQueries";
 import { useTokenRegistration } from "./pushQueries";
-import { usePushTaps } from "./usePushTaps";
+import { useIncomingPushes } from "./useIncomingPushes";
 
 function TokenRegistration() {
   useTokenRegistration();
@@ -9,6 +9,6 @@ function TokenRegistration() {
 
 export function PushListener() {
   const user = useUser();
-  usePushTaps();
+  useIncomingPushes();
   return user ? <TokenRegistration key={user.id} /> : null;
 }

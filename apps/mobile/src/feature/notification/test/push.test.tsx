@@ -165,3 +165,14 @@ it("stays on Home after a push that names an unknown screen", async () => {
     await screen.findByRole("button", { name: /^Otužilci Braník/ }),
   ).toBeOnTheScreen();
 });
+
+it("counts a notice on Home as its push arrives", async () => {
+  const { owner, member, activity } = await createClub(server);
+  const phone = await openApp(server, member);
+  await screen.findByText("Moje aktivity");
+  await sendNotice(owner, activity);
+
+  act(() => phone.receivePush());
+
+  expect(await screen.findByText("1 oznámení")).toBeOnTheScreen();
+});

@@ -7,10 +7,11 @@ import { useDevice } from "../../device/DeviceContext";
 import { useAuth } from "../auth/AuthContext";
 import { useUser } from "../auth/authQueries";
 
-export function usePushTaps(): void {
+/** A push that arrives reloads what it may have changed. A tap also opens its screen. */
+export function useIncomingPushes(): void {
   const { push } = useDevice();
   const navigation = useNavigation();
-  const reloadWhatMayHaveChanged = useInvalidate("activities", "diary");
+  const reload = useEffectEvent(useInvalidate("activities", "diary"));
   const user = useUser();
   const isLoadingUser = useAuth().isSignedIn && !user;
 
@@ -19,11 +20,13 @@ export function usePushTaps(): void {
     if (!screen.success || user?.status !== "active") return;
 
     const { name, ...params } = screen.data;
-    reloadWhatMayHaveChanged();
+    reload();
     navigation.dispatch(
       CommonActions.navigate(name, params, { pop: name === "Home" }),
     );
   });
+
+  useEffect(() => push.onArrival(() => reload()), [push]);
 
   // The phone keeps the tap that started the app until somebody listens.
   useEffect(() => {
