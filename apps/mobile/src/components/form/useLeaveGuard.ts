@@ -16,6 +16,7 @@ import type { Form } from "./form";
  */
 export function useLeaveGuard<Values extends FieldValues, Output>(
   form: Form<Values, Output>,
+  hasOtherEdits = false,
 ) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -24,7 +25,7 @@ export function useLeaveGuard<Values extends FieldValues, Output>(
   // Only the latest is kept, so the save's own way out replaces an impatient "back".
   const waitingAction = useRef<NavigationAction>(null);
   const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
-  const hasUnsavedEdits = isDirty && !isSubmitSuccessful;
+  const hasUnsavedEdits = (isDirty || hasOtherEdits) && !isSubmitSuccessful;
 
   const confirmLeaving = () =>
     dialogs.confirm({

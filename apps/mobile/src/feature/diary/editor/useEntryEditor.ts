@@ -31,7 +31,6 @@ export function useEntryEditor(entry: EditedEntry, isNew: boolean) {
     values: toFormValues(entry),
     resetOptions: { keepDirtyValues: true },
   });
-  const { allowLeaving } = useLeaveGuard(form);
 
   const photoIds = useWatch({ control: form.control, name: "photoIds" });
   const photos = usePhotoPicker(photoIds ?? [], (change) =>
@@ -40,6 +39,7 @@ export function useEntryEditor(entry: EditedEntry, isNew: boolean) {
       shouldValidate: true,
     }),
   );
+  const { allowLeaving } = useLeaveGuard(form, photos.uploads.list.length > 0);
 
   const save = useSaveEntry({ id: entry.id, isNew });
   const submission = useSubmit(form, async (values) => {

@@ -2,7 +2,7 @@ import { testPhoto } from "@lednacek/dev/device/testPhoto";
 import { entriesOf, registerDiarist } from "@lednacek/dev/testing/diary";
 import { screen } from "@testing-library/react-native";
 
-import { fill, press } from "../../../test/gestures";
+import { fill, goBack, press } from "../../../test/gestures";
 import { serverForScreens } from "../../../test/serverForScreens";
 import { unreliableApiFor } from "../../../test/unreliableApiFor";
 import { openDiary, openNewEntry, saveEntry } from "../../diary/test/openDiary";
@@ -12,10 +12,10 @@ const api = unreliableApiFor(server);
 
 async function pickOverUnreliableApi() {
   const diarist = await registerDiarist(server);
-  await openDiary(api, diarist, { photos: [testPhoto()] });
+  const phone = await openDiary(api, diarist, { photos: [testPhoto()] });
   await press("Nový zápis");
   await press("Přidat fotku");
-  return diarist;
+  return { diarist, phone };
 }
 
 it("saves a picked photo with its entry", async () => {
@@ -44,9 +44,29 @@ it("shows progress and holds the save back while a photo is on its way", async (
 
 it("saves without a photo that was removed on its way", async () => {
   api.neverAnswer("POST /photos");
-  const diarist = await pickOverUnreliableApi();
+  const { diarist } = await pickOverUnreliableApi();
 
   await press("Odebrat fotku 1");
+  await saveEntry();
+
+  expect(await entriesOf(diarist)).toMatchObject([{ photoIds: [] }]);
+});
+
+it("asks before leaving while a photo is on its way", async () => {
+  api.neverAnswer("POST /photos");
+  const { phone } = await pickOverUnreliableApi();
+  await screen.findByRole("progressbar", { name: "Nahrávání fotky 1" });
+
+  await goBack();
+
+  expect(phone.records.confirmations).toHaveLength(1);
+});
+
+it("saves without a photo whose upload failed", async () => {
+  api.cutOff("POST /photos");
+  const { diarist } = await pickOverUnreliableApi();
+  await screen.findByText(/Fotku se nepodařilo nahrát/);
+
   await saveEntry();
 
   expect(await entriesOf(diarist)).toMatchObject([{ photoIds: [] }]);
@@ -110,7 +130,7 @@ it("says so when the phone's picker fails", async () => {
 
 it("uploads a photo again after the signal dropped", async () => {
   api.cutOff("POST /photos");
-  const diarist = await pickOverUnreliableApi();
+  const { diarist } = await pickOverUnreliableApi();
   await screen.findByText(/Fotku se nepodařilo nahrát/);
   api.recover();
 
