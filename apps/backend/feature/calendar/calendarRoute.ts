@@ -21,11 +21,19 @@ export function makeCalendarRoute(
   const calendars = makeCalendarUsecase(dependencies);
 
   return new Hono<SignedInContext>()
-    .get("/activities/:activityId/calendar", activityPath, async (context) => {
-      const { caller } = context.var;
-      const { activityId } = context.req.valid("param");
-      return context.json(await calendars.read(caller.id, activityId));
-    })
+    .get(
+      "/activities/:activityId/calendar",
+      activityPath,
+      invitationQuery,
+      async (context) => {
+        const { caller } = context.var;
+        const { activityId } = context.req.valid("param");
+        const { invitation } = context.req.valid("query");
+        return context.json(
+          await calendars.read(caller.id, activityId, invitation),
+        );
+      },
+    )
     .get(
       "/activities/:activityId/calendar.ics",
       activityPath,

@@ -41,9 +41,14 @@ export function makeCalendarUsecase(dependencies: Dependencies) {
   }
 
   return {
-    async read(userId: string, activityId: string): Promise<ActivityCalendar> {
+    async read(
+      userId: string,
+      activityId: string,
+      invitation?: string,
+    ): Promise<ActivityCalendar> {
       const { activity, membership } = requireVisible(
         await access.find(activityId, userId),
+        invitation,
       );
       const [sessions, secret] = await Promise.all([
         calendars.listUpcoming(activity.id, clock(), MAX_SESSIONS_FOR_PHONE),

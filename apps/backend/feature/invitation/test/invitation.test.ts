@@ -18,6 +18,17 @@ async function unlistedActivity(changes = {}) {
 }
 
 describe("an activity kept out of Discover", () => {
+  it.each(["calendar", "calendar.ics"])(
+    "shows its %s to somebody invited",
+    async (file) => {
+      const { path, code, guest } = await unlistedActivity();
+
+      const reply = await guest.get(`${path}/${file}?invitation=${code}`);
+
+      expect(reply.status).toBe(200);
+    },
+  );
+
   it("does not exist without its invitation", async () => {
     const { path, guest } = await unlistedActivity();
 
