@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { userInfo } from "node:os";
 
 import pg from "pg";
@@ -10,10 +11,14 @@ export const devDatabaseUrl =
   `postgres://${localUser}@127.0.0.1:5432/lednacek_dev`;
 
 /** Another database on the same PostgreSQL server. */
-export function siblingDatabaseUrl(name: string): string {
+function siblingDatabaseUrl(name: string): string {
   const url = new URL(devDatabaseUrl);
   url.pathname = name;
   return url.href;
+}
+
+export function testDatabaseUrl(): string {
+  return siblingDatabaseUrl(`lednacek_test_${randomUUID().slice(0, 8)}`);
 }
 
 function quotedName(databaseUrl: string): string {

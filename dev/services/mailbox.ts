@@ -1,15 +1,12 @@
-import { once } from "node:events";
 import { createServer } from "node:http";
-import type { Server } from "node:net";
 
 import { getRequestListener } from "@hono/node-server";
 import { Hono } from "hono";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
+import { listenOnLoopback } from "../server/listenOnLoopback";
 import { mailboxPage, type ReceivedMail } from "./mailboxPage";
-
-const HOST = "127.0.0.1";
 
 function makeSmtpServer(mails: ReceivedMail[]) {
   return new SMTPServer({
@@ -45,12 +42,6 @@ function makeWebServer(mails: ReceivedMail[]) {
   return createServer(getRequestListener(app.fetch));
 }
 
-async function listen(server: Server, port: number): Promise<string> {
-  await once(server.listen(port, HOST), "listening");
-  const address = server.address();
-  return `${HOST}:${typeof address === "object" && address ? address.port : port}`;
-}
-
 /** Takes every mail on loopback and shows it on a web page. Port 0 picks a free port. */
 export async function startMailbox({
   smtpPort,
@@ -66,8 +57,8 @@ export async function startMailbox({
   smtp.on("error", (error) => console.warn(`Mailbox: ${error.message}`));
 
   return {
-    smtpUrl: `smtp://${await listen(smtp.server, smtpPort)}`,
-    webUrl: `http://${await listen(web, webPort)}`,
+    smtpUrl: `smtp://${await listenOnLoopback(smtp.server, smtpPort)}`,
+    webUrl: `http://${await listenOnLoopback(web, webPort)}`,
     async close(): Promise<void> {
       web.close().closeAllConnections();
       await new Promise<void>((resolve) => smtp.close(resolve));

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -10,15 +9,13 @@ import { pino } from "pino";
 import {
   createDatabase,
   dropDatabase,
-  siblingDatabaseUrl,
+  testDatabaseUrl,
 } from "../server/databases";
 import { startMailbox } from "../services/mailbox";
 
 /** What an operator prepares for the production server: a database, a folder and a mail server. */
 export async function prepareInstallation({ migrated = true } = {}) {
-  const databaseUrl = siblingDatabaseUrl(
-    `lednacek_test_${randomUUID().slice(0, 8)}`,
-  );
+  const databaseUrl = testDatabaseUrl();
   const logger = pino({ enabled: false });
   const database = connect(databaseUrl, logger);
   await createDatabase(databaseUrl);

@@ -1,7 +1,4 @@
-import { randomUUID } from "node:crypto";
-
 import { makeApp } from "@lednacek/backend/app";
-import type { Dependencies } from "@lednacek/backend/dependencies";
 import { jobs } from "@lednacek/backend/feature/features";
 import {
   type Connection,
@@ -11,10 +8,11 @@ import { migrateDatabase } from "@lednacek/backend/infra/database/migrateDatabas
 import { runDueJobs } from "@lednacek/backend/infra/jobs/worker";
 import { pino } from "pino";
 
+import type { Dependencies } from "../../apps/backend/dependencies";
 import {
   createDatabase,
   dropDatabase,
-  siblingDatabaseUrl,
+  testDatabaseUrl,
 } from "../server/databases";
 import { devSettings } from "../server/devSettings";
 import { makeMemoryPhotoStorage } from "../services/memoryPhotoStorage";
@@ -40,9 +38,7 @@ async function emptyTables(database: Connection): Promise<void> {
 
 /** The backend in this process, with its stand-ins open to the test. Call `open` first. */
 export function makeLocalTestServer(publicUrl = "https://lednacek.example") {
-  const databaseUrl = siblingDatabaseUrl(
-    `lednacek_test_${randomUUID().slice(0, 8)}`,
-  );
+  const databaseUrl = testDatabaseUrl();
   const logLines: string[] = [];
   const logger = pino({}, { write: (line: string) => logLines.push(line) });
   const database = connect(databaseUrl, logger);

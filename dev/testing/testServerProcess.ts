@@ -6,18 +6,16 @@ import { getRequestListener } from "@hono/node-server";
 import { serveStatic } from "@hono/node-server/serve-static";
 import { makeModerationUsecase } from "@lednacek/backend/feature/report/moderationUsecase";
 import { Hono } from "hono";
-import { z } from "zod";
 
+import { listenOnLoopback } from "../server/listenOnLoopback";
 import { growClub } from "./largeClub";
 import { makeLocalTestServer } from "./localTestServer";
 
 const [staticDirectory] = process.argv.slice(2);
 
 // Tests reuse connections, and one that the server closes just then fails with ECONNRESET.
-const listener = createServer({ keepAliveTimeout: 0 }).listen(0, "127.0.0.1");
-await once(listener, "listening");
-const { port } = z.object({ port: z.number() }).parse(listener.address());
-const url = `http://127.0.0.1:${port}`;
+const listener = createServer({ keepAliveTimeout: 0 });
+const url = `http://${await listenOnLoopback(listener)}`;
 
 const server = makeLocalTestServer(url);
 await server.open();

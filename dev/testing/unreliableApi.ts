@@ -7,7 +7,8 @@ import {
 } from "node:http";
 
 import type { RefusalBody } from "@lednacek/types/refusal";
-import { z } from "zod";
+
+import { listenOnLoopback } from "../server/listenOnLoopback";
 
 type Answer = (incoming: IncomingMessage, response: ServerResponse) => void;
 
@@ -36,12 +37,10 @@ export async function startUnreliableApi(serverUrl: string) {
       await resumed;
       (answers.get(call) ?? passOn)(incoming, response);
     },
-  ).listen(0, "127.0.0.1");
-  await once(listener, "listening");
-  const { port } = z.object({ port: z.number() }).parse(listener.address());
+  );
 
   return {
-    url: `http://127.0.0.1:${port}`,
+    url: `http://${await listenOnLoopback(listener)}`,
     calls,
 
     /** No call is answered until `meanwhile` has finished. */

@@ -78,7 +78,7 @@ function numberWithin({ min, max }: Bounds): z.ZodNumber {
 }
 
 /** A number, or one as people type it: `4,5`, `−0.5`, `1 050`. */
-export function numberSchema(bounds: Bounds) {
+function numberSchema(bounds: Bounds) {
   return z.preprocess(readNumber, numberWithin(bounds));
 }
 

@@ -43,10 +43,15 @@ async function breakEveryWrite() {
       for each row execute function fail()`);
 }
 
-it("logs one line for each request, and no secret", async () => {
+it("logs one line for each request", async () => {
   await callEveryRoute();
 
   expect(server.logLines).toHaveLength(server.routes.length);
+});
+
+it("logs no secret of a request that succeeds", async () => {
+  await callEveryRoute();
+
   expect(secretsIn(server.logLines)).toEqual([]);
 });
 

@@ -62,13 +62,12 @@ export function makeMembershipRepository(database: Database) {
       await database
         .insert(membershipPeriods)
         .values({ ...key, joinedAt: now });
-      return onlyRow(
-        await database
-          .insert(memberships)
-          .values({ ...key, ...active })
-          .onConflictDoUpdate({ target, set: active })
-          .returning(),
-      );
+      return database
+        .insert(memberships)
+        .values({ ...key, ...active })
+        .onConflictDoUpdate({ target, set: active })
+        .returning()
+        .then(onlyRow);
     },
 
     async request(key: MembershipKey, now: Date): Promise<MembershipRow> {
@@ -77,13 +76,12 @@ export function makeMembershipRepository(database: Database) {
         state: "pending",
         stateChangedAt: now,
       } as const;
-      return onlyRow(
-        await database
-          .insert(memberships)
-          .values({ ...key, ...pending })
-          .onConflictDoUpdate({ target, set: pending })
-          .returning(),
-      );
+      return database
+        .insert(memberships)
+        .values({ ...key, ...pending })
+        .onConflictDoUpdate({ target, set: pending })
+        .returning()
+        .then(onlyRow);
     },
 
     /** Ends a membership or a request. Any role ends with it. */
@@ -103,23 +101,21 @@ export function makeMembershipRepository(database: Database) {
           ),
         );
       const turnedAway = state !== "left" && { needsApproval: true };
-      return onlyRow(
-        await database
-          .update(memberships)
-          .set({ state, role: "member", stateChangedAt: now, ...turnedAway })
-          .where(hasKey(key))
-          .returning(),
-      );
+      return database
+        .update(memberships)
+        .set({ state, role: "member", stateChangedAt: now, ...turnedAway })
+        .where(hasKey(key))
+        .returning()
+        .then(onlyRow);
     },
 
     async setRole(key: MembershipKey, role: Role): Promise<MembershipRow> {
-      return onlyRow(
-        await database
-          .update(memberships)
-          .set({ role })
-          .where(hasKey(key))
-          .returning(),
-      );
+      return database
+        .update(memberships)
+        .set({ role })
+        .where(hasKey(key))
+        .returning()
+        .then(onlyRow);
     },
   };
 }

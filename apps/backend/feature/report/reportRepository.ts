@@ -8,7 +8,7 @@ export type ReportRow = typeof reports.$inferSelect;
 export function makeReportRepository(database: Database) {
   return {
     async insert(report: Omit<ReportRow, "id">): Promise<ReportRow> {
-      return onlyRow(await database.insert(reports).values(report).returning());
+      return database.insert(reports).values(report).returning().then(onlyRow);
     },
   };
 }

@@ -1,4 +1,4 @@
-export type GoogleVerification =
+type GoogleVerification =
   | { outcome: "verified"; subject: string; email: string; name?: string }
   | { outcome: "refused" }
   | { outcome: "unavailable" };

@@ -1,7 +1,7 @@
-import { once } from "node:events";
 import { createServer } from "node:http";
 import { buffer } from "node:stream/consumers";
 
+import { listenOnLoopback } from "@lednacek/dev/server/listenOnLoopback";
 import { onTestFinished } from "vitest";
 
 /** An answer that breaks the connection. */
@@ -29,8 +29,7 @@ export async function listenForTest(server) {
     for (const socket of sockets) socket.destroy();
   });
 
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  return `127.0.0.1:${server.address().port}`;
+  return listenOnLoopback(server);
 }
 
 /** Makes an HTTP/1 or HTTP/2 server reply with `answer`, and gives the list of its requests. */

@@ -12,7 +12,7 @@ import { serverForTests } from "../../../test/serverForTests";
 
 const server = serverForTests();
 
-it("shows a stranger the description, place, schedule and member count, but no names", async () => {
+it("shows a stranger the description, place, schedule and member count", async () => {
   const { activity } = await createClub(server);
   const stranger = await registerPerson(server);
 
@@ -25,6 +25,14 @@ it("shows a stranger the description, place, schedule and member count, but no n
     memberCount: 2,
     membership: null,
   });
+});
+
+it("shows a stranger no names", async () => {
+  const { activity } = await createClub(server);
+  const stranger = await registerPerson(server);
+
+  const reply = await stranger.get(`/activities/${activity.id}`);
+
   expect(reply.text).not.toMatch(/Věra|Jana/);
 });
 

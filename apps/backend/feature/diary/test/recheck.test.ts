@@ -69,14 +69,22 @@ it("makes one entry from imports at the same moment", async () => {
   expect(await entriesOf(member)).toHaveLength(1);
 });
 
-it("leaves a deleted import deleted, and its attendance intact", async () => {
+it("leaves a deleted import deleted", async () => {
+  const { member, deleteDraft } = await importedDraft(server);
+  await deleteDraft();
+
+  await recheck(member);
+
+  expect(await entriesOf(member)).toEqual([]);
+});
+
+it("keeps the attendance of a deleted import", async () => {
   const { member, activity, deleteDraft } = await importedDraft(server);
   await deleteDraft();
 
   await recheck(member);
 
   const { body: detail } = await member.get(`/activities/${activity.id}`);
-  expect(await entriesOf(member)).toEqual([]);
   expect(detail.nextSessions[0].attended).toBe(true);
 });
 
