@@ -32,7 +32,7 @@ export function Chip({
       aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-4 active:opacity-70 ${fill} ${disabled ? "opacity-40" : ""}`}
+      className={`min-h-12 min-w-12 max-w-64 flex-row items-center justify-center gap-1.5 rounded-full border px-4 active:opacity-70 ${fill} ${disabled ? "opacity-40" : ""}`}
     >
       {icon && <Icon icon={icon} tone={tone} size={16} />}
       <Text variant="label" tone={tone} className="shrink">

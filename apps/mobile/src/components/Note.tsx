@@ -1,7 +1,7 @@
 import Info from "lucide-react-native/icons/info";
-import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { Button, type ButtonProps } from "./Button";
 import { type Glyph, Icon } from "./Icon";
 import { type SoftTone, softTones } from "./softTones";
 import { Text } from "./Text";
@@ -12,10 +12,11 @@ type NoteProps = {
   icon?: Glyph;
   /** Makes it a tinted callout. Without one it is small print. */
   tone?: SoftTone;
-  children?: ReactNode;
+  /** A link under the text. */
+  action?: ButtonProps;
 };
 
-export function Note({ text, title, icon = Info, tone, children }: NoteProps) {
+export function Note({ text, title, icon = Info, tone, action }: NoteProps) {
   const { fill, ink } = softTones[tone ?? "muted"];
 
   return (
@@ -32,7 +33,9 @@ export function Note({ text, title, icon = Info, tone, children }: NoteProps) {
         <Text variant="caption" tone={ink}>
           {text}
         </Text>
-        {children}
+        {action && (
+          <Button variant="link" className="-mb-3 -mt-1" {...action} />
+        )}
       </View>
     </View>
   );

@@ -34,7 +34,7 @@ export function Segmented<Value>({
             >
               <Text
                 variant="label"
-                tone={isSelected ? "ink" : "muted"}
+                tone={isSelected ? "brand" : "muted"}
                 maxFontSizeMultiplier={1.4}
                 className="text-center"
               >

@@ -5,11 +5,11 @@ import Users from "lucide-react-native/icons/users";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "../components/Icon";
+import { ProfileScreen } from "../feature/account/ProfileScreen";
+import { DiaryScreen } from "../feature/diary/list/DiaryScreen";
+import { HomeScreen } from "../feature/home/HomeScreen";
 import { fonts } from "../theme/fonts";
 import { useColors } from "../theme/useColors";
-import { profileTab } from "./accountScreens";
-import { activitiesTab } from "./attendanceScreens";
-import { diaryTab } from "./diaryScreens";
 import { Tabs } from "./navigators";
 
 const BAR_HEIGHT = 58;
@@ -52,9 +52,9 @@ export function HomeTabs() {
         ),
       })}
     >
-      {activitiesTab}
-      {diaryTab}
-      {profileTab}
+      <Tabs.Screen name="Activities" component={HomeScreen} />
+      <Tabs.Screen name="Diary" component={DiaryScreen} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
     </Tabs.Navigator>
   );
 }

@@ -17,7 +17,6 @@ import { diaryScreens } from "./diaryScreens";
 import { HomeTabs } from "./HomeTabs";
 import { memberScreens } from "./memberScreens";
 import { Stack } from "./navigators";
-import { statisticsScreens } from "./statisticsScreens";
 
 const screenOptions: NativeStackNavigationOptions = {
   headerShadowVisible: false,
@@ -55,7 +54,6 @@ const screensOfStage = {
       {attendanceScreens}
       {memberScreens}
       {diaryScreens}
-      {statisticsScreens}
       {accountScreens}
     </>
   ),

@@ -12,7 +12,7 @@ import { RegisterScreen } from "../feature/auth/RegisterScreen";
 import { SignInScreen } from "../feature/auth/SignInScreen";
 import { GuardianContactScreen } from "../feature/guardian/GuardianContactScreen";
 import { PendingGuardianScreen } from "../feature/guardian/PendingGuardianScreen";
-import { Stack, Tabs } from "./navigators";
+import { Stack } from "./navigators";
 
 export const signedOutScreens = (
   <Stack.Group>
@@ -91,8 +91,4 @@ export const accountScreens = (
       options={{ title: t("account:handOver.title") }}
     />
   </Stack.Group>
-);
-
-export const profileTab = (
-  <Tabs.Screen name="Profile" component={ProfileScreen} />
 );

@@ -3,16 +3,11 @@ import { t } from "@lednacek/i18n";
 import { AttendanceScreen } from "../feature/attendance/AttendanceScreen";
 import { MyAttendanceScreen } from "../feature/attendance/MyAttendanceScreen";
 import { CheckInScreen } from "../feature/checkIn/CheckInScreen";
-import { HomeScreen } from "../feature/home/HomeScreen";
 import { RankingScreen } from "../feature/ranking/RankingScreen";
 import { NewSessionScreen } from "../feature/session/NewSessionScreen";
 import { SessionScreen } from "../feature/session/SessionScreen";
 import { SessionsScreen } from "../feature/session/SessionsScreen";
-import { Stack, Tabs } from "./navigators";
-
-export const activitiesTab = (
-  <Tabs.Screen name="Activities" component={HomeScreen} />
-);
+import { Stack } from "./navigators";
 
 export const attendanceScreens = (
   <Stack.Group>

@@ -2,10 +2,10 @@ import { t } from "@lednacek/i18n";
 
 import { EntryEditorScreen } from "../feature/diary/editor/EntryEditorScreen";
 import { EntryScreen } from "../feature/diary/entry/EntryScreen";
-import { DiaryScreen } from "../feature/diary/list/DiaryScreen";
-import { Stack, Tabs } from "./navigators";
-
-export const diaryTab = <Tabs.Screen name="Diary" component={DiaryScreen} />;
+import { ExportScreen } from "../feature/export/ExportScreen";
+import { ShareImageScreen } from "../feature/share/ShareImageScreen";
+import { StatisticsScreen } from "../feature/statistics/StatisticsScreen";
+import { Stack } from "./navigators";
 
 export const diaryScreens = (
   <Stack.Group>
@@ -24,6 +24,25 @@ export const diaryScreens = (
             : "diary:editor.editTitle",
         ),
       })}
+    />
+    <Stack.Screen
+      name="Statistics"
+      component={StatisticsScreen}
+      // A swipe across a chart reads its values, so only the screen's edge goes back.
+      options={{
+        title: t("statistics:title"),
+        fullScreenGestureEnabled: false,
+      }}
+    />
+    <Stack.Screen
+      name="ShareImage"
+      component={ShareImageScreen}
+      options={{ title: t("share:title") }}
+    />
+    <Stack.Screen
+      name="Export"
+      component={ExportScreen}
+      options={{ title: t("export:title") }}
     />
   </Stack.Group>
 );

@@ -108,7 +108,7 @@ it.each([
   ["type", "sauna", "Této hodnotě nerozumíme."],
   ["at", "2027-01-10T00:00", "Zápis nemůže mít pozdější datum než dnešní."],
   ["at", "9999-12-31T23:59:59Z", "Zápis nemůže mít pozdější datum než dnešní."],
-  ["at", "0001-01-01T00:00", "Zápis může být nejdříve z roku 1970."],
+  ["at", "0001-01-01T00:00", "Zápis nemůže mít datum před rokem 1970."],
   [
     "at",
     "2026-02-30T08:00",

@@ -1,9 +1,9 @@
-import { type CalendarDate, datePart } from "@lednacek/domain/calendarDate";
+import type { CalendarDate } from "@lednacek/domain/calendarDate";
 import { formatDate } from "@lednacek/i18n/formatDate";
 import Calendar from "lucide-react-native/icons/calendar";
 import { useTranslation } from "react-i18next";
 
-import { usePragueNow } from "../../api/usePragueNow";
+import { useToday } from "../../api/useToday";
 import { useDevice } from "../../device/DeviceContext";
 import { PickerBox } from "./PickerBox";
 
@@ -36,7 +36,7 @@ export function DateInput({
 }: DateInputProps) {
   const { t } = useTranslation();
   const { dialogs } = useDevice();
-  const today = datePart(usePragueNow());
+  const today = useToday();
 
   async function pick(): Promise<void> {
     const date = await dialogs.pickDate({

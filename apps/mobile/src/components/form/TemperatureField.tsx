@@ -19,7 +19,7 @@ export function TemperatureField<Values extends FieldValues, Output>({
   onEdit,
   ...props
 }: TextFieldProps<Values, Output> & { onEdit?: () => void }) {
-  const { t } = useTranslation("diary");
+  const { t } = useTranslation();
   const { form, name, label } = props;
   const { field } = useController({ control: form.control, name });
 
@@ -42,7 +42,7 @@ export function TemperatureField<Values extends FieldValues, Output>({
       leading={
         <Pressable
           role="button"
-          aria-label={t("editor.sign", { field: label })}
+          aria-label={t("form.changeSign", { field: label })}
           onPress={changeSign}
           className="z-10 -mr-2 h-12 w-12 p-1.5 active:opacity-70"
         >

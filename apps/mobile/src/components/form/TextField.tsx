@@ -1,3 +1,4 @@
+import { formatNumber } from "@lednacek/i18n/formatNumber";
 import {
   type FieldPath,
   type FieldValues,
@@ -38,7 +39,11 @@ export function TextField<Values extends FieldValues, Output>({
       label={label}
       hint={hint}
       error={error}
-      counter={counter ? `${text.length}/${counter}` : undefined}
+      counter={
+        counter
+          ? `${formatNumber(text.length)}/${formatNumber(counter)}`
+          : undefined
+      }
       className={className}
     >
       <Input

@@ -17,13 +17,13 @@ export function ExitRows() {
   // Only the server can stop this user's pushes from reaching the phone.
   const canSignOut = useOnline();
 
-  async function askAndSignOut(): Promise<void> {
-    const isSure = await dialogs.confirm({
+  async function confirmAndSignOut(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
       title: t("signOut.question"),
       message: t("signOut.message"),
       confirmLabel: t("auth:signOut"),
     });
-    if (isSure) await signOut();
+    if (isConfirmed) await signOut();
   }
 
   return (
@@ -33,7 +33,7 @@ export function ExitRows() {
         title={t("auth:signOut")}
         trailing={null}
         disabled={!canSignOut}
-        onPress={askAndSignOut}
+        onPress={confirmAndSignOut}
       />
       <Row
         danger

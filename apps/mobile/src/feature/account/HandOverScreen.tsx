@@ -1,7 +1,9 @@
 import type { Role } from "@lednacek/domain/vocabulary";
+import type { Member } from "@lednacek/types/membership";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 
+import { useOnline } from "../../api/useOnline";
 import { Avatar } from "../../components/Avatar";
 import { EmptyState } from "../../components/EmptyState";
 import { ListScreen } from "../../components/ListScreen";
@@ -9,13 +11,20 @@ import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/routes";
 import { useMembers } from "../membership/membershipQueries";
-import { useHandOver } from "./useHandOver";
+import { useMemberChanges } from "../membership/useMemberChanges";
 
-export function HandOverScreen({ route }: ScreenProps<"HandOver">) {
+export function HandOverScreen({ route, navigation }: ScreenProps<"HandOver">) {
   const { activityId } = route.params;
   const { t } = useTranslation(["account", "membership"]);
   const list = useMembers(activityId);
-  const { handOverTo, canChoose } = useHandOver(activityId);
+  const makeChange = useMemberChanges(activityId);
+  const isOnline = useOnline();
+
+  async function handOverTo(member: Member): Promise<void> {
+    const isHandedOver = await makeChange("transfer", member);
+    if (isHandedOver && navigation.isFocused()) navigation.goBack();
+  }
+
   const withRole = (role: Role) =>
     list.data?.members.filter((member) => member.role === role) ?? [];
 
@@ -39,7 +48,7 @@ export function HandOverScreen({ route }: ScreenProps<"HandOver">) {
           leading={<Avatar name={member.displayName} />}
           title={member.displayName}
           subtitle={member.role === "admin" ? t("membership:role.admin") : null}
-          disabled={!canChoose}
+          disabled={!isOnline}
           onPress={() => handOverTo(member)}
         />
       )}

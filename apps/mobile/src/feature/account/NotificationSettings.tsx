@@ -2,7 +2,6 @@ import { NOTIFICATION_TOGGLES, type User } from "@lednacek/types/user";
 import BellOff from "lucide-react-native/icons/bell-off";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../components/Button";
 import { Note } from "../../components/Note";
 import { RowGroup } from "../../components/RowGroup";
 import { useDevice } from "../../device/DeviceContext";
@@ -11,7 +10,7 @@ import { usePushPermission } from "../notification/pushQueries";
 import { NotificationToggle } from "./NotificationToggle";
 
 export function NotificationSettings({ user }: { user: User }) {
-  const { t } = useTranslation("account");
+  const { t } = useTranslation(["account", "common"]);
   const { links } = useDevice();
   const permission = usePushPermission();
 
@@ -24,14 +23,11 @@ export function NotificationSettings({ user }: { user: User }) {
           icon={BellOff}
           title={t("pushOff.title")}
           text={t("pushOff.text")}
-        >
-          <Button
-            variant="link"
-            label={t("pushOff.openSettings")}
-            onPress={links.openSettings}
-            className="-mb-3 -mt-1"
-          />
-        </Note>
+          action={{
+            label: t("common:openSettings"),
+            onPress: links.openSettings,
+          }}
+        />
       )}
       <RowGroup>
         {NOTIFICATION_TOGGLES.map((name) => (

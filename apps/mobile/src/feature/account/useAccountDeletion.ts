@@ -1,7 +1,7 @@
 import type { OwnedActivity } from "@lednacek/types/user";
 import { useTranslation } from "react-i18next";
 
-import { problemOf } from "../../api/apiProblem";
+import { submissionOf } from "../../components/form/submissionOf";
 import type { Submission } from "../../components/form/useSubmit";
 import { showToast } from "../../components/toast";
 import { useDevice } from "../../device/DeviceContext";
@@ -26,19 +26,15 @@ export function useAccountDeletion(owned: OwnedActivity[] = []): Submission {
     return `${t("deletion.whatGoes")}\n\n${t("deletion.ending", { names })}`;
   }
 
-  async function askAndDelete(): Promise<void> {
-    const isSure = await dialogs.confirm({
+  async function confirmAndDelete(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
       title: t("deletion.question"),
       message: warning(),
       confirmLabel: t("common:delete"),
       destructive: true,
     });
-    if (isSure) deletion.mutate();
+    if (isConfirmed) deletion.mutate();
   }
 
-  return {
-    submit: askAndDelete,
-    isSubmitting: deletion.isPending,
-    failure: deletion.error ? problemOf(deletion.error).message : undefined,
-  };
+  return submissionOf(deletion, confirmAndDelete);
 }

@@ -27,7 +27,7 @@ export function ActivityCallouts({ activity }: { activity: Activity }) {
         text={t("archive.text")}
       />
     );
-  if (!standingIn(activity).administers) return null;
+  if (!standingIn(activity).isAdministrator) return null;
 
   return prompts.map(({ icon, ...prompt }) => (
     <Card key={prompt.title} variant="flush">

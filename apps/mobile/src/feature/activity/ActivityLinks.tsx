@@ -1,4 +1,3 @@
-import { datePart } from "@lednacek/domain/calendarDate";
 import type { Activity } from "@lednacek/types/activity";
 import { useNavigation } from "@react-navigation/native";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
@@ -8,7 +7,7 @@ import Table from "lucide-react-native/icons/table";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 
-import { usePragueNow } from "../../api/usePragueNow";
+import { useToday } from "../../api/useToday";
 import { Badge } from "../../components/Badge";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
@@ -21,7 +20,7 @@ type Destination =
 export function ActivityLinks({ activity }: { activity: Activity }) {
   const { t } = useTranslation("activity");
   const navigation = useNavigation();
-  const hasSeasonBegun = activity.seasonStart <= datePart(usePragueNow());
+  const hasSeasonBegun = activity.seasonStart <= useToday();
   const { archived, nextSeason, requestCount } = activity;
 
   const opens = (screen: Destination) => () =>
@@ -48,7 +47,7 @@ export function ActivityLinks({ activity }: { activity: Activity }) {
           onPress={opens("MyAttendance")}
         />
       </RowGroup>
-      {standingIn(activity).administers && (
+      {standingIn(activity).isAdministrator && (
         <>
           <SectionTitle title={t("detail.organizing")} />
           <RowGroup>

@@ -19,7 +19,7 @@ export function ActivityMenu({ activity, invitation }: ActivityMenuProps) {
   const navigation = useNavigation();
   const showMenu = useMenu();
   const { leave } = useLeaving(activity);
-  const { isMember, administers, owns } = standingIn(activity);
+  const { isMember, isAdministrator, isOwner } = standingIn(activity);
   const activityId = activity.id;
 
   const edit = () => navigation.navigate("ActivityEditor", { activityId });
@@ -35,7 +35,7 @@ export function ActivityMenu({ activity, invitation }: ActivityMenuProps) {
     showMenu({
       title: activity.name,
       actions: [
-        !owns && { label: t("detail.report"), icon: Flag, onPress: report },
+        !isOwner && { label: t("detail.report"), icon: Flag, onPress: report },
         isMember && {
           label: t("leave.action"),
           icon: LogOut,
@@ -48,7 +48,7 @@ export function ActivityMenu({ activity, invitation }: ActivityMenuProps) {
 
   return (
     <HeaderButtons>
-      {administers && !activity.archived && (
+      {isAdministrator && !activity.archived && (
         <IconButton icon={Pencil} label={t("detail.edit")} onPress={edit} />
       )}
       <IconButton icon={Ellipsis} label={t("common:more")} onPress={openMenu} />

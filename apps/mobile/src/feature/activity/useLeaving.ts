@@ -13,7 +13,7 @@ export function useLeaving(activity: Activity) {
   const navigation = useNavigation();
   const { dialogs } = useDevice();
   const leaving = useLeave(activity.id);
-  const { isMember, owns } = standingIn(activity);
+  const { isMember, isOwner } = standingIn(activity);
 
   function ask(who: "owner" | "member" | "applicant"): Promise<boolean> {
     const wording = t(`leave.${who}`, { returnObjects: true });
@@ -33,5 +33,8 @@ export function useLeaving(activity: Activity) {
     });
   }
 
-  return { leave: owns ? offerHandover : leave, isLeaving: leaving.isPending };
+  return {
+    leave: isOwner ? offerHandover : leave,
+    isLeaving: leaving.isPending,
+  };
 }

@@ -15,11 +15,11 @@ export function useMainAction(
   invitation: string | undefined,
 ): ReactNode {
   const now = new Date(usePragueNow());
-  const { isApplicant, isMember, owns } = standingIn(activity);
+  const { isApplicant, isMember, isOwner } = standingIn(activity);
 
   if (isApplicant) return <PendingRequest activity={activity} />;
   if (activity.archived)
-    return owns ? <RestoreButton activityId={activity.id} /> : null;
+    return isOwner ? <RestoreButton activityId={activity.id} /> : null;
   if (!isMember)
     return <JoinButton activity={activity} invitation={invitation} />;
 

@@ -1,4 +1,4 @@
-import { type CalendarDate, datePart } from "@lednacek/domain/calendarDate";
+import type { CalendarDate } from "@lednacek/domain/calendarDate";
 import { needsNewSeason } from "@lednacek/domain/season";
 import { formatDate } from "@lednacek/i18n/formatDate";
 import { useNavigation } from "@react-navigation/native";
@@ -6,7 +6,7 @@ import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useTranslation } from "react-i18next";
 
-import { usePragueNow } from "../../api/usePragueNow";
+import { useToday } from "../../api/useToday";
 
 type ManagedActivity = {
   activityId: string;
@@ -22,7 +22,7 @@ export function useOrganizerPrompts({
 }: ManagedActivity) {
   const { t } = useTranslation("activity");
   const navigation = useNavigation();
-  const today = datePart(usePragueNow());
+  const today = useToday();
 
   const requests = requestCount > 0 && {
     icon: UserPlus,

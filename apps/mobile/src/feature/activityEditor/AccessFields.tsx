@@ -1,11 +1,10 @@
-import { datePart } from "@lednacek/domain/calendarDate";
 import { mayDecideListing } from "@lednacek/domain/listing";
 import { VISIBILITIES } from "@lednacek/domain/vocabulary";
 import type { Activity } from "@lednacek/types/activity";
 import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
 
-import { usePragueNow } from "../../api/usePragueNow";
+import { useToday } from "../../api/useToday";
 import { ChoiceField } from "../../components/form/ChoiceField";
 import { SwitchField } from "../../components/form/SwitchField";
 import { Note } from "../../components/Note";
@@ -17,7 +16,7 @@ type AccessFieldsProps = { form: ActivityForm; activity: Activity | undefined };
 export function AccessFields({ form, activity }: AccessFieldsProps) {
   const { t } = useTranslation("activity");
   const user = useUser();
-  const today = datePart(usePragueNow());
+  const today = useToday();
   const role = activity?.membership?.role ?? "owner";
   const mayList = user && mayDecideListing({ ...user, role }, today);
 

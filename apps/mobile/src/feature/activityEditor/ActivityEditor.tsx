@@ -39,7 +39,7 @@ export function ActivityEditor({ activity }: { activity?: Activity }) {
       <FormSection title={t("editor.who")}>
         <AccessFields form={form} activity={activity} />
       </FormSection>
-      {activity && standingIn(activity).owns && (
+      {activity && standingIn(activity).isOwner && (
         <ArchiveButton activityId={activity.id} onArchived={close} />
       )}
     </Screen>

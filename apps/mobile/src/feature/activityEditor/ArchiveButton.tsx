@@ -13,14 +13,14 @@ export function ArchiveButton({ activityId, onArchived }: ArchiveButtonProps) {
   const { dialogs } = useDevice();
   const archive = useArchiveActivity(activityId);
 
-  async function askAndArchive(): Promise<void> {
-    const isSure = await dialogs.confirm({
+  async function confirmAndArchive(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
       title: t("archive.question"),
       message: t("archive.consequences"),
       confirmLabel: t("archive.confirm"),
       destructive: true,
     });
-    if (isSure)
+    if (isConfirmed)
       archive.mutate(undefined, {
         onSuccess: onArchived,
         onError: showFailure,
@@ -34,7 +34,7 @@ export function ArchiveButton({ activityId, onArchived }: ArchiveButtonProps) {
       icon={Archive}
       label={t("archive.action")}
       loading={archive.isPending}
-      onPress={askAndArchive}
+      onPress={confirmAndArchive}
       className="mt-5"
     />
   );

@@ -2,6 +2,7 @@ import { ACTIVITY_DEFAULTS, radiusSchema } from "@lednacek/types/activity";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { NumberField } from "../../components/form/NumberField";
 import { TextField } from "../../components/form/TextField";
 import { PinField } from "../place/PinField";
 import type { ActivityForm } from "./useActivityForm";
@@ -21,14 +22,12 @@ export function PlaceFields({ form }: { form: ActivityForm }) {
         name="pin"
         radiusM={drawnRadius.parse(typedRadius)}
       />
-      <TextField
+      <NumberField
         form={form}
         name="radiusM"
         label={t("editor.radius")}
         hint={t("editor.radiusHint")}
-        unit={t("editor.metres")}
-        inputMode="numeric"
-        selectTextOnFocus
+        unit="metres"
       />
     </>
   );

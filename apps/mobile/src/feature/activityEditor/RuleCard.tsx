@@ -7,11 +7,12 @@ import { View } from "react-native";
 
 import { Card } from "../../components/Card";
 import { Field } from "../../components/form/Field";
+import { FieldPair } from "../../components/form/FieldPair";
+import { NumberField } from "../../components/form/NumberField";
 import { PickerBox } from "../../components/form/PickerBox";
 import { TimeField } from "../../components/form/TimeField";
 import { IconButton } from "../../components/IconButton";
 import { useMenu } from "../../components/MenuContext";
-import { MinutesField } from "./MinutesField";
 import { useScheduleForm } from "./useScheduleForm";
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -61,20 +62,19 @@ export function RuleCard({ index, onRemove }: RuleCardProps) {
           />
         )}
       </View>
-      <View className="flex-row gap-3">
+      <FieldPair>
         <TimeField
           form={form}
           name={`rules.${index}.startTime`}
           label={t("schedule.startTime")}
-          className="flex-1"
         />
-        <MinutesField
+        <NumberField
           form={form}
           name={`rules.${index}.durationMin`}
           label={t("schedule.duration")}
-          className="flex-1"
+          unit="minutes"
         />
-      </View>
+      </FieldPair>
     </Card>
   );
 }

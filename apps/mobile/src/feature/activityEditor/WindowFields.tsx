@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { FieldPair } from "../../components/form/FieldPair";
+import { NumberField } from "../../components/form/NumberField";
 import { Text } from "../../components/Text";
-import { MinutesField } from "./MinutesField";
 import type { ActivityForm } from "./useActivityForm";
 
 export function WindowFields({ form }: { form: ActivityForm }) {
@@ -10,21 +11,21 @@ export function WindowFields({ form }: { form: ActivityForm }) {
 
   return (
     <View className="gap-1.5">
-      <View className="flex-row gap-3">
-        <MinutesField
+      <FieldPair>
+        <NumberField
           form={form}
           name="checkInBeforeMin"
           label={t("editor.before")}
           next="checkInAfterMin"
-          className="flex-1"
+          unit="minutes"
         />
-        <MinutesField
+        <NumberField
           form={form}
           name="checkInAfterMin"
           label={t("editor.after")}
-          className="flex-1"
+          unit="minutes"
         />
-      </View>
+      </FieldPair>
       <Text variant="caption" tone="muted">
         {t("editor.windowHint")}
       </Text>

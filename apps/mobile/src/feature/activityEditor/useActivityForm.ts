@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type CalendarDate, datePart } from "@lednacek/domain/calendarDate";
+import type { CalendarDate } from "@lednacek/domain/calendarDate";
 import { writeCoordinates } from "@lednacek/domain/coordinates";
 import { suggestFirstSeason } from "@lednacek/domain/season";
 import {
@@ -12,7 +12,7 @@ import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import type { z } from "zod";
 
-import { usePragueNow } from "../../api/usePragueNow";
+import { useToday } from "../../api/useToday";
 import type { Form } from "../../components/form/form";
 import { useLeaveGuard } from "../../components/form/useLeaveGuard";
 import { useSubmit } from "../../components/form/useSubmit";
@@ -62,7 +62,7 @@ function useSuggestedEnd(form: ActivityForm, isNew: boolean): void {
 
 export function useActivityForm(activity: Activity | undefined) {
   const navigation = useNavigation();
-  const today = datePart(usePragueNow());
+  const today = useToday();
   const [newId] = useState(useDevice().randomUuid);
   const activityId = activity?.id ?? newId;
   const createActivity = useCreateActivity();

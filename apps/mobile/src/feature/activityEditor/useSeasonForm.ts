@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type CalendarDate, datePart } from "@lednacek/domain/calendarDate";
+import type { CalendarDate } from "@lednacek/domain/calendarDate";
 import { suggestNextSeason } from "@lednacek/domain/season";
 import { t } from "@lednacek/i18n";
 import type { Activity } from "@lednacek/types/activity";
@@ -7,7 +7,7 @@ import { type SeasonFields, seasonSchema } from "@lednacek/types/season";
 import { useNavigation } from "@react-navigation/native";
 import { useForm } from "react-hook-form";
 
-import { usePragueNow } from "../../api/usePragueNow";
+import { useToday } from "../../api/useToday";
 import { useLeaveGuard } from "../../components/form/useLeaveGuard";
 import { useSubmit } from "../../components/form/useSubmit";
 import { showToast } from "../../components/toast";
@@ -27,7 +27,7 @@ function seasonAfter(
 /** Starts the season after the one in play, or edits it where it is ready already. */
 export function useSeasonForm(activity: Activity) {
   const navigation = useNavigation();
-  const today = datePart(usePragueNow());
+  const today = useToday();
   const startSeason = useStartSeason(activity.id);
   const editActivity = useEditActivity(activity.id);
   const { nextSeason } = activity;

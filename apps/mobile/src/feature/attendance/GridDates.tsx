@@ -25,7 +25,7 @@ export function GridDates({
   offset,
   onOpen,
 }: GridDatesProps) {
-  const { t } = useTranslation("attendance");
+  const { t } = useTranslation(["attendance", "activity"]);
 
   return (
     <View className="flex-row border-b border-line">
@@ -34,7 +34,7 @@ export function GridDates({
           <Text variant="small" tone="muted">
             {isReloading
               ? t("reloading")
-              : t("members", { count: memberCount })}
+              : t("activity:members", { count: memberCount })}
           </Text>
           <Text variant="small" tone="muted" weight="semibold">
             {t("count")}

@@ -1,5 +1,6 @@
 import { MARKS } from "@lednacek/domain/consistency";
 import { formatShortDate } from "@lednacek/i18n/formatDate";
+import { formatOutOf } from "@lednacek/i18n/formatScore";
 import type { GridRow } from "@lednacek/types/attendance";
 import { useTranslation } from "react-i18next";
 import { type Animated, View } from "react-native";
@@ -17,7 +18,7 @@ type GridMemberProps = {
 
 export function GridMember({ row, columns, offset }: GridMemberProps) {
   const { t } = useTranslation("attendance");
-  const { displayName: name, attended, held, isFormer } = row;
+  const { displayName: name, attended, isFormer } = row;
   const markNames = t("marks", { returnObjects: true });
   const marks = row.marks.slice(columns.skipped).map((index) => MARKS[index]);
 
@@ -26,7 +27,7 @@ export function GridMember({ row, columns, offset }: GridMemberProps) {
       <PinnedCell offset={offset}>
         <View
           accessible
-          aria-label={t("spokenRow", { name, attended, held })}
+          aria-label={t("spokenRow", { name, fraction: formatOutOf(row) })}
           accessibilityHint={isFormer ? t("former") : undefined}
           className="flex-row items-center gap-2"
         >

@@ -1,13 +1,9 @@
 import { monthOf, shiftDate } from "@lednacek/domain/calendarDate";
 import { formatMonth } from "@lednacek/i18n/formatDate";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { DateRangeInput } from "../../components/form/DateRangeInput";
-import { IconButton } from "../../components/IconButton";
-import { Text } from "../../components/Text";
+import { Stepper } from "../../components/Stepper";
 import { datesOf, SeasonPicker } from "../session/SeasonPicker";
 import type { Attendance } from "./useAttendance";
 
@@ -25,22 +21,15 @@ export function GridRangePicker({ attendance }: { attendance: Attendance }) {
     const step = (months: number) =>
       setRange(monthOf(shiftDate(from, months, "month")));
     return (
-      <View className="flex-row items-center">
-        <IconButton
-          icon={ChevronLeft}
-          label={t("previousMonth")}
-          onPress={() => step(-1)}
-        />
-        <Text role="heading" variant="heading" className="flex-1 text-center">
-          {formatMonth(from)}
-        </Text>
-        <IconButton
-          icon={ChevronRight}
-          label={t("nextMonth")}
-          disabled={to >= today}
-          onPress={() => step(1)}
-        />
-      </View>
+      <Stepper
+        title={formatMonth(from)}
+        previous={{ label: t("previousMonth"), onPress: () => step(-1) }}
+        next={{
+          label: t("nextMonth"),
+          disabled: to >= today,
+          onPress: () => step(1),
+        }}
+      />
     );
   }
 

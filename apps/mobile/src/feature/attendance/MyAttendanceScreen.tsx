@@ -10,6 +10,7 @@ import { ListScreen } from "../../components/ListScreen";
 import { showableData } from "../../components/QueryState";
 import type { ScreenProps } from "../../navigation/routes";
 import { OwnScoreCard } from "../ranking/OwnScoreCard";
+import { hasCome } from "../session/hasCome";
 import { SeasonPicker } from "../session/SeasonPicker";
 import { useSeasonSessions } from "../session/sessionQueries";
 import { HistoryRow } from "./HistoryRow";
@@ -20,13 +21,13 @@ export function MyAttendanceScreen({
 }: ScreenProps<"MyAttendance">) {
   const { t } = useTranslation("attendance");
   const { activityId } = route.params;
-  const now = Date.parse(usePragueNow());
+  const now = usePragueNow();
   const [seasonId, setSeasonId] = useState<string>();
   const query = useSeasonSessions(activityId, seasonId);
   const season = showableData(query);
   const history = season?.sessions
     .filter(
-      ({ mark, opensAt }) => mark !== "uncounted" && Date.parse(opensAt) <= now,
+      ({ mark, opensAt }) => mark !== "uncounted" && hasCome(opensAt, now),
     )
     .reverse();
 

@@ -5,7 +5,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { queryRoots } from "../../api/queryKeys";
 import { useApi } from "../../api/useApi";
-import { useDevice } from "../../device/DeviceContext";
+import { useShareDownload } from "../../api/useShareDownload";
 
 const pathOf = (activityId: string) => `/activities/${activityId}/attendance`;
 
@@ -24,19 +24,14 @@ export function useAttendanceGrid(
 }
 
 export function useShareAttendance(activityId: string) {
-  const api = useApi();
-  const { share } = useDevice();
+  const shareDownload = useShareDownload();
   return useMutation({
-    async mutationFn(range: DateRange) {
-      const file = await api.get<ArrayBuffer>(`${pathOf(activityId)}.csv`, {
+    mutationFn: (range: DateRange) =>
+      shareDownload({
+        path: `${pathOf(activityId)}.csv`,
         params: range,
-        responseType: "arraybuffer",
-      });
-      await share.file({
         name: t("attendance:file.name", range),
         mimeType: "text/csv",
-        bytes: new Uint8Array(file.data),
-      });
-    },
+      }),
   });
 }

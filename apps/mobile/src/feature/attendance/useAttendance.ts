@@ -1,12 +1,11 @@
 import {
   type DateRange,
-  datePart,
   monthOf,
   shiftDate,
 } from "@lednacek/domain/calendarDate";
 import { useState } from "react";
 
-import { usePragueNow } from "../../api/usePragueNow";
+import { useToday } from "../../api/useToday";
 import { showFailure } from "../../components/toast";
 import { useAttendanceGrid, useShareAttendance } from "./attendanceQueries";
 
@@ -20,7 +19,7 @@ type GridPeriod =
 export type Attendance = ReturnType<typeof useAttendance>;
 
 export function useAttendance(activityId: string) {
-  const today = datePart(usePragueNow());
+  const today = useToday();
   const [period, setPeriod] = useState<GridPeriod>({ kind: "season" });
   const query = useAttendanceGrid(activityId, period.range);
   const share = useShareAttendance(activityId);

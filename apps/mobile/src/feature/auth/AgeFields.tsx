@@ -1,10 +1,9 @@
 import { isTooYoung, needsGuardian } from "@lednacek/domain/age";
-import { datePart } from "@lednacek/domain/calendarDate";
 import type { Newcomer } from "@lednacek/types/auth";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { usePragueNow } from "../../api/usePragueNow";
+import { useToday } from "../../api/useToday";
 import { DateField } from "../../components/form/DateField";
 import { EmailField } from "../../components/form/EmailField";
 
@@ -13,7 +12,7 @@ export function AgeFields({ onSubmit }: { onSubmit: () => void }) {
   const { t } = useTranslation("auth");
   const form = useFormContext<Newcomer, unknown>();
   const birthDate = useWatch({ control: form.control, name: "birthDate" });
-  const today = datePart(usePragueNow());
+  const today = useToday();
   const asksForGuardian =
     Boolean(birthDate) &&
     needsGuardian(birthDate, today) &&

@@ -9,7 +9,7 @@ import { useSubmit } from "../../components/form/useSubmit";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/routes";
-import { useSendResetCode } from "./resetQueries";
+import { useSendResetCode } from "./authQueries";
 
 export function PasswordResetScreen({
   route,

@@ -1,6 +1,7 @@
 import type {
   GoogleNewcomer,
   Newcomer,
+  PasswordReset,
   Registration,
   SignedIn,
   SignInRequest,
@@ -29,25 +30,32 @@ export function useUser(): User | undefined {
   return useUserQuery().data;
 }
 
-export function useSignIn() {
+/** A call that answers with a token, and so signs the user in. */
+function useSignInCall<Body>(path: string) {
   const api = useApi();
   const { signIn } = useAuth();
-
   return useMutation({
-    mutationFn: (request: SignInRequest) =>
-      api.post<SignedIn>("/auth/login", request),
+    mutationFn: (body: Body) => api.post<SignedIn>(path, body),
     onSuccess: ({ data }) => signIn(data),
   });
 }
 
-export function useRegister() {
-  const api = useApi();
-  const { signIn } = useAuth();
+export function useSignIn() {
+  return useSignInCall<SignInRequest>("/auth/login");
+}
 
+export function useRegister() {
+  return useSignInCall<Registration>("/auth/register");
+}
+
+export function useResetPassword() {
+  return useSignInCall<PasswordReset>("/auth/reset/confirm");
+}
+
+export function useSendResetCode() {
+  const api = useApi();
   return useMutation({
-    mutationFn: (registration: Registration) =>
-      api.post<SignedIn>("/auth/register", registration),
-    onSuccess: ({ data }) => signIn(data),
+    mutationFn: (email: string) => api.post("/auth/reset", { email }),
   });
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 
-import { problemOf } from "../../api/apiProblem";
+import { submissionOf } from "../../components/form/submissionOf";
 import type { Submission } from "../../components/form/useSubmit";
 import { useDevice } from "../../device/DeviceContext";
 import { useGoogleSignIn } from "./authQueries";
@@ -24,11 +24,5 @@ export function useGoogleButton(): Submission | undefined {
       });
     },
   });
-  if (!google) return undefined;
-
-  return {
-    submit: attempt.mutate,
-    isSubmitting: attempt.isPending,
-    failure: attempt.error ? problemOf(attempt.error).message : undefined,
-  };
+  return google ? submissionOf(attempt, attempt.mutate) : undefined;
 }

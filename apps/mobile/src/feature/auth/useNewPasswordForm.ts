@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useLeaveGuard } from "../../components/form/useLeaveGuard";
 import { useSubmit } from "../../components/form/useSubmit";
 import { showFailure, showToast } from "../../components/toast";
-import { useResetPassword, useSendResetCode } from "./resetQueries";
+import { useResetPassword, useSendResetCode } from "./authQueries";
 
 export function useNewPasswordForm(email: string) {
   const { t } = useTranslation("auth");

@@ -6,7 +6,6 @@ import FileUp from "lucide-react-native/icons/file-up";
 import { useTranslation } from "react-i18next";
 
 import { useOnline } from "../../api/useOnline";
-import { Button } from "../../components/Button";
 import { IconTile } from "../../components/IconTile";
 import { Note } from "../../components/Note";
 import { Row } from "../../components/Row";
@@ -19,10 +18,11 @@ import { usePhoneCalendar } from "./usePhoneCalendar";
 type CalendarCopiesProps = { activityId: string; calendar: ActivityCalendar };
 
 export function CalendarCopies({ activityId, calendar }: CalendarCopiesProps) {
-  const { t } = useTranslation("calendar");
+  const { t } = useTranslation(["calendar", "common"]);
   const isOnline = useOnline();
   const { write, canWrite, outcome, openSettings } = usePhoneCalendar(calendar);
   const shareFile = useShareCalendarFile(activityId);
+  const settings = { label: t("common:openSettings"), onPress: openSettings };
 
   return (
     <>
@@ -31,16 +31,12 @@ export function CalendarCopies({ activityId, calendar }: CalendarCopiesProps) {
         <Note tone="success" icon={CircleCheck} text={t("phone.added")} />
       )}
       {outcome && outcome !== "added" && (
-        <Note tone="attention" icon={CircleAlert} text={t(`phone.${outcome}`)}>
-          {outcome === "denied" && (
-            <Button
-              variant="link"
-              label={t("phone.openSettings")}
-              onPress={openSettings}
-              className="-mb-3 -mt-1"
-            />
-          )}
-        </Note>
+        <Note
+          tone="attention"
+          icon={CircleAlert}
+          text={t(`phone.${outcome}`)}
+          action={outcome === "denied" ? settings : undefined}
+        />
       )}
       <RowGroup>
         <Row

@@ -1,3 +1,4 @@
+import { t } from "@lednacek/i18n";
 import type {
   ActivityCalendar,
   CalendarSubscription,
@@ -6,7 +7,7 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { queryRoots } from "../../api/queryKeys";
 import { useApi } from "../../api/useApi";
-import { useDevice } from "../../device/DeviceContext";
+import { useShareDownload } from "../../api/useShareDownload";
 
 const keyOf = (activityId: string) => [
   ...queryRoots.activities,
@@ -50,18 +51,13 @@ export function useUnsubscribe(activityId: string) {
 }
 
 export function useShareCalendarFile(activityId: string) {
-  const api = useApi();
-  const { share } = useDevice();
+  const shareDownload = useShareDownload();
   return useMutation({
-    async mutationFn() {
-      const file = await api.get<ArrayBuffer>(`${pathOf(activityId)}.ics`, {
-        responseType: "arraybuffer",
-      });
-      await share.file({
-        name: "terminy.ics",
+    mutationFn: () =>
+      shareDownload({
+        path: `${pathOf(activityId)}.ics`,
+        name: t("calendar:file.name"),
         mimeType: "text/calendar",
-        bytes: new Uint8Array(file.data),
-      });
-    },
+      }),
   });
 }

@@ -13,13 +13,16 @@ export function OutcomeActions({
   session,
   onRetry,
 }: OutcomeProps & { onRetry: () => void }) {
-  const { t } = useTranslation("checkIn");
+  const { t } = useTranslation(["checkIn", "common"]);
   const navigation = useNavigation<ScreenProps<"CheckIn">["navigation"]>();
   const { links } = useDevice();
 
-  const done = { label: t("done"), onPress: navigation.goBack };
-  const retry = { label: t("retry"), onPress: onRetry, saves: true };
-  const settings = { label: t("openSettings"), onPress: links.openSettings };
+  const done = { label: t("common:done"), onPress: navigation.goBack };
+  const retry = { label: t("common:retry"), onPress: onRetry, saves: true };
+  const settings = {
+    label: t("common:openSettings"),
+    onPress: links.openSettings,
+  };
   const diary = session && {
     label: t("fillDiary"),
     onPress: () => navigation.replace("EntryEditor", { sessionId: session.id }),

@@ -1,4 +1,3 @@
-import { datePart } from "@lednacek/domain/calendarDate";
 import { t } from "@lednacek/i18n";
 import { formatDayAndTime } from "@lednacek/i18n/formatDate";
 import { formatDistance } from "@lednacek/i18n/formatNumber";
@@ -6,7 +5,7 @@ import type { HomeActivity } from "@lednacek/types/home";
 import type { OwnSession } from "@lednacek/types/session";
 import { View } from "react-native";
 
-import { usePragueNow } from "../../api/usePragueNow";
+import { useToday } from "../../api/useToday";
 import { Text } from "../../components/Text";
 import { type CheckInState, isSuccess } from "./useCheckIn";
 
@@ -39,7 +38,7 @@ function explain({ state, activity, session }: OutcomeProps): string {
 }
 
 export function OutcomeText(props: OutcomeProps) {
-  const today = datePart(usePragueNow());
+  const today = useToday();
   const { state, activity, session } = props;
   const succeeded = isSuccess(state.outcome);
 
@@ -56,7 +55,9 @@ export function OutcomeText(props: OutcomeProps) {
       {activity && session && (
         <Text variant="lead" tone="mutedOnDeep" className="text-center">
           {activity.name} ·{" "}
-          {formatDayAndTime(session.startsAt, today).toLowerCase()}
+          {formatDayAndTime(session.startsAt, today)
+            .toLowerCase()
+            .replaceAll(" ", "\u00a0")}
         </Text>
       )}
       <Text

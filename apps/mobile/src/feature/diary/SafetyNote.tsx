@@ -2,7 +2,6 @@ import Check from "lucide-react-native/icons/check";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../components/Button";
 import { Note } from "../../components/Note";
 import { showFailure } from "../../components/toast";
 import { useDiaryStatus, useMarkSafetyNoteRead } from "./diaryQueries";
@@ -20,16 +19,13 @@ export function SafetyNote() {
       icon={LifeBuoy}
       title={t("safety.title")}
       text={t("activity:detail.safety")}
-    >
-      <Button
-        saves
-        variant="link"
-        icon={Check}
-        label={t("safety.acknowledge")}
-        loading={markRead.isPending}
-        onPress={() => markRead.mutate(undefined, { onError: showFailure })}
-        className="-mb-2"
-      />
-    </Note>
+      action={{
+        label: t("safety.acknowledge"),
+        icon: Check,
+        saves: true,
+        loading: markRead.isPending,
+        onPress: () => markRead.mutate(undefined, { onError: showFailure }),
+      }}
+    />
   );
 }

@@ -4,9 +4,9 @@ import FileText from "lucide-react-native/icons/file-text";
 import Share from "lucide-react-native/icons/share";
 import { useTranslation } from "react-i18next";
 
-import { problemOf } from "../../api/apiProblem";
-import { Button } from "../../components/Button";
 import { DateRangeInput } from "../../components/form/DateRangeInput";
+import { SubmitButton } from "../../components/form/SubmitButton";
+import { submissionOf } from "../../components/form/submissionOf";
 import { Note } from "../../components/Note";
 import { RadioList } from "../../components/RadioList";
 import { Screen } from "../../components/Screen";
@@ -22,20 +22,18 @@ export function ExportScreen() {
   const choices = useExportChoices();
   const range = choices.range ?? WHOLE_DIARY;
   const count = useExportCount(range).data;
-  const { mutate, isPending, error } = useShareExport();
+  const shareExport = useShareExport();
+  const submission = submissionOf(shareExport, () =>
+    shareExport.mutate({ format: choices.format, ...range }),
+  );
 
   const footer = (
-    <>
-      {error && <Note tone="danger" text={problemOf(error).message} />}
-      <Button
-        label={error ? t("common:retry") : t("submit")}
-        icon={Share}
-        saves
-        disabled={count === 0}
-        loading={isPending}
-        onPress={() => mutate({ format: choices.format, ...range })}
-      />
-    </>
+    <SubmitButton
+      icon={Share}
+      label={t(shareExport.isError ? "common:retry" : "submit")}
+      disabled={count === 0}
+      submission={submission}
+    />
   );
 
   return (

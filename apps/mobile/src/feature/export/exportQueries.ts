@@ -9,7 +9,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { queryRoots } from "../../api/queryKeys";
 import { useApi } from "../../api/useApi";
-import { useDevice } from "../../device/DeviceContext";
+import { useShareDownload } from "../../api/useShareDownload";
 
 export function useExportCount(range: OpenDateRange) {
   const api = useApi();
@@ -22,19 +22,14 @@ export function useExportCount(range: OpenDateRange) {
 }
 
 export function useShareExport() {
-  const api = useApi();
-  const { share } = useDevice();
+  const shareDownload = useShareDownload();
   return useMutation({
-    async mutationFn(query: ExportQuery) {
-      const { data } = await api.get<ArrayBuffer>("/export", {
+    mutationFn: (query: ExportQuery) =>
+      shareDownload({
+        path: "/export",
         params: query,
-        responseType: "arraybuffer",
-      });
-      await share.file({
         name: exportFileName(query),
         mimeType: EXPORT_MIME_TYPES[query.format],
-        bytes: new Uint8Array(data),
-      });
-    },
+      }),
   });
 }

@@ -1,19 +1,15 @@
-import {
-  type DateRange,
-  datePart,
-  monthOf,
-} from "@lednacek/domain/calendarDate";
+import { type DateRange, monthOf } from "@lednacek/domain/calendarDate";
 import { periodOf, winterOf } from "@lednacek/domain/period";
 import type { ExportFormat } from "@lednacek/types/export";
 import { useState } from "react";
 
-import { usePragueNow } from "../../api/usePragueNow";
+import { useToday } from "../../api/useToday";
 
 export const EXPORT_SCOPES = ["all", "winter", "year", "custom"] as const;
 type ExportScope = (typeof EXPORT_SCOPES)[number];
 
 export function useExportChoices() {
-  const today = datePart(usePragueNow());
+  const today = useToday();
   const [format, setFormat] = useState<ExportFormat>("xls");
   const [scope, setScope] = useState<ExportScope>("all");
   const [customRange, setCustomRange] = useState<DateRange>({

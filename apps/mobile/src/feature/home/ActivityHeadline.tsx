@@ -13,7 +13,7 @@ import { KindTile } from "../activity/KindTile";
 import { agendaOf } from "./agenda";
 
 function whatIsNext(activity: HomeActivity, now: string): string {
-  if (activity.state === "pending") return t("home:pending");
+  if (activity.state === "pending") return t("activity:join.pending");
   const today = datePart(now);
   const { next } = agendaOf(activity, now);
   if (!next)

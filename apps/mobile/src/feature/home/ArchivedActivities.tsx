@@ -7,11 +7,9 @@ import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { SectionTitle } from "../../components/SectionTitle";
 
-export function ArchivedActivities({
-  activities,
-}: {
-  activities: HomeActivity[];
-}) {
+type ArchivedActivitiesProps = { activities: HomeActivity[] };
+
+export function ArchivedActivities({ activities }: ArchivedActivitiesProps) {
   const { t } = useTranslation("home");
   const navigation = useNavigation();
   if (activities.length === 0) return null;

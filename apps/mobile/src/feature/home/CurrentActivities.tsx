@@ -8,11 +8,9 @@ import { soonestFirst } from "./agenda";
 import { CheckInCard } from "./CheckInCard";
 import { NoActivities } from "./NoActivities";
 
-export function CurrentActivities({
-  activities,
-}: {
-  activities: HomeActivity[];
-}) {
+type CurrentActivitiesProps = { activities: HomeActivity[] };
+
+export function CurrentActivities({ activities }: CurrentActivitiesProps) {
   const { t } = useTranslation("home");
   const now = usePragueNow();
   if (activities.length === 0) return <NoActivities />;

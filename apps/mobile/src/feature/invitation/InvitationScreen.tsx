@@ -35,7 +35,7 @@ function Invitation({ activity, url }: { activity: Activity; url: string }) {
         </Text>
       </Card>
       <Note text={t(activity.visibility)} />
-      {standingIn(activity).administers && (
+      {standingIn(activity).isAdministrator && (
         <RenewButton activityId={activity.id} />
       )}
     </Screen>

@@ -11,14 +11,14 @@ export function RenewButton({ activityId }: { activityId: string }) {
   const { dialogs } = useDevice();
   const renew = useRenewInvitation(activityId);
 
-  async function askAndRenew(): Promise<void> {
-    const isSure = await dialogs.confirm({
+  async function confirmAndRenew(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
       title: t("renewQuestion"),
       message: t("renewConsequences"),
       confirmLabel: t("renewConfirm"),
       destructive: true,
     });
-    if (!isSure) return;
+    if (!isConfirmed) return;
     renew.mutate(undefined, {
       onSuccess: () => showToast(t("renewed")),
       onError: showFailure,
@@ -32,7 +32,7 @@ export function RenewButton({ activityId }: { activityId: string }) {
       icon={RefreshCw}
       label={t("renew")}
       loading={renew.isPending}
-      onPress={askAndRenew}
+      onPress={confirmAndRenew}
     />
   );
 }

@@ -1,10 +1,9 @@
-import { datePart } from "@lednacek/domain/calendarDate";
 import { formatDayAndTime } from "@lednacek/i18n/formatDate";
 import type { JoinRequest } from "@lednacek/types/membership";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { usePragueNow } from "../../api/usePragueNow";
+import { useToday } from "../../api/useToday";
 import { Avatar } from "../../components/Avatar";
 import { Button } from "../../components/Button";
 import { Note } from "../../components/Note";
@@ -15,7 +14,7 @@ type RequestRowProps = { activityId: string; request: JoinRequest };
 
 export function RequestRow({ activityId, request }: RequestRowProps) {
   const { t } = useTranslation("membership");
-  const today = datePart(usePragueNow());
+  const today = useToday();
   const { approve, reject, underWay } = useRequestDecision(activityId, request);
   const name = request.displayName;
 

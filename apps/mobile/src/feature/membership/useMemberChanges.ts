@@ -11,7 +11,7 @@ import {
 
 type Change = "promote" | "demote" | "transfer" | "remove";
 
-/** Asks first where the change takes something away, and says how it went. */
+/** Asks first where the change takes something away, and says how it went. True once it is made. */
 export function useMemberChanges(activityId: string) {
   const { t } = useTranslation("membership");
   const { dialogs } = useDevice();
@@ -34,14 +34,16 @@ export function useMemberChanges(activityId: string) {
       destructive: true,
     });
 
-  return async (change: Change, member: Member): Promise<void> => {
+  return async (change: Change, member: Member): Promise<boolean> => {
     const name = member.displayName;
-    if (change !== "promote" && !(await confirm(change, name))) return;
+    if (change !== "promote" && !(await confirm(change, name))) return false;
     try {
       await requests[change](member.userId);
       showToast(t(`${change}.done`, { name }));
+      return true;
     } catch (error) {
       showFailure(error);
+      return false;
     }
   };
 }

@@ -1,9 +1,8 @@
-import { datePart } from "@lednacek/domain/calendarDate";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import PenLine from "lucide-react-native/icons/pen-line";
 import { useTranslation } from "react-i18next";
 
-import { usePragueNow } from "../../api/usePragueNow";
+import { useToday } from "../../api/useToday";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { ListScreen } from "../../components/ListScreen";
@@ -17,7 +16,7 @@ import { useNoticeMenu } from "./useNoticeMenu";
 export function NoticesScreen({ route, navigation }: ScreenProps<"Notices">) {
   const { activityId } = route.params;
   const { t } = useTranslation("notice");
-  const today = datePart(usePragueNow());
+  const today = useToday();
   const { query, notices, activityName, isAdministrator, canWrite } =
     useNoticeList(activityId);
   const menuOpenerFor = useNoticeMenu(activityId, isAdministrator);

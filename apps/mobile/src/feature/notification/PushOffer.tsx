@@ -1,7 +1,6 @@
 import BellRing from "lucide-react-native/icons/bell-ring";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../components/Button";
 import { Note } from "../../components/Note";
 import { useAskPushPermission, usePushPermission } from "./pushQueries";
 
@@ -12,13 +11,11 @@ export function PushOffer() {
   if (usePushPermission() !== "undetermined") return null;
 
   return (
-    <Note tone="brand" icon={BellRing} text={t("offer.text")}>
-      <Button
-        variant="link"
-        label={t("offer.allow")}
-        onPress={askPermission}
-        className="-mb-3 -mt-1"
-      />
-    </Note>
+    <Note
+      tone="brand"
+      icon={BellRing}
+      text={t("offer.text")}
+      action={{ label: t("offer.allow"), onPress: askPermission }}
+    />
   );
 }

@@ -6,13 +6,9 @@ import { View } from "react-native";
 import { Card } from "../../components/Card";
 import { Text } from "../../components/Text";
 
-export function OwnScoreCard({
-  score,
-  place,
-}: {
-  score: Score;
-  place?: number;
-}) {
+type OwnScoreCardProps = { score: Score; place?: number };
+
+export function OwnScoreCard({ score, place }: OwnScoreCardProps) {
   const { t } = useTranslation("ranking");
 
   return (

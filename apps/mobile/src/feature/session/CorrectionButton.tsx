@@ -27,7 +27,7 @@ export function CorrectionButton({ sessionId, member }: CorrectionButtonProps) {
     );
   }
 
-  async function confirmRemoval(): Promise<void> {
+  async function confirmAndRemove(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
       title: t("presence.removeTitle"),
       message: t("presence.removeText", { name }),
@@ -45,7 +45,7 @@ export function CorrectionButton({ sessionId, member }: CorrectionButtonProps) {
         tone="muted"
         label={t("presence.removeFor", { name })}
         disabled={isPending}
-        onPress={confirmRemoval}
+        onPress={confirmAndRemove}
         className="-my-2 -mr-3"
       />
     );

@@ -1,11 +1,11 @@
-import { datePart } from "@lednacek/domain/calendarDate";
 import type { Activity } from "@lednacek/types/activity";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { usePragueNow } from "../../api/usePragueNow";
+import { useToday } from "../../api/useToday";
 import { ChoiceField } from "../../components/form/ChoiceField";
 import { DateField } from "../../components/form/DateField";
+import { FieldPair } from "../../components/form/FieldPair";
+import { NumberField } from "../../components/form/NumberField";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { TextField } from "../../components/form/TextField";
 import { TimeField } from "../../components/form/TimeField";
@@ -16,7 +16,7 @@ import { useNewSessionForm } from "./useNewSessionForm";
 
 export function NewSessionForm({ activity }: { activity: Activity }) {
   const { t } = useTranslation(["session", "activity"]);
-  const today = datePart(usePragueNow());
+  const today = useToday();
   const { form, submission, isElsewhere } = useNewSessionForm(activity);
   const lastDay = (activity.nextSeason ?? activity).seasonEnd;
   const places = [
@@ -43,24 +43,19 @@ export function NewSessionForm({ activity }: { activity: Activity }) {
         min={today}
         max={lastDay < today ? undefined : lastDay}
       />
-      <View className="flex-row gap-3">
+      <FieldPair>
         <TimeField
           form={form}
           name="startTime"
           label={t("activity:schedule.startTime")}
-          className="flex-1"
         />
-        <TextField
+        <NumberField
           form={form}
           name="durationMin"
           label={t("activity:schedule.duration")}
-          unit={t("activity:editor.minutes")}
-          inputMode="numeric"
-          returnKeyType="done"
-          selectTextOnFocus
-          className="flex-1"
+          unit="minutes"
         />
-      </View>
+      </FieldPair>
       <ChoiceField
         form={form}
         name="isElsewhere"

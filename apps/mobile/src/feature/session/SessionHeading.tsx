@@ -9,13 +9,9 @@ import { Badge } from "../../components/Badge";
 import { Note } from "../../components/Note";
 import { Text } from "../../components/Text";
 
-export function SessionHeading({
-  session,
-  now,
-}: {
-  session: SessionDetail;
-  now: string;
-}) {
+type SessionHeadingProps = { session: SessionDetail; now: string };
+
+export function SessionHeading({ session, now }: SessionHeadingProps) {
   const { t } = useTranslation("session");
   const { startsAt, endsAt, cancelReason } = session;
   const strike = cancelReason === null ? "" : "line-through";

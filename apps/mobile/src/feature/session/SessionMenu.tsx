@@ -16,13 +16,9 @@ import { CancelSheet } from "./CancelSheet";
 import { hasCome } from "./hasCome";
 import { useRemoveSession, useRestoreSession } from "./sessionQueries";
 
-export function SessionMenu({
-  session,
-  now,
-}: {
-  session: SessionDetail;
-  now: string;
-}) {
+type SessionMenuProps = { session: SessionDetail; now: string };
+
+export function SessionMenu({ session, now }: SessionMenuProps) {
   const { t } = useTranslation(["session", "common"]);
   const navigation = useNavigation();
   const { dialogs } = useDevice();
@@ -31,7 +27,7 @@ export function SessionMenu({
   const remove = useRemoveSession(session.id);
   const [isCancelling, setIsCancelling] = useState(false);
 
-  async function confirmRemoval(): Promise<void> {
+  async function confirmAndRemove(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
       title: t("detail.removeTitle"),
       message: t("detail.removeText"),
@@ -64,7 +60,7 @@ export function SessionMenu({
         icon: Trash,
         danger: true,
         saves: true,
-        onPress: confirmRemoval,
+        onPress: confirmAndRemove,
       },
   ];
 

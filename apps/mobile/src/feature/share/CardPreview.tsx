@@ -7,16 +7,18 @@ const SCREEN_EDGES = 32;
 const ROOM_FOR_CONTROLS = 380;
 const MIN_HEIGHT = 280;
 
+type CardPreviewProps = {
+  format: ImageFormat;
+  description: string;
+  children: ReactNode;
+};
+
 /** Shrinks the card for the eye only. What is captured keeps its full size and square corners. */
 export function CardPreview({
   format,
   description,
   children,
-}: {
-  format: ImageFormat;
-  description: string;
-  children: ReactNode;
-}) {
+}: CardPreviewProps) {
   const window = useWindowDimensions();
   const card = cardSize(format);
   const maxHeight = Math.max(window.height - ROOM_FOR_CONTROLS, MIN_HEIGHT);

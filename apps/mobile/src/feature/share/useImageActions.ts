@@ -17,12 +17,12 @@ export function useImageActions(size: PixelSize) {
   }
 
   async function offerSettings(): Promise<void> {
-    const isWanted = await dialogs.confirm({
+    const isConfirmed = await dialogs.confirm({
       title: t("share:denied.title"),
       message: t("share:denied.message"),
-      confirmLabel: t("share:denied.openSettings"),
+      confirmLabel: t("openSettings"),
     });
-    if (isWanted) await links.openSettings();
+    if (isConfirmed) await links.openSettings();
   }
 
   async function saveToGallery(): Promise<void> {

@@ -12,13 +12,12 @@ import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { NO_VALUE, orDash } from "./figureText";
 
+type ExtendedFigureRowsProps = { type: EntryType; statistics: Statistics };
+
 export function ExtendedFigureRows({
   type,
   statistics,
-}: {
-  type: EntryType;
-  statistics: Statistics;
-}) {
+}: ExtendedFigureRowsProps) {
   const { t } = useTranslation("statistics");
   const { minWaterC, maxWaterC, totalDistanceM } = statistics;
   const waterRange =

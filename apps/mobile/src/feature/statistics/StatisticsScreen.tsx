@@ -7,11 +7,12 @@ import { IconButton } from "../../components/IconButton";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { Segmented } from "../../components/Segmented";
+import { Stepper } from "../../components/Stepper";
 import type { ScreenProps } from "../../navigation/routes";
 import { entryTypeOptions } from "../diary/entryTypes";
 import { CustomPeriod } from "./CustomPeriod";
+import { periodTitle } from "./figureText";
 import { PeriodReport } from "./PeriodReport";
-import { PeriodStepper } from "./PeriodStepper";
 import { PERIOD_CHOICES } from "./usePeriod";
 import { useStatisticsView } from "./useStatisticsView";
 
@@ -51,7 +52,19 @@ export function StatisticsScreen({
         onChange={view.setType}
       />
       {period.choice === "custom" && <CustomPeriod period={period} />}
-      <PeriodStepper period={period} />
+      <Stepper
+        title={periodTitle(period.range)}
+        previous={{
+          label: t("period.previous"),
+          disabled: !period.hasPrevious,
+          onPress: () => period.setRange(period.previous),
+        }}
+        next={{
+          label: t("period.next"),
+          disabled: !period.hasNext,
+          onPress: () => period.setRange(period.next),
+        }}
+      />
       <QueryState query={current}>
         {(statistics) => (
           <PeriodReport

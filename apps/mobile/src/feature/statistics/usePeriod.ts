@@ -1,9 +1,9 @@
-import { type CalendarDate, datePart } from "@lednacek/domain/calendarDate";
+import type { CalendarDate } from "@lednacek/domain/calendarDate";
 import { isWithin, periodOf, stepPeriod } from "@lednacek/domain/period";
 import { EARLIEST_ENTRY_DATE } from "@lednacek/types/diary";
 import { useState } from "react";
 
-import { usePragueNow } from "../../api/usePragueNow";
+import { useToday } from "../../api/useToday";
 
 export const PERIOD_CHOICES = ["week", "month", "year", "custom"] as const;
 type PeriodChoice = (typeof PERIOD_CHOICES)[number];
@@ -11,7 +11,7 @@ type PeriodChoice = (typeof PERIOD_CHOICES)[number];
 export type Period = ReturnType<typeof usePeriod>;
 
 export function usePeriod(firstDate: CalendarDate) {
-  const today = datePart(usePragueNow());
+  const today = useToday();
   const [choice, setChoice] = useState<PeriodChoice>("month");
   const [range, setRange] = useState(() => periodOf("month", firstDate));
   const previous = stepPeriod(range, -1);

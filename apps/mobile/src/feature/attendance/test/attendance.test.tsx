@@ -35,7 +35,7 @@ it("shows the season's grid with each member's count", async () => {
   await openFromActivity(owner, "Docházka");
 
   expect(
-    await screen.findByLabelText("Jana Nováková: účast 3 z 4"),
+    await screen.findByLabelText("Jana Nováková: účast 3 ze 4"),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText("7. 11. potvrzeno")).toBeOnTheScreen();
   expect(screen.getByLabelText("14. 11. zapsáno správcem")).toBeOnTheScreen();
@@ -49,7 +49,7 @@ it("steps back to an earlier month", async () => {
   await press("Předchozí měsíc");
 
   expect(
-    await screen.findByLabelText("Jana Nováková: účast 2 z 3"),
+    await screen.findByLabelText("Jana Nováková: účast 2 ze 3"),
   ).toBeOnTheScreen();
 });
 
@@ -59,7 +59,7 @@ it("hands the chosen range to the share sheet as CSV", async () => {
   await press("Vlastní");
   phone.answers.dates.push("2026-11-28");
   await press("Od");
-  await screen.findByLabelText("Jana Nováková: účast 1 z 2");
+  await screen.findByLabelText("Jana Nováková: účast 1 ze 2");
 
   await press("Exportovat do CSV");
 
@@ -122,7 +122,7 @@ describe("with 500 members and 150 sessions", () => {
     await screen.findByText("Docházka");
     await server.takeRequests();
     await press("Docházka");
-    return screen.findAllByLabelText(/: účast \d+ z \d+$/);
+    return screen.findAllByLabelText(/: účast \d+ ze? \d+$/);
   }
 
   it("opens with one request, and mounts only the rows and columns in view", async () => {

@@ -26,14 +26,14 @@ export function DeleteEntryButton({
     showToast(t("editor.deleted"));
   }
 
-  async function askAndDelete(): Promise<void> {
-    const isSure = await dialogs.confirm({
+  async function confirmAndDelete(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
       title: t("editor.deleteTitle"),
       message: t(`editor.deleteText.${entry.source}`),
       confirmLabel: t("common:delete"),
       destructive: true,
     });
-    if (isSure)
+    if (isConfirmed)
       deletion.mutate(undefined, {
         onSuccess: returnToDiary,
         onError: showFailure,
@@ -47,7 +47,7 @@ export function DeleteEntryButton({
         icon={Trash}
         label={t("editor.delete")}
         disabled={deletion.isPending}
-        onPress={askAndDelete}
+        onPress={confirmAndDelete}
       />
     </HeaderButtons>
   );

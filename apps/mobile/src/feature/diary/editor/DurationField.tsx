@@ -27,7 +27,7 @@ type DurationPartProps = {
 };
 
 function DurationPart({ form, name, next }: DurationPartProps) {
-  const { t } = useTranslation("diary");
+  const { t } = useTranslation(["diary", "common"]);
   const { field, fieldState } = useController({ control: form.control, name });
 
   return (
@@ -35,7 +35,7 @@ function DurationPart({ form, name, next }: DurationPartProps) {
       <Input
         ref={field.ref}
         label={t(`field.${name}`)}
-        unit={t(`unit.${name}`)}
+        unit={t(`common:unit.${name}`)}
         value={String(field.value)}
         invalid={fieldState.invalid}
         inputMode="numeric"

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { DateField } from "../../../components/form/DateField";
 import { FieldPair } from "../../../components/form/FieldPair";
+import { NumberField } from "../../../components/form/NumberField";
 import { SubmitButton } from "../../../components/form/SubmitButton";
 import { TextField } from "../../../components/form/TextField";
 import { TimeField } from "../../../components/form/TimeField";
@@ -74,12 +75,11 @@ export function EntryEditor({
       <TemperatureFields form={form} />
       <FieldPair widerFirst>
         <DurationField form={form} />
-        <TextField
+        <NumberField
           form={form}
           name="distanceM"
           label={t("field.distanceM")}
-          unit={t("unit.metres")}
-          inputMode="numeric"
+          unit="metres"
         />
       </FieldPair>
       <FeelingField form={form} name="feelBefore" />

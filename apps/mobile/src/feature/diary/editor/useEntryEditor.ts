@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { datePart } from "@lednacek/domain/calendarDate";
 import type { DiaryEntry, EntryFields } from "@lednacek/types/diary";
 import {
   type EntryFormValues,
@@ -9,7 +8,7 @@ import {
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useForm, useWatch } from "react-hook-form";
 
-import { usePragueNow } from "../../../api/usePragueNow";
+import { useToday } from "../../../api/useToday";
 import type { Form } from "../../../components/form/form";
 import { useLeaveGuard } from "../../../components/form/useLeaveGuard";
 import { useSubmit } from "../../../components/form/useSubmit";
@@ -23,7 +22,7 @@ export type EditedEntry = EntryFields & Pick<DiaryEntry, "id" | "source">;
 export function useEntryEditor(entry: EditedEntry, isNew: boolean) {
   const navigation = useNavigation();
   const { haptics } = useDevice();
-  const today = datePart(usePragueNow());
+  const today = useToday();
 
   // A fresher copy, say with the session's water temperature, fills only the untouched fields.
   const form = useForm({

@@ -6,13 +6,11 @@ import { useTranslation } from "react-i18next";
 import { HeaderButtons } from "../../../components/HeaderButtons";
 import { IconButton } from "../../../components/IconButton";
 
-export function DiaryHeaderButtons({
-  onStatistics,
-}: {
-  onStatistics: () => void;
-}) {
+type DiaryHeaderButtonsProps = { onStatistics: () => void };
+
+export function DiaryHeaderButtons({ onStatistics }: DiaryHeaderButtonsProps) {
   const { t } = useTranslation("diary");
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
 
   return (
     <HeaderButtons>
@@ -24,7 +22,7 @@ export function DiaryHeaderButtons({
       <IconButton
         icon={Download}
         label={t("list.export")}
-        onPress={() => navigate("Export")}
+        onPress={() => navigation.navigate("Export")}
       />
     </HeaderButtons>
   );

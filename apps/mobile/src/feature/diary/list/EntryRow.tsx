@@ -24,7 +24,7 @@ type EntryRowProps = {
 
 export function EntryRow({ entry, today, canWrite }: EntryRowProps) {
   const { t } = useTranslation("diary");
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const typeName = t(`type.${entry.type}`);
   const isToFill = canWrite && !entry.userEdited;
   const day =
@@ -57,7 +57,9 @@ export function EntryRow({ entry, today, canWrite }: EntryRowProps) {
         </View>
       }
       onPress={() =>
-        navigate(isToFill ? "EntryEditor" : "Entry", { entryId: entry.id })
+        navigation.navigate(isToFill ? "EntryEditor" : "Entry", {
+          entryId: entry.id,
+        })
       }
     />
   );

@@ -9,7 +9,7 @@ import { EmptyState } from "../../../components/EmptyState";
 
 export function LockedDiary() {
   const { t } = useTranslation("diary");
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
 
   return (
     <EmptyState
@@ -20,13 +20,13 @@ export function LockedDiary() {
       <Button
         icon={Compass}
         label={t("locked.discover")}
-        onPress={() => navigate("Discover")}
+        onPress={() => navigation.navigate("Discover")}
       />
       <Button
         variant="secondary"
         icon={Plus}
         label={t("locked.create")}
-        onPress={() => navigate("ActivityEditor")}
+        onPress={() => navigation.navigate("ActivityEditor")}
       />
     </EmptyState>
   );

@@ -2,12 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../../components/Button";
 import { Note } from "../../../components/Note";
 
 export function ReadOnlyNote() {
   const { t } = useTranslation("diary");
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
 
   return (
     <Note
@@ -15,13 +14,10 @@ export function ReadOnlyNote() {
       icon={LockKeyhole}
       title={t("readOnly.title")}
       text={t("readOnly.text")}
-    >
-      <Button
-        variant="link"
-        label={t("locked.discover")}
-        onPress={() => navigate("Discover")}
-        className="-mb-2"
-      />
-    </Note>
+      action={{
+        label: t("locked.discover"),
+        onPress: () => navigation.navigate("Discover"),
+      }}
+    />
   );
 }

@@ -5,12 +5,12 @@ import type { DiaryEntry } from "@lednacek/types/diary";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { usePragueNow } from "../../../api/usePragueNow";
+import { useToday } from "../../../api/useToday";
 import { useEntries } from "../diaryQueries";
 
 export function useEntryList() {
-  const { navigate } = useNavigation();
-  const today = datePart(usePragueNow());
+  const navigation = useNavigation();
+  const today = useToday();
   const [filter, setFilter] = useState<EntryType | null>(null);
   const query = useEntries(filter);
   const entries = query.data ?? [];
@@ -27,7 +27,7 @@ export function useEntryList() {
     type = filter ?? entries[0]?.type ?? "outdoorSwim",
   ): void {
     const newest = entries.find((entry) => entry.type === type);
-    navigate("Statistics", {
+    navigation.navigate("Statistics", {
       type,
       date: newest ? datePart(newest.at) : today,
     });
@@ -43,6 +43,6 @@ export function useEntryList() {
     isDiaryEmpty: filter === null && query.data?.length === 0,
     openStatistics,
     startEntry: () =>
-      navigate("EntryEditor", { newType: filter ?? "outdoorSwim" }),
+      navigation.navigate("EntryEditor", { newType: filter ?? "outdoorSwim" }),
   };
 }

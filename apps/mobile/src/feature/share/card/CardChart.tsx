@@ -7,13 +7,9 @@ import { CardText } from "./CardText";
 import { cardColors } from "./cardColors";
 import { points, TEXT_WIDTH } from "./cardMetrics";
 
-export function CardChart({
-  chart,
-  height,
-}: {
-  chart: ShareChart;
-  height: number;
-}) {
+type CardChartProps = { chart: ShareChart; height: number };
+
+export function CardChart({ chart, height }: CardChartProps) {
   return (
     <View aria-hidden className="items-end">
       <CardText size={12} tone="muted">

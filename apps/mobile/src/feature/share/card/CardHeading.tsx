@@ -9,13 +9,9 @@ import { points, TEXT_WIDTH } from "./cardMetrics";
 /** The width of an average bold letter, as a share of its size. */
 const LETTER_WIDTH = 0.54;
 
-export function CardHeading({
-  content,
-  maxSize,
-}: {
-  content: ShareContent;
-  maxSize: number;
-}) {
+type CardHeadingProps = { content: ShareContent; maxSize: number };
+
+export function CardHeading({ content, maxSize }: CardHeadingProps) {
   const { overline, headline, placeName } = content;
   const fittingSize = TEXT_WIDTH / (headline.length * LETTER_WIDTH);
 

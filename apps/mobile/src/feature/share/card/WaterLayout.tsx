@@ -17,13 +17,9 @@ const WATER = [
 const CHART_HEIGHTS = { post: 210, story: 260 };
 const FIGURES_HEIGHT = 60;
 
-export function WaterLayout({
-  format,
-  content,
-}: {
-  format: ImageFormat;
-  content: ShareContent;
-}) {
+type WaterLayoutProps = { format: ImageFormat; content: ShareContent };
+
+export function WaterLayout({ format, content }: WaterLayoutProps) {
   const { chart, figures } = content;
   const chartHeight = CHART_HEIGHTS[format] - (figures ? FIGURES_HEIGHT : 0);
 

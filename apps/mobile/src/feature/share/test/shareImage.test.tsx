@@ -67,12 +67,12 @@ it("sums a period up with its chart and figures", async () => {
   await openImageOfMonth();
 
   expect(await preview()).toHaveAccessibleName(
-    "Leden 2027 · plavání venku, 2× ve vodě, graf Teplota vody, 4,0 °C průměr vody, 2 týdny v řadě",
+    "Leden 2027 · plavání venku, 2× ve vodě, graf Teplota vody, 4,0 °C prům. teplota, 2 týdny v řadě",
   );
 });
 
 it.each([
-  ["Statistiky", /průměr vody/],
+  ["Statistiky", /prům. teplota/],
   ["Graf", /Teplota vody/],
 ])("leaves %s out once it is switched off", async (toggle, text) => {
   await openImageOfMonth();

@@ -8,14 +8,10 @@ import type { ChartPoint } from "./series";
 const ABOVE_POINT = 12;
 const USUAL_WIDTH = 110;
 
+type ChartReadingProps = { layout: ChartLayout; point: ChartPoint };
+
 /** The bubble over a point. It never leaves the chart sideways. */
-export function ChartReading({
-  layout,
-  point,
-}: {
-  layout: ChartLayout;
-  point: ChartPoint;
-}) {
+export function ChartReading({ layout, point }: ChartReadingProps) {
   const [width, setWidth] = useState(USUAL_WIDTH);
   const centred = layout.leftOf(point.x) - width / 2;
   const left = Math.max(0, Math.min(centred, layout.width - width));

@@ -33,7 +33,7 @@ it("acceptance 9: three swims at 3, 4 and 5 °C give a count of 3 and an average
   await press("Plavání");
 
   expect(await screen.findByLabelText("3 zápisy")).toBeOnTheScreen();
-  expect(screen.getByLabelText("4,0 °C průměr vody")).toBeOnTheScreen();
+  expect(screen.getByLabelText("4,0 °C prům. teplota")).toBeOnTheScreen();
 });
 
 it("opens at the month and type of the newest entry", async () => {
@@ -62,7 +62,9 @@ it("keeps showers apart from swims", async () => {
 
   await press("Sprcha");
 
-  expect(await screen.findByLabelText("12,0 °C průměr vody")).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText("12,0 °C prům. teplota"),
+  ).toBeOnTheScreen();
 });
 
 it("reads a point of the line on a tap", async () => {

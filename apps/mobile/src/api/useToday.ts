@@ -1,0 +1,7 @@
+import { type CalendarDate, datePart } from "@lednacek/domain/calendarDate";
+
+import { usePragueNow } from "./usePragueNow";
+
+export function useToday(): CalendarDate {
+  return datePart(usePragueNow());
+}
