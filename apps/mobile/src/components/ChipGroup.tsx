@@ -26,7 +26,6 @@ export function ChipGroup<Value>({
           key={String(option.value)}
           role="radio"
           label={option.label}
-          icon={option.icon}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
         />

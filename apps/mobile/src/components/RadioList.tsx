@@ -27,11 +27,7 @@ export function RadioList<Value>({
             onPress={() => onChange(option.value)}
             className={`${ROW_LAYOUT} active:bg-sunken`}
           >
-            <RowContent
-              title={option.label}
-              subtitle={option.description}
-              icon={option.icon}
-            />
+            <RowContent title={option.label} subtitle={option.description} />
             {option.value === value ? (
               <Icon icon={CircleCheck} tone="brand" size={24} />
             ) : (

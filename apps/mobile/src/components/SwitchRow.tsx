@@ -1,13 +1,11 @@
 import { Pressable, Switch, View } from "react-native";
 
 import { useColors } from "../theme/useColors";
-import type { Glyph } from "./Icon";
 import { ROW_LAYOUT, RowContent } from "./Row";
 
 type SwitchRowProps = {
   title: string;
   subtitle?: string;
-  icon?: Glyph;
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;

@@ -1,10 +1,7 @@
-import type { Glyph } from "./Icon";
-
 export type Option<Value> = {
   value: Value;
   label: string;
   description?: string;
-  icon?: Glyph;
 };
 
 /** What every control that picks one of a few options takes. */

@@ -1,5 +1,6 @@
 import type { Role } from "@lednacek/domain/vocabulary";
 import type { Member } from "@lednacek/types/membership";
+import { useIsMutating } from "@tanstack/react-query";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 
@@ -19,6 +20,7 @@ export function HandOverScreen({ route, navigation }: ScreenProps<"HandOver">) {
   const list = useMembers(activityId);
   const makeChange = useMemberChanges(activityId);
   const isOnline = useOnline();
+  const isSaving = useIsMutating() > 0;
 
   async function handOverTo(member: Member): Promise<void> {
     const isHandedOver = await makeChange("transfer", member);
@@ -48,7 +50,7 @@ export function HandOverScreen({ route, navigation }: ScreenProps<"HandOver">) {
           leading={<Avatar name={member.displayName} />}
           title={member.displayName}
           subtitle={member.role === "admin" ? t("membership:role.admin") : null}
-          disabled={!isOnline}
+          disabled={!isOnline || isSaving}
           onPress={() => handOverTo(member)}
         />
       )}

@@ -15,12 +15,15 @@ export function SubscriptionAddress({
   url,
   subscription,
 }: SubscriptionAddressProps) {
-  const { t } = useTranslation("calendar", { keyPrefix: "subscription" });
+  const { t } = useTranslation("calendar");
   const share = () => subscription.shareAddress(url);
 
   return (
     <>
-      <Field label={t("address")} hint={t("addressHint")}>
+      <Field
+        label={t("subscription.address")}
+        hint={t("subscription.addressHint")}
+      >
         <View className="flex-row items-center rounded-control bg-sunken pl-3">
           <Text variant="caption" numberOfLines={1} className="flex-1">
             {url}
@@ -28,30 +31,30 @@ export function SubscriptionAddress({
           <IconButton
             icon={Share}
             tone="brand"
-            label={t("share")}
+            label={t("subscription.share")}
             onPress={share}
           />
         </View>
       </Field>
       {subscription.canOpen ? (
         <Button
-          label={t("open")}
+          label={t("subscription.open")}
           onPress={() => subscription.openInCalendar(url)}
         />
       ) : (
         <View role="alert" aria-live="polite" className="gap-3">
           <Note
             tone="attention"
-            title={t("byHand.title")}
-            text={t("byHand.text")}
+            title={t("subscription.byHand.title")}
+            text={t("subscription.byHand.text")}
           />
-          <Button label={t("byHand.send")} onPress={share} />
+          <Button label={t("subscription.byHand.send")} onPress={share} />
         </View>
       )}
       <Button
         saves
         variant="quiet"
-        label={t("end")}
+        label={t("subscription.end")}
         loading={subscription.isEnding}
         onPress={subscription.end}
         className="-my-2"

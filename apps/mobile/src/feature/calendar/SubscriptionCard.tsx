@@ -12,7 +12,7 @@ import { useSubscription } from "./useSubscription";
 type SubscriptionCardProps = { activityId: string; url: string | null };
 
 export function SubscriptionCard({ activityId, url }: SubscriptionCardProps) {
-  const { t } = useTranslation("calendar", { keyPrefix: "subscription" });
+  const { t } = useTranslation("calendar");
   const subscription = useSubscription(activityId);
 
   return (
@@ -20,16 +20,16 @@ export function SubscriptionCard({ activityId, url }: SubscriptionCardProps) {
       <View className="flex-row items-center gap-3">
         <IconTile icon={CalendarSync} />
         <Text role="heading" variant="lead" weight="bold" className="flex-1">
-          {t("title")}
+          {t("subscription.title")}
         </Text>
       </View>
-      <Text tone="muted">{t("text")}</Text>
+      <Text tone="muted">{t("subscription.text")}</Text>
       {url ? (
         <SubscriptionAddress url={url} subscription={subscription} />
       ) : (
         <Button
           saves
-          label={t("start")}
+          label={t("subscription.start")}
           loading={subscription.isStarting}
           onPress={subscription.start}
         />

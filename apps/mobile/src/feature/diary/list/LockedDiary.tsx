@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import Compass from "lucide-react-native/icons/compass";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import Plus from "lucide-react-native/icons/plus";
+import Search from "lucide-react-native/icons/search";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/Button";
@@ -18,7 +18,7 @@ export function LockedDiary() {
       text={t("locked.text")}
     >
       <Button
-        icon={Compass}
+        icon={Search}
         label={t("locked.discover")}
         onPress={() => navigation.navigate("Discover")}
       />

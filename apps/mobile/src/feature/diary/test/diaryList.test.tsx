@@ -6,7 +6,6 @@ import {
 } from "@lednacek/dev/testing/diary";
 import { registerPerson } from "@lednacek/dev/testing/people";
 import { screen, waitFor } from "@testing-library/react-native";
-import { Axios } from "axios";
 
 import { fill, goBack, press } from "../../../test/gestures";
 import { serverForScreens } from "../../../test/serverForScreens";
@@ -54,18 +53,29 @@ it("explains how to unlock the diary, and offers no new entry", async () => {
   expect(screen.queryByText("Nový zápis")).not.toBeOnTheScreen();
 });
 
-it("shows the entries read-only after the last membership ends", async () => {
-  const { member, activity } = await createClub(server);
-  await addEntry(member, { placeName: "Lom" });
-  await member.post(`/activities/${activity.id}/leave`);
+describe("after the last membership ends", () => {
+  async function openAsFormerMember() {
+    const { member, activity } = await createClub(server);
+    await addEntry(member, { placeName: "Lom" });
+    await member.post(`/activities/${activity.id}/leave`);
+    await openDiary(server, member);
+    await screen.findByText("Deník je jen ke čtení");
+  }
 
-  await openDiary(server, member);
-  await screen.findByText("Deník je jen ke čtení");
-  expect(screen.queryByText("Nový zápis")).not.toBeOnTheScreen();
+  it("offers no new entry", async () => {
+    await openAsFormerMember();
 
-  await press(/Lom/);
-  await screen.findByRole("heading", { name: "Lom" });
-  expect(screen.queryByLabelText("Upravit zápis")).not.toBeOnTheScreen();
+    expect(screen.queryByText("Nový zápis")).not.toBeOnTheScreen();
+  });
+
+  it("shows an entry with no way to edit it", async () => {
+    await openAsFormerMember();
+
+    await press(/Lom/);
+
+    await screen.findByRole("heading", { name: "Lom" });
+    expect(screen.queryByLabelText("Upravit zápis")).not.toBeOnTheScreen();
+  });
 });
 
 it("shows the safety note until it is acknowledged", async () => {
@@ -142,12 +152,10 @@ it("reuses the list when nothing has changed", async () => {
   await press("Aktivity");
   // The note's leaving shows that the diary's status has been read again.
   await diarist.post("/diary/safety-note/read");
-  const requests = jest.spyOn(Axios.prototype, "request");
+  await server.takeRequests();
 
   await press("Deník");
   await waitUntilGone("Bezpečnost především");
 
-  const paths = requests.mock.calls.map(([request]) => request.url);
-  requests.mockRestore();
-  expect(paths).toEqual(["/diary"]);
+  expect(await server.takeRequests()).toEqual(["GET /diary"]);
 });

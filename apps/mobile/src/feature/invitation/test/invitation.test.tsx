@@ -68,13 +68,23 @@ it("lets a guest join an activity outside Discover by the link that started the 
   ).toBeOnTheScreen();
 });
 
-it("opens a link that arrives while the app runs, and then forgets it", async () => {
+it("opens a link that arrives while the app runs", async () => {
   const { link } = await invitationToUnlisted();
   const phone = await openApp(server, await registerPerson(server));
 
   await act(async () => phone.openLink(link));
 
   expect(await findDetail()).toBeOnTheScreen();
+});
+
+it("forgets a link once it has opened", async () => {
+  const { link } = await invitationToUnlisted();
+
+  const phone = await openApp(server, await registerPerson(server), {
+    storedInvitation: link,
+  });
+
+  await findDetail();
   expect(phone.answers.storedInvitation).toBeNull();
 });
 
