@@ -10,9 +10,7 @@ type Command = [program: string, ...parameters: string[]];
 const SERVER: Command = [
   process.execPath,
   "--max-old-space-size=512",
-  "--import",
-  "tsx",
-  "apps/backend/server.ts",
+  "apps/backend/dist/server.js",
 ];
 
 /** Runs a command from the repository's root, with these settings and no others. */

@@ -41,7 +41,8 @@ export const diaryEntries = pgTable(
     updatedAt: instant().notNull(),
   },
   (table) => [
-    index().on(table.userId, table.at, table.id),
+    // With `updatedAt` in it, the diary's revision is read from the index alone.
+    index().on(table.userId, table.at, table.id, table.updatedAt),
     index().on(table.userId, table.type, table.at, table.id),
     uniqueIndex("diary_entries_one_import")
       .on(table.sessionId, table.userId)

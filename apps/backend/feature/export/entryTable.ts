@@ -25,13 +25,23 @@ export const headerRow: Cell[] = COLUMNS.map((column) =>
   t(`export:column.${column}`),
 );
 
+// Looking these up for each row would take longer than all the rest of an export.
+const LABELS = {
+  outdoorSwim: t("diary:type.outdoorSwim"),
+  bath: t("diary:type.bath"),
+  shower: t("diary:type.shower"),
+  manual: t("export:source.manual"),
+  attendance: t("export:source.attendance"),
+  forecast: t("export:source.forecast"),
+};
+
 export function toTableRow(entry: EntryRow): Cell[] {
   const cells = {
     ...entry,
     at: toPragueTime(entry.at),
-    type: t(`diary:type.${entry.type}`),
-    source: t(`export:source.${entry.source}`),
-    airSource: entry.airFromForecast ? t("export:source.forecast") : null,
+    type: LABELS[entry.type],
+    source: LABELS[entry.source],
+    airSource: entry.airFromForecast ? LABELS.forecast : null,
   };
   return COLUMNS.map((column) => cells[column]);
 }

@@ -7,7 +7,7 @@ import type { EntryRow } from "../diary/entryRepository";
 
 type ExportFilter = { userId: string; start: Date; end: Date };
 
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 100;
 
 function matches({ userId, start, end }: ExportFilter): SQL | undefined {
   return and(

@@ -1,14 +1,17 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { createRequire } from "node:module";
 import { pipeline } from "node:stream/promises";
-import { fileURLToPath } from "node:url";
 
 import { t } from "@lednacek/i18n";
 
 import { oneAtATime } from "../../oneAtATime";
 import { type EntryBatches, headerRow, toTableRow } from "./entryTable";
 
-const SCRIPT = fileURLToPath(new URL("./workbookProcess.ts", import.meta.url));
+// By the package's name, because the server's bundle runs from another folder.
+const SCRIPT = createRequire(import.meta.url).resolve(
+  "@lednacek/backend/feature/export/workbookProcess.ts",
+);
 const COLLECT_GARBAGE_EARLY = "--max-semi-space-size=1";
 const TIMEOUT_MS = 30_000;
 

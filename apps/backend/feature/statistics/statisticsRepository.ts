@@ -15,7 +15,7 @@ import {
 } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
-import { once } from "../../infra/database/queryTools";
+import { once, onlyRow } from "../../infra/database/queryTools";
 
 type PeriodFilter = { userId: string; type: EntryType; start: Date; end: Date };
 
@@ -29,20 +29,21 @@ const isInPeriod = and(
   lt(diaryEntries.at, placeholder("end")),
 );
 
+// Node reads one JSON value several times faster than the rows one by one.
+const countedEntries = sql<CountedEntry[] | null>`json_agg(json_build_object(
+  'date', ${wallClock}::date,
+  'waterC', ${diaryEntries.waterC},
+  'durationSec', ${diaryEntries.durationSec},
+  'distanceM', ${diaryEntries.distanceM},
+  'feelBefore', ${diaryEntries.feelBefore},
+  'feelAfter', ${diaryEntries.feelAfter}) order by ${diaryEntries.at})`;
+
 export function makeStatisticsRepository(database: Database) {
   const entriesQuery = once(() =>
     database
-      .select({
-        date: sql<CalendarDate>`${wallClock}::date`,
-        waterC: diaryEntries.waterC,
-        durationSec: diaryEntries.durationSec,
-        distanceM: diaryEntries.distanceM,
-        feelBefore: diaryEntries.feelBefore,
-        feelAfter: diaryEntries.feelAfter,
-      })
+      .select({ entries: countedEntries })
       .from(diaryEntries)
       .where(isInPeriod)
-      .orderBy(diaryEntries.at)
       .prepare("list_counted_entries"),
   );
 
@@ -58,8 +59,8 @@ export function makeStatisticsRepository(database: Database) {
   );
 
   return {
-    listEntries(filter: PeriodFilter): Promise<CountedEntry[]> {
-      return entriesQuery().execute(filter);
+    async listEntries(filter: PeriodFilter): Promise<CountedEntry[]> {
+      return onlyRow(await entriesQuery().execute(filter)).entries ?? [];
     },
 
     listWeeksWithEntry(
