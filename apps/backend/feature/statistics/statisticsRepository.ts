@@ -47,16 +47,22 @@ export function makeStatisticsRepository(database: Database) {
       .prepare("list_counted_entries"),
   );
 
-  const weeksQuery = once(() =>
-    database
-      .selectDistinct({
-        type: diaryEntries.type,
-        monday: sql<CalendarDate>`date_trunc('week', ${wallClock})::date`,
-      })
+  const weeksQuery = once(() => {
+    const monday = sql`date_trunc('week', ${wallClock})::date`.as("monday");
+    const weeks = database
+      .selectDistinct({ type: diaryEntries.type, monday })
       .from(diaryEntries)
       .where(isOwn)
-      .prepare("list_weeks_with_entry"),
-  );
+      .as("weeks");
+    return database
+      .select({
+        type: weeks.type,
+        mondays: sql<CalendarDate[]>`json_agg(${weeks.monday})`,
+      })
+      .from(weeks)
+      .groupBy(weeks.type)
+      .prepare("list_weeks_with_entry");
+  });
 
   return {
     async listEntries(filter: PeriodFilter): Promise<CountedEntry[]> {
@@ -65,7 +71,7 @@ export function makeStatisticsRepository(database: Database) {
 
     listWeeksWithEntry(
       userId: string,
-    ): Promise<{ type: EntryType; monday: CalendarDate }[]> {
+    ): Promise<{ type: EntryType; mondays: CalendarDate[] }[]> {
       return weeksQuery().execute({ userId });
     },
 

@@ -52,9 +52,7 @@ export function makeStatisticsUsecase({ database, clock }: Dependencies) {
       const weeks = await statistics.listWeeksWithEntry(userId);
       const today = toPragueDate(clock());
       const streaks = ENTRY_TYPES.map((type) => {
-        const mondays = weeks
-          .filter((week) => week.type === type)
-          .map((week) => week.monday);
+        const mondays = weeks.find((row) => row.type === type)?.mondays ?? [];
         return { type, ...currentStreak(mondays, today) };
       });
       return { streaks: streaks.sort(longestFirst) };
