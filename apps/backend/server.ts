@@ -1,6 +1,6 @@
 import { access, constants, mkdir } from "node:fs/promises";
 
-import { destination, pino } from "pino";
+import { pino } from "pino";
 
 import { makeApp } from "./app";
 import { blameSetting, configSchema, readConfig, settingsOf } from "./config";
@@ -16,7 +16,7 @@ import { makeRealServices } from "./realServices";
 const LONGEST_SHUTDOWN_MS = 45_000;
 
 const config = readConfig(configSchema);
-const logger = pino({ level: config.LOG_LEVEL }, destination({ sync: false }));
+const logger = pino({ level: config.LOG_LEVEL });
 
 // Node would print the whole error, which can quote users' data.
 process.on("uncaughtException", (error) => {

@@ -42,7 +42,8 @@ export function statisticsOf(
 ): Statistics {
   const pointUnit = chartUnitOf(range);
   return {
-    ...range,
+    from: range.from,
+    to: range.to,
     ...basicFigures(entries),
     ...extendedFigures(entries),
     pointUnit,

@@ -25,7 +25,7 @@ export const headerRow: Cell[] = COLUMNS.map((column) =>
   t(`export:column.${column}`),
 );
 
-// Looking these up for each row would take longer than all the rest of an export.
+// Looked up once, because `t` is too slow to call for each of thousands of rows.
 const LABELS = {
   outdoorSwim: t("diary:type.outdoorSwim"),
   bath: t("diary:type.bath"),

@@ -29,7 +29,7 @@ const isInPeriod = and(
   lt(diaryEntries.at, placeholder("end")),
 );
 
-// Node reads one JSON value several times faster than the rows one by one.
+// Node reads one JSON value faster than the rows one by one.
 const countedEntries = sql<CountedEntry[] | null>`json_agg(json_build_object(
   'date', ${wallClock}::date,
   'waterC', ${diaryEntries.waterC},
