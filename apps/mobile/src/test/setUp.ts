@@ -1,4 +1,3 @@
-import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 
 // Hermes has none, so the tests must not lean on Node's.
@@ -36,10 +35,8 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-// The cache's five-minute clean-up timers would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  clearInterval: (timer) => clearInterval(timer),
-});
+// The timers that the cache, toasts and animations leave behind would keep Jest from exiting.
+for (const name of ["setTimeout", "setInterval"]) {
+  const startTimer = globalThis[name];
+  globalThis[name] = (...timer) => startTimer(...timer).unref();
+}
