@@ -38,7 +38,7 @@ async function addMembers(
     userId: id,
     role: "member" as const,
     state: "active" as const,
-    stateChangedAt: joinedAt,
+    since: joinedAt,
     joinedAt,
   }));
 

@@ -22,7 +22,8 @@ export const memberships = pgTable(
     userId: belongsToUser(),
     role: text({ enum: ROLES }).notNull(),
     state: text({ enum: MEMBERSHIP_STATES }).notNull(),
-    stateChangedAt: instant().notNull(),
+    /** When this state began. A member who returns within a season keeps their earlier joining. */
+    since: instant().notNull(),
     /** Set by a removal or rejection. Only an approval clears it: withdrawing a request does not. */
     needsApproval: boolean().notNull().default(false),
     /** Notices with a higher `serial` are unread. */

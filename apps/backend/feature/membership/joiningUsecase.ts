@@ -9,6 +9,7 @@ import { requireNotArchived, requireVisible } from "../activity/accessRules";
 import { makeChangeActivity } from "../activity/changeActivity";
 import { makeSubscriptionRepository } from "../calendar/subscriptionRepository";
 import { notifyMembers } from "../notification/notifyMembers";
+import { admit } from "./admit";
 import { joinRequestPush } from "./joinPushes";
 import {
   type MembershipKey,
@@ -68,7 +69,7 @@ export function makeJoiningUsecase(dependencies: Dependencies) {
         requireNotArchived(activity);
         if (current?.state !== "pending") await requireRoom(transaction, key);
         if (activity.visibility === "public" && !current?.needsApproval)
-          return memberships.activate({ ...key, role: "member", now });
+          return admit(transaction, key, now);
         if (current?.state === "pending") return current;
 
         await notifyMembers(transaction, joinRequestPush(activity));

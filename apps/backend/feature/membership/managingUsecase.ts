@@ -9,6 +9,7 @@ import {
 } from "../activity/changeActivity";
 import { makeSubscriptionRepository } from "../calendar/subscriptionRepository";
 import { notifyMembers } from "../notification/notifyMembers";
+import { admit } from "./admit";
 import { type Decision, joinDecisionPush } from "./joinPushes";
 import {
   requireApplicant,
@@ -36,10 +37,9 @@ export function makeManagingUsecase(dependencies: Dependencies) {
 
         const push = joinDecisionPush(activity, key.userId, decision);
         await notifyMembers(transaction, push);
-        const memberships = makeMembershipRepository(transaction);
         return decision === "approved"
-          ? memberships.activate({ ...key, role: "member", now })
-          : memberships.end(key, "rejected", now);
+          ? admit(transaction, key, now)
+          : makeMembershipRepository(transaction).end(key, "rejected", now);
       }).then(toMembership),
 
     setRole: (userId: string, key: MembershipKey, { role }: RoleChange) =>

@@ -11,6 +11,7 @@ import { latestNoticeSerial } from "../notice/readMarkerRepository";
 
 export type MembershipRow = typeof memberships.$inferSelect;
 export type MembershipKey = { activityId: string; userId: string };
+type Activation = MembershipKey & { role: Role; now: Date; since?: Date };
 
 const isCurrent = inArray(memberships.state, ["active", "pending"]);
 
@@ -50,12 +51,13 @@ export function makeMembershipRepository(database: Database) {
     async activate({
       role,
       now,
+      since = now,
       ...key
-    }: MembershipKey & { role: Role; now: Date }): Promise<MembershipRow> {
+    }: Activation): Promise<MembershipRow> {
       const active = {
         role,
         state: "active" as const,
-        stateChangedAt: now,
+        since,
         needsApproval: false,
         lastReadNoticeSerial: latestNoticeSerial(key.activityId),
       };
@@ -74,7 +76,7 @@ export function makeMembershipRepository(database: Database) {
       const pending = {
         role: "member",
         state: "pending",
-        stateChangedAt: now,
+        since: now,
       } as const;
       return database
         .insert(memberships)
@@ -103,7 +105,7 @@ export function makeMembershipRepository(database: Database) {
       const turnedAway = state !== "left" && { needsApproval: true };
       return database
         .update(memberships)
-        .set({ state, role: "member", stateChangedAt: now, ...turnedAway })
+        .set({ state, role: "member", since: now, ...turnedAway })
         .where(hasKey(key))
         .returning()
         .then(onlyRow);

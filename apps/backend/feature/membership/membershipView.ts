@@ -4,7 +4,7 @@ import type { Membership } from "@lednacek/types/membership";
 import type { MembershipRow } from "./membershipRepository";
 
 export function toMembership(membership: MembershipRow): Membership {
-  const { activityId, userId, role, state, stateChangedAt } = membership;
-  const joinedAt = state === "active" ? toPragueTime(stateChangedAt) : null;
+  const { activityId, userId, role, state, since } = membership;
+  const joinedAt = state === "active" ? toPragueTime(since) : null;
   return { activityId, userId, role, state, joinedAt };
 }

@@ -17,7 +17,7 @@ export function makeRosterRepository(database: Database) {
         birthDate: users.birthDate,
         role: memberships.role,
         state: memberships.state,
-        stateChangedAt: memberships.stateChangedAt,
+        since: memberships.since,
         needsApproval: memberships.needsApproval,
       })
       .from(memberships)

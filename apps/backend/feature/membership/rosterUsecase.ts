@@ -29,12 +29,12 @@ export function makeRosterUsecase({ database, clock }: Dependencies) {
           userId: member.userId,
           displayName: memberNameFor(reader, member.displayName),
           role: member.role,
-          joinedAt: toPragueTime(member.stateChangedAt),
+          joinedAt: toPragueTime(member.since),
         })),
         requests: applicants.map((applicant) => ({
           userId: applicant.userId,
           displayName: applicant.displayName,
-          requestedAt: toPragueTime(applicant.stateChangedAt),
+          requestedAt: toPragueTime(applicant.since),
           turnedAwayBefore: applicant.needsApproval,
         })),
       };

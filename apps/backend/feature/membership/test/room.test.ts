@@ -14,7 +14,7 @@ const addApplicants = (activityId: string, count: number) =>
       select number || '@example.com', 'email', 'Plavec', '1988-04-12', 'active', now()
       from generate_series(1, ${count}) as number
       returning id)
-    insert into memberships (activity_id, user_id, role, state, state_changed_at)
+    insert into memberships (activity_id, user_id, role, state, since)
     select ${activityId}, id, 'member', 'pending', now() from people`);
 
 const joinOtherActivities = (userId: string, count: number) =>
@@ -26,7 +26,7 @@ const joinOtherActivities = (userId: string, count: number) =>
       select 'Běh', 'beh', 'other', '', 'public', true, number, 'Park', 50, 14, 200, 30, 60, now()
       from generate_series(1, ${count}) as number
       returning id)
-    insert into memberships (activity_id, user_id, role, state, state_changed_at)
+    insert into memberships (activity_id, user_id, role, state, since)
     select id, ${userId}, 'member', 'active', now() from others`);
 
 it("gives an activity's 2000th place to only one of two newcomers", async () => {

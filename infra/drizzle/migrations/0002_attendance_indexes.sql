@@ -1,2 +1,0 @@
-CREATE INDEX "attendances_activity_id_index" ON "attendances" USING btree ("activity_id");--> statement-breakpoint
-CREATE INDEX "attendances_recorded_by_id_index" ON "attendances" USING btree ("recorded_by_id") WHERE recorded_by_id is not null;

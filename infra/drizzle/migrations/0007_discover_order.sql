@@ -1,1 +1,0 @@
-CREATE INDEX "activities_czech_order_index" ON "activities" USING btree ("name" collate "cs-CZ-x-icu","id");
