@@ -1,5 +1,7 @@
 import { connect, createServer, type Socket } from "node:net";
 
+import { onTestFinished } from "vitest";
+
 import { listenForTest } from "../infra/test/localServer";
 
 /** The network between a server and PostgreSQL, for one test to break and mend. */
@@ -21,13 +23,17 @@ export async function startDatabaseProxy(databaseUrl: string) {
 
   function cutOff(how: (socket: Socket) => void): void {
     breakSocket = how;
-    for (const socket of sockets.splice(0)) how(socket);
+    for (const socket of sockets) how(socket);
   }
+
+  const closeConnections = () => cutOff((socket) => socket.destroy());
+  // Connections that were dropped would otherwise count against PostgreSQL's limit.
+  onTestFinished(closeConnections);
 
   return {
     url: url.href,
     /** Both sides learn at once, as when PostgreSQL restarts. */
-    closeConnections: () => cutOff((socket) => socket.destroy()),
+    closeConnections,
     /** Neither side ever learns, as behind a firewall that has forgotten them. */
     dropTraffic: () => cutOff((socket) => socket.unpipe()),
     /** For new connections. Those that were cut off stay so. */
