@@ -6,6 +6,12 @@ import { within } from "./within";
 const FIX_TIMEOUT_MS = 15_000;
 const OLDEST_FIX_MS = 60_000;
 
+const FIX_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  // Android would ask to switch on Google's location service, and deny GPS too to whoever declines.
+  mayShowUserSettingsDialog: false,
+};
+
 export async function getFix(): Promise<LocationAnswer> {
   try {
     return (await findObstacle()) ?? (await takeFix());
@@ -44,8 +50,7 @@ async function takeFix(): Promise<LocationAnswer> {
  * age, or a phone whose clock runs ahead could never check in.
  */
 async function freshPosition(): Promise<Location.LocationObject> {
-  const options = { accuracy: Location.Accuracy.High };
-  const position = await Location.getCurrentPositionAsync(options);
+  const position = await Location.getCurrentPositionAsync(FIX_OPTIONS);
   if (Date.now() - position.timestamp <= OLDEST_FIX_MS) return position;
-  return Location.getCurrentPositionAsync(options);
+  return Location.getCurrentPositionAsync(FIX_OPTIONS);
 }

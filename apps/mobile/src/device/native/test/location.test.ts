@@ -16,6 +16,8 @@ function position({ latitude = 50, accuracy = 12, ageMs = 0 } = {}) {
   };
 }
 
+const askedOptions = () => Location.getCurrentPositionAsync.mock.lastCall[0];
+
 beforeEach(() => {
   jest.useFakeTimers();
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
@@ -30,9 +32,13 @@ afterEach(() => jest.useRealTimers());
 it("asks for a fix at high accuracy", async () => {
   await getFix();
 
-  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({
-    accuracy: "high",
-  });
+  expect(askedOptions().accuracy).toBe("high");
+});
+
+it("makes do with GPS where Google's location service is off", async () => {
+  await getFix();
+
+  expect(askedOptions().mayShowUserSettingsDialog).toBe(false);
 });
 
 it("counts a missing accuracy as zero", async () => {
