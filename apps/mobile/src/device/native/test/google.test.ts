@@ -33,6 +33,8 @@ function googleRedirectsWith(query, state) {
 
 beforeEach(() => googleRedirectsWith("code=abc"));
 
+afterEach(() => jest.useRealTimers());
+
 it("exchanges the code for an ID token", async () => {
   expect(await google.getIdToken()).toBe("token-for-abc");
 });
@@ -68,4 +70,14 @@ it("fails on an answer to some other request", async () => {
   googleRedirectsWith("code=abc", "another-state");
 
   await expect(google.getIdToken()).rejects.toThrow("state_mismatch");
+});
+
+it("gives up on an exchange that goes unanswered for fifteen seconds", async () => {
+  jest.useFakeTimers();
+  exchangeCodeAsync.mockReturnValueOnce(new Promise(() => {}));
+
+  const outcome = google.getIdToken().catch((error) => error.message);
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(await outcome).toBe("Google sent no ID token.");
 });
