@@ -22,6 +22,8 @@ export const links: Device["links"] = {
   },
   subscribe(listener) {
     const subscription = Linking.addEventListener("url", ({ url }) => {
+      // The library keeps each later link as the initial one too.
+      Linking.clearInitialURL();
       if (isAppLink(url)) listener(url);
     });
     return () => subscription.remove();
