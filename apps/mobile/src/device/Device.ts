@@ -53,7 +53,7 @@ export type PickedPhoto = {
   uri: string;
   width: number;
   height: number;
-  /** A multipart body with the JPEG as its only part. */
+  /** A multipart body with the photo as its only part. */
   toFormData: (partName: string) => FormData;
 };
 
@@ -121,7 +121,7 @@ export type Device = {
     getIdToken: () => Promise<string | null>;
   } | null;
   photos: {
-    /** A resized JPEG for each file that can be read. Empty when the user backs out. */
+    /** A resized photo for each file that can be read. Empty when the user backs out. */
     pick: (limit: number) => Promise<PickedFile[]>;
   };
   images: {

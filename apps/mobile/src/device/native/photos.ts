@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import { Platform } from "react-native";
 
 import type { PickedFile, PickedPhoto } from "../Device";
 import { fitPhoto, PHOTO_QUALITY } from "../photoSize";
@@ -23,21 +24,30 @@ export async function pickPhotos(limit: number): Promise<PickedFile[]> {
   });
 
   const files: PickedFile[] = [];
-  // Older Android pickers ignore the limit. One at a time: a decoded photo can take 200 MB.
-  for (const asset of assets?.slice(0, limit) ?? []) {
-    files.push(await toJpeg(asset.uri).catch((): PickedFile => "unreadable"));
+  // One at a time: a decoded photo can take 200 MB.
+  for (const asset of assets ?? []) {
+    files.push(await shrink(asset).catch((): PickedFile => "unreadable"));
   }
   return files;
 }
 
+/** In Android's JPEG, what was transparent turns black. WebP keeps it for the server to whiten. */
+function formatFor({ mimeType }: ImagePicker.ImagePickerAsset): SaveFormat {
+  const mayTurnBlack = Platform.OS === "android" && mimeType === "image/png";
+  return mayTurnBlack ? SaveFormat.WEBP : SaveFormat.JPEG;
+}
+
 /** Encoding anew also converts HEIC and leaves the GPS tags behind. */
-async function toJpeg(source: string): Promise<PickedPhoto> {
-  const context = ImageManipulator.manipulate(source);
+async function shrink(
+  asset: ImagePicker.ImagePickerAsset,
+): Promise<PickedPhoto> {
+  const format = formatFor(asset);
+  const context = ImageManipulator.manipulate(asset.uri);
   // Measured once upright, since the picker's size may be that of the photo on its side.
   const upright = await context.renderAsync();
   const resized = await context.resize(fitPhoto(upright)).renderAsync();
   const { uri, width, height } = await resized.saveAsync({
-    format: SaveFormat.JPEG,
+    format,
     compress: PHOTO_QUALITY,
   });
   for (const bitmap of [context, upright, resized]) bitmap.release();
@@ -49,7 +59,11 @@ async function toJpeg(source: string): Promise<PickedPhoto> {
     toFormData(partName) {
       const form = new FormData();
       // XMLHttpRequest, which axios prefers, streams such a part from disk and reports progress.
-      form.append(partName, { uri, name: "photo.jpg", type: "image/jpeg" });
+      form.append(partName, {
+        uri,
+        name: `photo.${format}`,
+        type: `image/${format}`,
+      });
       return form;
     },
   };
