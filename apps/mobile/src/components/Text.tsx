@@ -57,6 +57,10 @@ export function Text({
     <NativeText
       className={`${look.size} ${weights[weight ?? look.weight]} ${tones[tone]} ${className}`}
       maxFontSizeMultiplier={look.maxScale}
+      // React Native translates `aria-live` for a view, but not for text.
+      accessibilityLiveRegion={
+        props["aria-live"] === "off" ? "none" : props["aria-live"]
+      }
       {...props}
     />
   );
