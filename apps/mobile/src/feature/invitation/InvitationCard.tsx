@@ -1,10 +1,9 @@
-import { lightColors } from "@lednacek/brand/colors";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
 
 import { Card } from "../../components/Card";
 import { Text } from "../../components/Text";
+import { QrCode } from "./QrCode";
 
 export function InvitationCard({ name, url }: { name: string; url: string }) {
   const { t } = useTranslation("invitation");
@@ -26,12 +25,7 @@ export function InvitationCard({ name, url }: { name: string; url: string }) {
         aria-label={t("qrCode")}
         className="rounded-card bg-on-deep p-5"
       >
-        <QRCode
-          value={url}
-          size={204}
-          color={lightColors.ink}
-          backgroundColor={lightColors.surface}
-        />
+        <QrCode text={url} size={204} />
       </View>
       <Text variant="caption" tone="mutedOnDeep" className="text-center">
         {t("scan")}
