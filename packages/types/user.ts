@@ -39,6 +39,8 @@ export type User = z.infer<typeof togglesSchema> & {
   guardianState: GuardianState | null;
   /** A guardian who has once approved cannot be exchanged for another. */
   guardianFixed: boolean;
+  /** What this sign-in has registered. Only `/me` itself tells. */
+  pushToken?: string | null;
 };
 
 /** An activity that loses its owner when the account is deleted. */

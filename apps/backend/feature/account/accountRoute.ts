@@ -15,11 +15,11 @@ export function makeAccountRoute(
 
   return new Hono<SignedInContext>()
     .get("/me", async (context) =>
-      context.json(await account.read(context.var.caller.id)),
+      context.json(await account.read(context.var.caller)),
     )
     .patch("/me", validate("json", profileChangesSchema), async (context) =>
       context.json(
-        await account.change(context.var.caller.id, context.req.valid("json")),
+        await account.change(context.var.caller, context.req.valid("json")),
       ),
     )
     .get("/me/owned-activities", async (context) =>

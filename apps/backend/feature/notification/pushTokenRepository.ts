@@ -2,9 +2,10 @@ import { activities } from "@lednacek/drizzle/schema/activities";
 import { memberships } from "@lednacek/drizzle/schema/memberships";
 import { pushTokens } from "@lednacek/drizzle/schema/pushTokens";
 import { users } from "@lednacek/drizzle/schema/users";
-import { and, eq, inArray, ne, not, type SQL } from "drizzle-orm";
+import { and, eq, inArray, ne, not, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
+import { once } from "../../infra/database/queryTools";
 import type { PushToken } from "../../infra/push/pushSender";
 import { isActiveUser } from "../account/userRepository";
 import type { Caller } from "../auth/signInUsecase";
@@ -29,7 +30,20 @@ const AUDIENCES: Record<Push["kind"], SQL | undefined> = {
 };
 
 export function makePushTokenRepository(database: Database) {
+  const registeredQuery = once(() =>
+    database
+      .select({ token: pushTokens.token })
+      .from(pushTokens)
+      .where(eq(pushTokens.signInHash, sql.placeholder("tokenHash")))
+      .prepare("find_push_token"),
+  );
+
   return {
+    async findRegisteredBy({ tokenHash }: Caller): Promise<string | null> {
+      const [registered] = await registeredQuery().execute({ tokenHash });
+      return registered?.token ?? null;
+    },
+
     /** The token leaves whoever had it, and replaces the one that this sign-in had before. */
     async register(
       caller: Caller,

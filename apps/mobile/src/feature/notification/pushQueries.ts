@@ -1,9 +1,11 @@
-import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { queryRoots } from "../../api/queryKeys";
 import { useApi } from "../../api/useApi";
+import type { PushToken } from "../../device/Device";
 import { useDevice } from "../../device/DeviceContext";
+import { useUserQuery } from "../auth/authQueries";
 
 const permissionKey = [...queryRoots.me, "pushPermission"];
 const tokenKey = [...queryRoots.me, "pushToken"];
@@ -46,18 +48,20 @@ function usePhoneToken() {
   return isGranted ? data : undefined;
 }
 
-/** A query, so that each token is sent once and a failed attempt is repeated on reconnecting. */
+/**
+ * Sends the phone's token unless the server has it. The user reloads on returning to the app and on
+ * reconnecting, so a registration that failed or was lost is made again then.
+ */
 export function useTokenRegistration(): void {
   const api = useApi();
-  const token = usePhoneToken();
-
-  useQuery({
-    queryKey: [...queryRoots.me, "pushRegistration", token],
-    queryFn: token
-      ? () => api.put("/me/push-token", token).then(() => token)
-      : skipToken,
-    staleTime: Infinity,
-    refetchOnWindowFocus: true,
-    refetchOnReconnect: true,
+  const phone = usePhoneToken();
+  const { data: user, isFetching } = useUserQuery();
+  const { mutate: register } = useMutation({
+    mutationFn: (token: PushToken) => api.put("/me/push-token", token),
   });
+
+  useEffect(() => {
+    if (!phone || !user || isFetching) return;
+    if (phone.token !== user.pushToken) register(phone);
+  }, [phone, user, isFetching, register]);
 }

@@ -23,6 +23,12 @@ const tokenArrives = () =>
     expect(await server.takeRequests()).toContain("PUT /me/push-token"),
   );
 
+/** By the time another screen has loaded, the calls of the launch are over. */
+async function outlastLaunch() {
+  await press(/^Otužilci Braník/);
+  await screen.findByText("Kalendář");
+}
+
 async function lastPushData() {
   return (await server.pushes()).at(-1).message.data;
 }
@@ -101,6 +107,31 @@ it("registers the phone on signing in", async () => {
   expect(await phonesReached(server)).toEqual(["phone"]);
 });
 
+it("does not send a token that the server already has", async () => {
+  const { member } = await createClub(server);
+  await registerPhones({ phone: member });
+
+  await openApp(unreliableApi, member, allowsPushes);
+
+  await outlastLaunch();
+  expect(unreliableApi.calls).not.toContain("PUT /me/push-token");
+});
+
+it("registers again on returning to the app when the server has lost the token", async () => {
+  const { owner, member, activity } = await createClub(server);
+  await registerPhones({ phone: member });
+  await openApp(server, member, allowsPushes);
+  await outlastLaunch();
+  await registerPhones({ phone: await registerPerson(server) });
+  await server.takeRequests();
+
+  await returnFromBackground();
+
+  await tokenArrives();
+  await sendNotice(owner, activity);
+  expect(await phonesReached(server)).toEqual(["phone"]);
+});
+
 it("registers a rotated token", async () => {
   const { owner, member, activity } = await createClub(server);
   const phone = await openApp(server, member, allowsPushes);
@@ -118,8 +149,7 @@ it("repeats a failed registration on returning to the app", async () => {
   unreliableApi.refuse("PUT /me/push-token", 503);
   await openApp(unreliableApi, member, allowsPushes);
   await tokenIsSent();
-  await press(/^Otužilci Braník/);
-  await screen.findByText("Kalendář");
+  await outlastLaunch();
 
   unreliableApi.recover();
   await returnFromBackground();
