@@ -25,7 +25,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 });
 
 // React records a stack for each element, and Jest's hundred frames make that slow.
-Error.stackTraceLimit = 10;
+Error.stackTraceLimit = 3;
+
+// React reads the time for each component, and the preset's mock would keep every call.
+performance.now = Date.now;
 
 // A screen is compiled when it first opens, which takes a while on a busy machine.
 configure({ asyncUtilTimeout: 60_000 });
@@ -35,8 +38,17 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-// The timers that the cache, toasts and animations leave behind would keep Jest from exiting.
+// The timers that the cache, toasts and animations leave behind would keep the file's whole app
+// in memory, and Jest from exiting.
+const timers = [];
 for (const name of ["setTimeout", "setInterval"]) {
   const startTimer = globalThis[name];
-  globalThis[name] = (...timer) => startTimer(...timer).unref();
+  globalThis[name] = (...settings) => {
+    const timer = startTimer(...settings).unref();
+    timers.push(timer);
+    return timer;
+  };
 }
+afterAll(() => {
+  for (const timer of timers) clearTimeout(timer);
+});
