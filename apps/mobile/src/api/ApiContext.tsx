@@ -1,7 +1,16 @@
 import type { AxiosInstance } from "axios";
-import { createContext, type ReactNode, use, useMemo, useState } from "react";
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useEffect,
+  useMemo,
+  useState,
+} from "react";
 
+import { useDevice } from "../device/DeviceContext";
 import { makeApiClient } from "./apiClient";
+import { makeOnlineWatch } from "./onlineWatch";
 import { makePragueClock, type PragueClock } from "./pragueClock";
 
 type Connection = {
@@ -25,7 +34,11 @@ export function ApiProvider({
   onTokenRefused,
   children,
 }: ApiProviderProps) {
+  const { network } = useDevice();
   const [clock] = useState(makePragueClock);
+  const [onlineWatch] = useState(() => makeOnlineWatch(apiUrl));
+
+  useEffect(() => onlineWatch.follow(network), [onlineWatch, network]);
 
   const connection = useMemo(() => {
     const headers: Connection["headers"] = token
@@ -38,9 +51,10 @@ export function ApiProvider({
       onUnauthorized: () => {
         if (token) onTokenRefused(token);
       },
+      onUnreachable: onlineWatch.checkServer,
     });
     return { client, headers, clock };
-  }, [apiUrl, token, onTokenRefused, clock]);
+  }, [apiUrl, token, onTokenRefused, clock, onlineWatch]);
 
   return <ApiContext value={connection}>{children}</ApiContext>;
 }

@@ -1,23 +1,12 @@
-import {
-  focusManager,
-  onlineManager,
-  QueryClientProvider,
-} from "@tanstack/react-query";
+import { focusManager, QueryClientProvider } from "@tanstack/react-query";
 import { type ReactNode, useEffect, useState } from "react";
 import { AppState } from "react-native";
 
-import { useDevice } from "../device/DeviceContext";
 import { makeQueryClient } from "./queryClient";
 
-/** Holds the cache, and tells it when the connection or the app comes back. */
+/** Holds the cache, and tells it when the app comes back from the background. */
 export function QueryProvider({ children }: { children: ReactNode }) {
-  const { network } = useDevice();
   const [queryClient] = useState(makeQueryClient);
-
-  useEffect(
-    () => network.subscribe((isOnline) => onlineManager.setOnline(isOnline)),
-    [network],
-  );
 
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (state) =>

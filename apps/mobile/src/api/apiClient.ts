@@ -2,13 +2,14 @@ import axios, { type AxiosResponse, isAxiosError } from "axios";
 
 import { ApiError, problemOf } from "./apiProblem";
 
-const TIMEOUT_MS = 15_000;
+export const TIMEOUT_MS = 15_000;
 
 type ApiClientOptions = {
   apiUrl: string;
   headers: Record<string, string>;
   onServerTime: (pragueTime: string) => void;
   onUnauthorized: () => void;
+  onUnreachable: () => void;
 };
 
 export function makeApiClient({
@@ -16,6 +17,7 @@ export function makeApiClient({
   headers,
   onServerTime,
   onUnauthorized,
+  onUnreachable,
 }: ApiClientOptions) {
   const client = axios.create({
     baseURL: apiUrl,
@@ -32,7 +34,9 @@ export function makeApiClient({
 
   client.interceptors.response.use(observe, (error: unknown) => {
     if (isAxiosError(error) && error.response) observe(error.response);
-    throw new ApiError(problemOf(error));
+    const problem = problemOf(error);
+    if (problem.kind === "unreachable") onUnreachable();
+    throw new ApiError(problem);
   });
 
   return client;

@@ -12,6 +12,7 @@ const clientWithUnknownToken = () =>
     headers: { Authorization: "Bearer secret-token" },
     onServerTime: () => {},
     onUnauthorized: () => {},
+    onUnreachable: () => {},
   });
 
 it("keeps the token and the request's body out of an error", async () => {
