@@ -15,10 +15,16 @@ export type Submission = {
   failure: string | undefined;
 };
 
+type SubmitOptions = {
+  /** Every field is in sight, so nothing above the button needs to point at a faulty one. */
+  isShort?: boolean;
+};
+
 /** Validates and saves. A failed save keeps what was typed, and says why. */
 export function useSubmit<Values extends FieldValues, Output>(
   form: Form<Values, Output>,
   save: (values: Output) => Promise<unknown>,
+  { isShort = false }: SubmitOptions = {},
 ): Submission {
   const isOnline = useOnline();
   const { isSubmitting, errors } = form.formState;
@@ -46,9 +52,8 @@ export function useSubmit<Values extends FieldValues, Output>(
     if (isOnline && !isSubmitting) form.handleSubmit(trySave)();
   }
 
-  // The faulty field may be scrolled out of sight.
-  const pointer =
-    Object.keys(errors).length > 0 ? t("form.checkFields") : undefined;
+  const needsPointer = !isShort && Object.keys(errors).length > 0;
+  const pointer = needsPointer ? t("form.checkFields") : undefined;
   return { submit, isSubmitting, failure: errors.root?.message ?? pointer };
 }
 
@@ -61,10 +66,10 @@ function showInForm<Values extends FieldValues, Output>(
     problem.kind === "refused" ? Object.entries(problem.fields ?? {}) : [];
   if (fields.length === 0) form.setError("root", { message: problem.message });
 
-  for (const [path, message] of fields) {
-    form.setError(isFieldOf(form.getValues(), path) ? path : "root", {
-      message,
-    });
+  for (const [position, [path, message]] of fields.entries()) {
+    const name = isFieldOf(form.getValues(), path) ? path : "root";
+    // The focus scrolls the field into sight, and has a screen reader say its error.
+    form.setError(name, { message }, { shouldFocus: position === 0 });
   }
 }
 

@@ -21,10 +21,12 @@ export function EditNameScreen({ navigation }: ScreenProps<"EditName">) {
     defaultValues: { displayName: user?.displayName ?? "" },
   });
   useLeaveGuard(form);
-  const submission = useSubmit(form, async (name) => {
+
+  async function save(name: { displayName: string }): Promise<void> {
     await change.mutateAsync(name);
     navigation.goBack();
-  });
+  }
+  const submission = useSubmit(form, save, { isShort: true });
 
   return (
     <Screen footer={<SubmitButton label={t("save")} submission={submission} />}>

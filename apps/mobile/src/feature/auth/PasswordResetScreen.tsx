@@ -21,10 +21,12 @@ export function PasswordResetScreen({
     resolver: zodResolver(mailRequestSchema),
     defaultValues: route.params,
   });
-  const submission = useSubmit(form, async ({ email }) => {
+
+  async function send({ email }: { email: string }): Promise<void> {
     await sendCode.mutateAsync(email);
-    navigation.navigate("NewPassword", { email });
-  });
+    if (navigation.isFocused()) navigation.navigate("NewPassword", { email });
+  }
+  const submission = useSubmit(form, send, { isShort: true });
 
   return (
     <Screen

@@ -30,7 +30,7 @@ export function useNewPasswordForm(email: string) {
 
   return {
     form,
-    submission: useSubmit(form, reset.mutateAsync),
+    submission: useSubmit(form, reset.mutateAsync, { isShort: true }),
     resend,
     isResending: sendCode.isPending,
   };

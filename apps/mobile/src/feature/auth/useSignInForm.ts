@@ -12,5 +12,6 @@ export function useSignInForm() {
     defaultValues: { email: "", password: "" },
   });
 
-  return { form, submission: useSubmit(form, signIn.mutateAsync) };
+  const submission = useSubmit(form, signIn.mutateAsync, { isShort: true });
+  return { form, submission };
 }

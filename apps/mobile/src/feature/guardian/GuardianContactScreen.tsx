@@ -24,11 +24,13 @@ export function GuardianContactScreen({
     defaultValues: { guardianContact: user?.guardianContact ?? "" },
   });
   useLeaveGuard(form);
-  const submission = useSubmit(form, async ({ guardianContact }) => {
-    await correction.mutateAsync(guardianContact);
+
+  async function save(contact: { guardianContact: string }): Promise<void> {
+    await correction.mutateAsync(contact.guardianContact);
     showToast(t("pending.sent"));
     navigation.goBack();
-  });
+  }
+  const submission = useSubmit(form, save, { isShort: true });
 
   return (
     <Screen
