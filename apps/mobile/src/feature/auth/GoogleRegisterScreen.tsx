@@ -1,18 +1,20 @@
-import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/routes";
+import { GuardianField } from "../guardian/GuardianField";
 import { TermsNotice } from "../legal/TermsNotice";
-import { AgeFields } from "./AgeFields";
+import { BirthDateField } from "./BirthDateField";
 import { NameField } from "./NameField";
 import { useGoogleRegisterForm } from "./useGoogleRegisterForm";
 
 export function GoogleRegisterScreen({ route }: ScreenProps<"GoogleRegister">) {
   const { t } = useTranslation("auth");
-  const { form, submission } = useGoogleRegisterForm(route.params);
+  const { form, asksForGuardian, submission } = useGoogleRegisterForm(
+    route.params,
+  );
 
   return (
     <Screen
@@ -23,10 +25,21 @@ export function GoogleRegisterScreen({ route }: ScreenProps<"GoogleRegister">) {
       <Text tone="muted" className="mb-2">
         {t("google.lastStep")}
       </Text>
-      <NameField form={form} name="displayName" returnKeyType="done" />
-      <FormProvider {...form}>
-        <AgeFields onSubmit={submission.submit} />
-      </FormProvider>
+      <BirthDateField form={form} name="birthDate" />
+      <NameField
+        form={form}
+        name="displayName"
+        {...(asksForGuardian
+          ? { next: "guardianContact" }
+          : { returnKeyType: "go", onSubmitEditing: submission.submit })}
+      />
+      {asksForGuardian && (
+        <GuardianField
+          form={form}
+          name="guardianContact"
+          onSubmitEditing={submission.submit}
+        />
+      )}
       <TermsNotice />
     </Screen>
   );

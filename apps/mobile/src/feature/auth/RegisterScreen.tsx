@@ -1,18 +1,18 @@
-import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { EmailField } from "../../components/form/EmailField";
 import { PasswordField } from "../../components/form/PasswordField";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Screen } from "../../components/Screen";
+import { GuardianField } from "../guardian/GuardianField";
 import { TermsNotice } from "../legal/TermsNotice";
-import { AgeFields } from "./AgeFields";
+import { BirthDateField } from "./BirthDateField";
 import { NameField } from "./NameField";
 import { useRegisterForm } from "./useRegisterForm";
 
 export function RegisterScreen() {
   const { t } = useTranslation("auth");
-  const { form, submission } = useRegisterForm();
+  const { form, asksForGuardian, submission } = useRegisterForm();
 
   return (
     <Screen
@@ -20,6 +20,7 @@ export function RegisterScreen() {
         <SubmitButton label={t("register.submit")} submission={submission} />
       }
     >
+      <BirthDateField form={form} name="birthDate" />
       <NameField form={form} name="displayName" next="email" />
       <EmailField
         form={form}
@@ -34,11 +35,17 @@ export function RegisterScreen() {
         label={t("password")}
         hint={t("register.passwordHint")}
         autoComplete="new-password"
-        returnKeyType="done"
+        {...(asksForGuardian
+          ? { next: "guardianContact" }
+          : { returnKeyType: "go", onSubmitEditing: submission.submit })}
       />
-      <FormProvider {...form}>
-        <AgeFields onSubmit={submission.submit} />
-      </FormProvider>
+      {asksForGuardian && (
+        <GuardianField
+          form={form}
+          name="guardianContact"
+          onSubmitEditing={submission.submit}
+        />
+      )}
       <TermsNotice />
     </Screen>
   );

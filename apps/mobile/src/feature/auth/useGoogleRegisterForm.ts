@@ -1,11 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { newcomerSchema } from "@lednacek/types/auth";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 
 import { useLeaveGuard } from "../../components/form/useLeaveGuard";
 import { useSubmit } from "../../components/form/useSubmit";
 import type { Routes } from "../../navigation/routes";
 import { useGoogleSignIn } from "./authQueries";
+import { useAsksForGuardian } from "./useAsksForGuardian";
 
 export function useGoogleRegisterForm({
   idToken,
@@ -19,8 +20,10 @@ export function useGoogleRegisterForm({
   });
   useLeaveGuard(form);
 
+  const birthDate = useWatch({ control: form.control, name: "birthDate" });
+  const asksForGuardian = useAsksForGuardian(birthDate);
   const submission = useSubmit(form, (newcomer) =>
     signIn.mutateAsync({ idToken, ...newcomer }),
   );
-  return { form, submission };
+  return { form, asksForGuardian, submission };
 }

@@ -1,10 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { registrationSchema } from "@lednacek/types/auth";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 
 import { useLeaveGuard } from "../../components/form/useLeaveGuard";
 import { useSubmit } from "../../components/form/useSubmit";
 import { useRegister } from "./authQueries";
+import { useAsksForGuardian } from "./useAsksForGuardian";
 
 export function useRegisterForm() {
   const register = useRegister();
@@ -22,5 +23,8 @@ export function useRegisterForm() {
   });
   useLeaveGuard(form);
 
-  return { form, submission: useSubmit(form, register.mutateAsync) };
+  const birthDate = useWatch({ control: form.control, name: "birthDate" });
+  const asksForGuardian = useAsksForGuardian(birthDate);
+  const submission = useSubmit(form, register.mutateAsync);
+  return { form, asksForGuardian, submission };
 }

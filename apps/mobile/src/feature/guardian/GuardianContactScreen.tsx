@@ -3,7 +3,6 @@ import { guardianContactSchema } from "@lednacek/types/user";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { EmailField } from "../../components/form/EmailField";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { useLeaveGuard } from "../../components/form/useLeaveGuard";
 import { useSubmit } from "../../components/form/useSubmit";
@@ -12,11 +11,12 @@ import { showToast } from "../../components/toast";
 import type { ScreenProps } from "../../navigation/routes";
 import { useCorrectGuardian } from "../account/accountQueries";
 import { useUser } from "../auth/authQueries";
+import { GuardianField } from "./GuardianField";
 
 export function GuardianContactScreen({
   navigation,
 }: ScreenProps<"GuardianContact">) {
-  const { t } = useTranslation(["guardian", "auth"]);
+  const { t } = useTranslation("guardian");
   const user = useUser();
   const correction = useCorrectGuardian();
   const form = useForm({
@@ -38,14 +38,11 @@ export function GuardianContactScreen({
         <SubmitButton label={t("correction.submit")} submission={submission} />
       }
     >
-      <EmailField
+      <GuardianField
         form={form}
         name="guardianContact"
-        label={t("auth:register.guardianContact")}
         hint={t("correction.hint")}
-        autoComplete="off"
         autoFocus
-        returnKeyType="send"
         onSubmitEditing={submission.submit}
       />
     </Screen>
