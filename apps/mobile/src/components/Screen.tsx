@@ -12,10 +12,16 @@ const ROOM_BELOW_CARET = 56;
 type ScreenProps = FrameProps & {
   /** The query that a pull reloads. */
   refreshes?: Loadable<unknown>;
+  roomBelowCaret?: number;
   children?: ReactNode;
 };
 
-export function Screen({ refreshes, children, ...frame }: ScreenProps) {
+export function Screen({
+  refreshes,
+  roomBelowCaret = ROOM_BELOW_CARET,
+  children,
+  ...frame
+}: ScreenProps) {
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshControl = useRefreshControl(refreshes);
   const bottomInset = useBottomInset();
@@ -23,7 +29,7 @@ export function Screen({ refreshes, children, ...frame }: ScreenProps) {
   return (
     <ScreenFrame {...frame} onFooterHeight={setFooterHeight}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + ROOM_BELOW_CARET}
+        bottomOffset={footerHeight + roomBelowCaret}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={{

@@ -1,7 +1,6 @@
 import MailCheck from "lucide-react-native/icons/mail-check";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../components/Button";
 import { PasswordField } from "../../components/form/PasswordField";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { TextField } from "../../components/form/TextField";
@@ -26,6 +25,12 @@ export function NewPasswordScreen({ route }: ScreenProps<"NewPassword">) {
         icon={MailCheck}
         title={t("reset.sentTitle")}
         text={t("reset.sent", { email })}
+        action={{
+          saves: true,
+          label: t("reset.resend"),
+          loading: isResending,
+          onPress: resend,
+        }}
       />
       <TextField
         form={form}
@@ -43,14 +48,6 @@ export function NewPasswordScreen({ route }: ScreenProps<"NewPassword">) {
         autoComplete="new-password"
         returnKeyType="go"
         onSubmitEditing={submission.submit}
-      />
-      <Button
-        saves
-        variant="link"
-        label={t("reset.resend")}
-        loading={isResending}
-        onPress={resend}
-        className="self-start"
       />
     </Screen>
   );

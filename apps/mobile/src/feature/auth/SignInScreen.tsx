@@ -5,32 +5,27 @@ import { Button } from "../../components/Button";
 import { EmailField } from "../../components/form/EmailField";
 import { PasswordField } from "../../components/form/PasswordField";
 import { SubmitButton } from "../../components/form/SubmitButton";
-import { Mark } from "../../components/Mark";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/routes";
 import { useGoogleButton } from "./useGoogleButton";
 import { useSignInForm } from "./useSignInForm";
+import { Welcome } from "./Welcome";
+
+/** Keeps the button under the password above the keyboard. */
+const ROOM_FOR_BUTTON = 148;
 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
-  const { t } = useTranslation(["auth", "common"]);
+  const { t } = useTranslation("auth");
   const { form, submission } = useSignInForm();
   const google = useGoogleButton();
   const resetPassword = () =>
     navigation.navigate("PasswordReset", { email: form.getValues("email") });
 
   return (
-    <Screen headerless>
+    <Screen headerless roomBelowCaret={ROOM_FOR_BUTTON}>
       <View className="grow justify-center gap-3 px-2">
-        <Mark size={84} />
-        <View className="mb-3 gap-1">
-          <Text role="heading" variant="title">
-            {t("common:appName")}
-          </Text>
-          <Text variant="lead" tone="muted">
-            {t("common:tagline")}
-          </Text>
-        </View>
+        <Welcome />
         <EmailField
           form={form}
           name="email"
