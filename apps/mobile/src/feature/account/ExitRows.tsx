@@ -6,25 +6,14 @@ import { useTranslation } from "react-i18next";
 import { useOnline } from "../../api/useOnline";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
-import { useDevice } from "../../device/DeviceContext";
-import { useSignOut } from "../auth/authQueries";
+import { useConfirmedSignOut } from "../auth/useConfirmedSignOut";
 
 export function ExitRows() {
   const { t } = useTranslation(["account", "auth"]);
   const navigation = useNavigation();
-  const { dialogs } = useDevice();
-  const signOut = useSignOut();
+  const signOut = useConfirmedSignOut();
   // Only the server can stop this user's pushes from reaching the phone.
   const canSignOut = useOnline();
-
-  async function confirmAndSignOut(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
-      title: t("signOut.question"),
-      message: t("signOut.message"),
-      confirmLabel: t("auth:signOut"),
-    });
-    if (isConfirmed) await signOut();
-  }
 
   return (
     <RowGroup>
@@ -33,7 +22,7 @@ export function ExitRows() {
         title={t("auth:signOut")}
         trailing={null}
         disabled={!canSignOut}
-        onPress={confirmAndSignOut}
+        onPress={signOut}
       />
       <Row
         danger

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { LoadFailure } from "../../components/LoadFailure";
 import { Screen } from "../../components/Screen";
-import { useSignOut } from "./authQueries";
+import { useConfirmedSignOut } from "./useConfirmedSignOut";
 
 type LaunchFailureProps = { error: Error; onRetry: () => void };
 
 export function LaunchFailure({ error, onRetry }: LaunchFailureProps) {
   const { t } = useTranslation("auth");
-  const signOut = useSignOut();
+  const signOut = useConfirmedSignOut();
 
   return (
     <Screen headerless>
