@@ -39,6 +39,8 @@ export type User = z.infer<typeof togglesSchema> & {
   guardianState: GuardianState | null;
   /** A guardian who has once approved cannot be exchanged for another. */
   guardianFixed: boolean;
+  /** The guardian let the link run out unanswered. Only `/me` itself tells. */
+  guardianLinkExpired?: boolean;
   /** What this sign-in has registered. Only `/me` itself tells. */
   pushToken?: string | null;
 };

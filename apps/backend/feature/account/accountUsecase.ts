@@ -4,18 +4,29 @@ import type { Dependencies } from "../../dependencies";
 import { notFound } from "../../refusal";
 import type { Caller } from "../auth/signInUsecase";
 import { makePushTokenRepository } from "../notification/pushTokenRepository";
+import { makeMailedLinkRepository } from "./mailedLinkRepository";
 import { makeUserRepository } from "./userRepository";
 import { toUser } from "./userView";
 
 export function makeAccountUsecase({ database, clock }: Dependencies) {
   const users = makeUserRepository(database);
   const pushTokens = makePushTokenRepository(database);
+  const links = makeMailedLinkRepository(database);
+
+  async function waitsInVain({ id, guardianState }: User): Promise<boolean> {
+    if (guardianState !== "waiting") return false;
+    return !(await links.hasOpen(id, "approval", clock()));
+  }
 
   async function read(caller: Caller): Promise<User> {
-    const user = await users.findById(caller.id);
-    if (!user) throw notFound();
-    const pushToken = await pushTokens.findRegisteredBy(caller);
-    return { ...toUser(user, clock()), pushToken };
+    const row = await users.findById(caller.id);
+    if (!row) throw notFound();
+    const user = toUser(row, clock());
+    return {
+      ...user,
+      guardianLinkExpired: await waitsInVain(user),
+      pushToken: await pushTokens.findRegisteredBy(caller),
+    };
   }
 
   return {

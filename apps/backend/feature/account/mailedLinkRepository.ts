@@ -1,5 +1,5 @@
 import { mailedLinks, users } from "@lednacek/drizzle/schema/users";
-import { and, eq, isNull, lte } from "drizzle-orm";
+import { and, eq, gt, isNull, lte } from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
 import { hashToken, randomToken } from "../../secretToken";
@@ -15,6 +15,12 @@ export type Link = { state: "open"; user: UserRow } | ClosedLink;
 export function makeMailedLinkRepository(database: Database) {
   const hasToken = (token: string) =>
     eq(mailedLinks.tokenHash, hashToken(token));
+  const isUnused = (userId: string, purpose: LinkPurpose) =>
+    and(
+      eq(mailedLinks.userId, userId),
+      eq(mailedLinks.purpose, purpose),
+      isNull(mailedLinks.usedAt),
+    );
 
   return {
     /** Voids the user's open link of this purpose, and gives the new one's token. */
@@ -23,15 +29,7 @@ export function makeMailedLinkRepository(database: Database) {
       purpose: LinkPurpose,
       expiresAt: Date,
     ): Promise<string> {
-      await database
-        .delete(mailedLinks)
-        .where(
-          and(
-            eq(mailedLinks.userId, userId),
-            eq(mailedLinks.purpose, purpose),
-            isNull(mailedLinks.usedAt),
-          ),
-        );
+      await database.delete(mailedLinks).where(isUnused(userId, purpose));
       const token = randomToken();
       await database
         .insert(mailedLinks)
@@ -48,6 +46,18 @@ export function makeMailedLinkRepository(database: Database) {
       if (found?.link.usedAt) return { state: "used" };
       if (!found || found.link.expiresAt <= now) return { state: "expired" };
       return { state: "open", user: found.user };
+    },
+
+    async hasOpen(
+      userId: string,
+      purpose: LinkPurpose,
+      now: Date,
+    ): Promise<boolean> {
+      const isOpen = and(
+        isUnused(userId, purpose),
+        gt(mailedLinks.expiresAt, now),
+      );
+      return (await database.$count(mailedLinks, isOpen)) > 0;
     },
 
     async markUsed(token: string, now: Date): Promise<void> {

@@ -11,6 +11,8 @@ type EmptyStateProps = {
   title: string;
   text: string;
   tone?: SoftTone;
+  /** Leaves room on a small phone for what follows it. */
+  compact?: boolean;
   /** Buttons for what to do next. */
   children?: ReactNode;
 };
@@ -20,10 +22,13 @@ export function EmptyState({
   title,
   text,
   tone,
+  compact,
   children,
 }: EmptyStateProps) {
   return (
-    <View className="grow items-center justify-center gap-2 px-4 py-10">
+    <View
+      className={`grow items-center justify-center gap-2 ${compact ? "py-2" : "px-4 py-10"}`}
+    >
       <IconTile icon={icon} tone={tone} large />
       <Text role="heading" variant="heading" className="mt-3 text-center">
         {title}

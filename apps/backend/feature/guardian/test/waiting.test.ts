@@ -44,6 +44,20 @@ it.each([
   expect((await child.get("/me")).body.status).toBe(status);
 });
 
+it.each([
+  ["2027-01-16T08:09:59+01:00", false],
+  ["2027-01-16T08:10:00+01:00", true],
+])(
+  "at %s, tells the child that the link has expired: %s",
+  async (time, isExpired) => {
+    const child = await registerChild(server);
+
+    await server.setClock(time);
+
+    expect((await child.get("/me")).body.guardianLinkExpired).toBe(isExpired);
+  },
+);
+
 it("voids the older link on a resend", async () => {
   const child = await registerChild(server);
   const older = await mailedPath(server, GUARDIAN);

@@ -1,3 +1,4 @@
+import CalendarX from "lucide-react-native/icons/calendar-x";
 import CircleUserRound from "lucide-react-native/icons/circle-user-round";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
@@ -16,6 +17,13 @@ import { RequestButtons } from "./RequestButtons";
 // The parent often sits beside the child, and both watch for the app to open.
 const CHECK_EVERY_MS = 3000;
 
+const icons = {
+  waiting: Hourglass,
+  expired: CalendarX,
+  declined: LockKeyhole,
+  withdrawn: LockKeyhole,
+};
+
 export function PendingGuardianScreen({
   navigation,
 }: ScreenProps<"PendingGuardian">) {
@@ -24,7 +32,7 @@ export function PendingGuardianScreen({
   const user = userQuery.data;
   // The navigator is about to take this screen away.
   if (!user?.guardianState || user.guardianState === "approved") return null;
-  const isWaiting = user.guardianState === "waiting";
+  const state = user.guardianLinkExpired ? "expired" : user.guardianState;
 
   return (
     <Screen refreshes={userQuery} footer={<RequestButtons user={user} />}>
@@ -36,12 +44,13 @@ export function PendingGuardianScreen({
         />
       </HeaderButtons>
       <EmptyState
-        icon={isWaiting ? Hourglass : LockKeyhole}
-        title={t(`pending.${user.guardianState}.title`)}
-        text={t(`pending.${user.guardianState}.text`)}
+        compact
+        icon={icons[state]}
+        title={t(`pending.${state}.title`)}
+        text={t(`pending.${state}.text`)}
       />
       <GuardianCard user={user} />
-      {isWaiting && <Note text={t("pending.tip")} />}
+      {state === "waiting" && <Note text={t("pending.tip")} />}
     </Screen>
   );
 }
