@@ -82,7 +82,7 @@ export function confirmationPage(email: string, owned: OwnedActivity[]): Page {
 
 export function deletedPage(): Page {
   return {
-    title: t("account:deletion.done"),
+    title: t("account:deletionPage.doneTitle"),
     content: <p class="note success">{t("account:deletionPage.farewell")}</p>,
   };
 }

@@ -6,12 +6,15 @@ import { SubmitButton } from "../../components/form/SubmitButton";
 import { QueryScreen } from "../../components/QueryScreen";
 import { Screen } from "../../components/Screen";
 import { SectionTitle } from "../../components/SectionTitle";
+import { useUser } from "../auth/authQueries";
 import { useOwnedActivities } from "./accountQueries";
+import { DiaryExportOffer } from "./DiaryExportOffer";
 import { OwnedActivityCard } from "./OwnedActivityCard";
 import { useAccountDeletion } from "./useAccountDeletion";
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation("account");
+  const isActive = useUser()?.status === "active";
   const owned = useOwnedActivities();
   const submission = useAccountDeletion(owned.data);
   const footer = (
@@ -27,11 +30,13 @@ export function DeleteAccountScreen() {
       {(activities) => (
         <Screen refreshes={owned} footer={footer}>
           <EmptyState
+            compact
             tone="danger"
             icon={Trash}
             title={t("deletion.heading")}
             text={t("deletion.whatGoes")}
           />
+          {isActive && <DiaryExportOffer />}
           {activities.length > 0 && (
             <SectionTitle title={t("deletion.owned")} />
           )}

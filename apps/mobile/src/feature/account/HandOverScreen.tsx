@@ -29,8 +29,9 @@ export function HandOverScreen({ route, navigation }: ScreenProps<"HandOver">) {
 
   const withRole = (role: Role) =>
     list.data?.members.filter((member) => member.role === role) ?? [];
+  const candidates = [...withRole("admin"), ...withRole("member")];
 
-  const header = list.data && (
+  const header = list.data && candidates.length > 0 && (
     <>
       <Text role="heading" variant="heading">
         {list.data.activityName}
@@ -42,7 +43,7 @@ export function HandOverScreen({ route, navigation }: ScreenProps<"HandOver">) {
   return (
     <ListScreen
       query={list}
-      items={[...withRole("admin"), ...withRole("member")]}
+      items={candidates}
       keyOf={(member) => member.userId}
       header={header}
       renderItem={(member) => (

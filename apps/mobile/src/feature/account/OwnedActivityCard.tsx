@@ -11,30 +11,27 @@ import { useUser } from "../auth/authQueries";
 export function OwnedActivityCard({ activity }: { activity: OwnedActivity }) {
   const { t } = useTranslation("account");
   const navigation = useNavigation();
-  const isActive = useUser()?.status === "active";
+  const canHandOver = useUser()?.status === "active" && activity.canHandOver;
 
   return (
     <Card className="gap-0.5">
       <Text variant="strong">{activity.name}</Text>
       <Text variant="caption" tone="muted">
-        {t(`deletion.fate.${activity.fate}`)}
+        {canHandOver
+          ? t("deletion.handOverHint")
+          : t(`deletion.fate.${activity.fate}`)}
       </Text>
-      {isActive && activity.canHandOver && (
-        <>
-          <Text variant="caption" tone="muted">
-            {t("deletion.handOverHint")}
-          </Text>
-          <Button
-            variant="secondary"
-            icon={KeyRound}
-            label={t("deletion.handOver")}
-            spokenLabel={t("deletion.handOverSpoken", { name: activity.name })}
-            onPress={() =>
-              navigation.navigate("HandOver", { activityId: activity.id })
-            }
-            className="mt-2.5"
-          />
-        </>
+      {canHandOver && (
+        <Button
+          variant="secondary"
+          icon={KeyRound}
+          label={t("deletion.handOver")}
+          spokenLabel={t("deletion.handOverSpoken", { name: activity.name })}
+          onPress={() =>
+            navigation.navigate("HandOver", { activityId: activity.id })
+          }
+          className="mt-2.5"
+        />
       )}
     </Card>
   );
