@@ -25,11 +25,22 @@ const variants = {
   },
   quiet: { fill: "", tone: "brand", size: sizes.regular },
   link: { fill: "", tone: "brand", size: sizes.small },
-  danger: { fill: "bg-danger-soft", tone: "danger", size: sizes.regular },
+  danger: {
+    fill: "border border-danger bg-surface",
+    tone: "danger",
+    size: sizes.regular,
+  },
   floating: { fill: "bg-brand", tone: "onBrand", size: sizes.pill },
   checkIn: { fill: "bg-accent", tone: "onAccent", size: sizes.large },
   onDeep: { fill: "bg-on-deep", tone: "deep", size: sizes.regular },
   quietOnDeep: { fill: "", tone: "onDeep", size: sizes.regular },
+} as const;
+
+// Faded orange turns to mud on the check-in card's teal.
+const unavailableCheckIn = {
+  fill: "bg-ink",
+  tone: "background",
+  size: sizes.large,
 } as const;
 
 export type ButtonProps = {
@@ -60,7 +71,10 @@ export function Button({
   const colors = useColors();
   const isOnline = useOnline();
   const isUnavailable = disabled || (saves && !isOnline);
-  const { fill, tone, size } = variants[variant];
+  const { fill, tone, size } =
+    variant === "checkIn" && isUnavailable
+      ? unavailableCheckIn
+      : variants[variant];
 
   return (
     <Pressable
