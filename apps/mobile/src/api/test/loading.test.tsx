@@ -110,6 +110,15 @@ describe("on a loaded screen", () => {
     expect(screen.getByText(EMPTY_HOME)).toBeOnTheScreen();
   });
 
+  it("says that Home may be out of date when a reload fails unasked", async () => {
+    await openEmptyHome();
+    api.refuse("GET /home", 502);
+
+    await returnFromBackground();
+
+    expect(await screen.findByText(/nemusí být aktuální/)).toBeOnTheScreen();
+  });
+
   it("puts the server's message in place of data that is now forbidden", async () => {
     await openEmptyHome();
     api.refuse("GET /home", 403, {

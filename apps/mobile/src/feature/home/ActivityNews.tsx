@@ -1,8 +1,13 @@
 import { datePart } from "@lednacek/domain/calendarDate";
-import { formatDayAndTime } from "@lednacek/i18n/formatDate";
+import {
+  formatAtTime,
+  formatDayAndTime,
+  formatTime,
+} from "@lednacek/i18n/formatDate";
 import type { HomeActivity } from "@lednacek/types/home";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import Clock from "lucide-react-native/icons/clock";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -12,7 +17,7 @@ import { agendaOf } from "./agenda";
 
 type NewsLineProps = {
   icon: Glyph;
-  tone: "success" | "attention";
+  tone: "success" | "attention" | "brand";
   text: string;
 };
 
@@ -31,7 +36,9 @@ type ActivityNewsProps = { activity: HomeActivity; now: string };
 
 export function ActivityNews({ activity, now }: ActivityNewsProps) {
   const { t } = useTranslation("home");
-  const { attendedToday, cancelled } = agendaOf(activity, now);
+  const today = datePart(now);
+  const { next, attendedToday, cancelled } = agendaOf(activity, now);
+  const hasMoreToday = next && datePart(next.opensAt) === today;
 
   return (
     <>
@@ -39,7 +46,18 @@ export function ActivityNews({ activity, now }: ActivityNewsProps) {
         <NewsLine
           icon={CircleCheck}
           tone="success"
-          text={t("confirmedToday")}
+          text={
+            hasMoreToday
+              ? t("confirmedAt", { time: formatAtTime(attendedToday.startsAt) })
+              : t("confirmedToday")
+          }
+        />
+      )}
+      {hasMoreToday && Date.parse(now) < Date.parse(next.opensAt) && (
+        <NewsLine
+          icon={Clock}
+          tone="brand"
+          text={t("opensAt", { time: formatTime(next.opensAt) })}
         />
       )}
       {cancelled && (
@@ -47,7 +65,7 @@ export function ActivityNews({ activity, now }: ActivityNewsProps) {
           icon={CalendarX}
           tone="attention"
           text={t("cancelled", {
-            when: formatDayAndTime(cancelled.startsAt, datePart(now)),
+            when: formatDayAndTime(cancelled.startsAt, today),
             reason: cancelled.cancelReason,
           })}
         />

@@ -25,7 +25,7 @@ export function CheckInCard({ activity, now }: CheckInCardProps) {
   const session = sessionToOffer(activity.sessions, new Date(now));
   if (!session) return null;
   if (session.attended)
-    return <ConfirmedCard activityId={activity.id} sessionId={session.id} />;
+    return <ConfirmedCard activity={activity} sessionId={session.id} />;
 
   const { startsAt, endsAt, closesAt, placeName } = session;
   const day = formatRelativeDay(startsAt, datePart(now));
@@ -42,10 +42,11 @@ export function CheckInCard({ activity, now }: CheckInCardProps) {
             {t("openUntil", { time: formatTime(closesAt) })}
           </Text>
         </View>
-        <Text role="heading" variant="figure" tone="onDeep">
+        {/* In large type, long names would push the button off the screen. */}
+        <Text role="heading" variant="figure" tone="onDeep" numberOfLines={3}>
           {activity.name}
         </Text>
-        <Text tone="onDeep">
+        <Text tone="onDeep" numberOfLines={3}>
           {day} {formatTimeRange(startsAt, endsAt)} · {placeName}
         </Text>
         {confirmedNeighbour && (

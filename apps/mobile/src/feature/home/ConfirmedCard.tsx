@@ -1,6 +1,7 @@
+import type { HomeActivity } from "@lednacek/types/home";
 import { useNavigation } from "@react-navigation/native";
-import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -8,9 +9,9 @@ import { Card } from "../../components/Card";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
 
-type ConfirmedCardProps = { activityId: string; sessionId: string };
+type ConfirmedCardProps = { activity: HomeActivity; sessionId: string };
 
-export function ConfirmedCard({ activityId, sessionId }: ConfirmedCardProps) {
+export function ConfirmedCard({ activity, sessionId }: ConfirmedCardProps) {
   const { t } = useTranslation("home");
   const navigation = useNavigation();
 
@@ -18,18 +19,21 @@ export function ConfirmedCard({ activityId, sessionId }: ConfirmedCardProps) {
     <Card
       variant="deep"
       className="flex-row items-center gap-3"
-      onPress={() => navigation.navigate("Session", { activityId, sessionId })}
+      onPress={() =>
+        navigation.navigate("Session", { activityId: activity.id, sessionId })
+      }
     >
-      <View className="h-10 w-10 items-center justify-center rounded-full bg-on-deep/15">
-        <Icon icon={Check} tone="onDeep" size={22} />
-      </View>
-      <View className="flex-1">
-        <Text variant="strong" tone="onDeep">
-          {t("confirmed")}
+      <View className="flex-1 gap-1">
+        <View className="flex-row items-center gap-2">
+          <Icon icon={CircleCheck} tone="mutedOnDeep" size={18} />
+          <Text variant="label" tone="mutedOnDeep" className="shrink">
+            {t("confirmed")}
+          </Text>
+        </View>
+        <Text variant="heading" tone="onDeep">
+          {activity.name}
         </Text>
-        <Text variant="caption" tone="mutedOnDeep">
-          {t("whoIsHere")}
-        </Text>
+        <Text tone="onDeep">{t("whoIsHere")}</Text>
       </View>
       <Icon icon={ChevronRight} tone="mutedOnDeep" />
     </Card>

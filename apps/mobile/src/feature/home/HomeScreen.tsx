@@ -10,6 +10,7 @@ import { Screen } from "../../components/Screen";
 import { ArchivedActivities } from "./ArchivedActivities";
 import { CurrentActivities } from "./CurrentActivities";
 import { useHome } from "./homeQueries";
+import { OutdatedNote } from "./OutdatedNote";
 
 export function HomeScreen() {
   const { t } = useTranslation("home");
@@ -33,6 +34,7 @@ export function HomeScreen() {
       <QueryState query={home}>
         {({ activities }) => (
           <>
+            <OutdatedNote query={home} />
             <CurrentActivities
               activities={activities.filter(({ archived }) => !archived)}
             />

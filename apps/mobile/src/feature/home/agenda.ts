@@ -6,7 +6,7 @@ type Agenda = {
   next: OwnSession | undefined;
   /** A session ahead that people might otherwise turn up for. */
   cancelled: OwnSession | undefined;
-  attendedToday: boolean;
+  attendedToday: OwnSession | undefined;
 };
 
 export function agendaOf({ sessions }: HomeActivity, now: string): Agenda {
@@ -17,7 +17,7 @@ export function agendaOf({ sessions }: HomeActivity, now: string): Agenda {
   return {
     next: ahead.find(({ cancelReason }) => cancelReason === null),
     cancelled: ahead.find(({ cancelReason }) => cancelReason !== null),
-    attendedToday: sessions.some(
+    attendedToday: sessions.findLast(
       ({ startsAt, attended }) =>
         attended && datePart(startsAt) === datePart(now),
     ),

@@ -1,5 +1,5 @@
 import { cancelSession, startSeason } from "@lednacek/dev/testing/attendance";
-import { createClub } from "@lednacek/dev/testing/clubs";
+import { checkIn, createClub } from "@lednacek/dev/testing/clubs";
 import { sendNotice } from "@lednacek/dev/testing/members";
 import { registerPerson } from "@lednacek/dev/testing/people";
 import { act, screen } from "@testing-library/react-native";
@@ -41,11 +41,27 @@ it("shows today's check-in, the next session and the score", async () => {
   expect(screen.getByText("Pravidelnost 75 %")).toBeOnTheScreen();
 });
 
+it("says which session is confirmed on a day with two", async () => {
+  const { member, session } = await createClub(server, {
+    rules: [
+      { weekday: 6, startTime: "08:00", durationMin: 60 },
+      { weekday: 6, startTime: "16:00", durationMin: 60 },
+    ],
+  });
+  await checkIn(member, session);
+
+  await openApp(server, member);
+
+  expect(
+    await screen.findByText("Účast v 8:00 máte potvrzenou"),
+  ).toBeOnTheScreen();
+});
+
 it("brings up the check-in card by itself when the window opens", async () => {
   const { member, goToWeek } = await startSeason(server);
   await goToWeek(1, "07:00");
   await openApp(server, member);
-  await screen.findByText("Dnes 8:00");
+  await screen.findByText("Účast půjde potvrdit od 7:30");
   expect(screen.queryByText("Potvrdit účast")).toBeNull();
 
   const halfAnHourLater = jest
