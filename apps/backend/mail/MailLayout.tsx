@@ -23,7 +23,7 @@ const styles = {
   code: `margin:0 0 16px;padding:16px;border-radius:12px;background:${colors.brandSoft};color:${colors.deep};font-size:30px;font-weight:700;letter-spacing:3px;text-align:center`,
   button: `display:block;margin:24px 0;padding:12px 24px;border-radius:12px;background:${colors.brand};color:${colors.onBrand};font-weight:600;text-align:center;text-decoration:none`,
   note: `margin:0 0 16px;color:${colors.muted};font-size:14px`,
-  motto: `margin:16px 0 0;color:${colors.muted};font-size:14px;text-align:center`,
+  tagline: `margin:16px 0 0;color:${colors.muted};font-size:14px;text-align:center;white-space:pre-line`,
 };
 
 export function MailLayout({
@@ -42,7 +42,7 @@ export function MailLayout({
       </head>
       <body style={styles.body}>
         <div style={styles.card}>
-          <div style={styles.banner}>{t("server:appName")}</div>
+          <div style={styles.banner}>{t("appName")}</div>
           <div style={styles.content}>
             <h1 style={styles.heading}>{subject}</h1>
             {paragraphs.map((paragraph) => (
@@ -59,7 +59,7 @@ export function MailLayout({
             {note && <p style={styles.note}>{note}</p>}
           </div>
         </div>
-        <p style={styles.motto}>{t("server:motto")}</p>
+        <p style={styles.tagline}>{t("tagline")}</p>
       </body>
     </html>
   );

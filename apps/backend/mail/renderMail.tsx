@@ -5,7 +5,7 @@ import { type MailContent, MailLayout } from "./MailLayout";
 
 function plainText({ paragraphs, code, button, note }: MailContent): string {
   const link = button && `${button.label}:\n${button.url}`;
-  const signature = `${t("server:appName")}\n${t("server:motto")}`;
+  const signature = `${t("appName")}\n${t("tagline")}`;
   return [...paragraphs, code, link, note, signature]
     .filter(Boolean)
     .join("\n\n");

@@ -20,10 +20,11 @@ body {
 }
 header { display: flex; align-items: center; gap: 12px; font-size: 20px; font-weight: 700; }
 header img { border-radius: 12px; }
-h1 { margin: 32px 0 12px; font-size: 30px; line-height: 1.2; }
+h1 { margin: 32px 0 12px; font-size: 30px; line-height: 1.2; text-wrap: balance; }
 h2 { margin: 24px 0 8px; font-size: 20px; line-height: 1.3; }
 ul, ol { padding-left: 20px; }
-li { margin: 4px 0; }
+li { margin: 8px 0; }
+li::marker { color: var(--brand); font-weight: 700; }
 a { color: var(--brand); }
 main { flex: 1; padding-bottom: 24px; }
 footer { display: grid; grid-template-columns: 1fr 1fr; padding-top: 8px; border-top: 1px solid var(--line); }
@@ -42,6 +43,8 @@ button, .button {
 button:active, .button:active { opacity: 0.7; }
 .secondary, .danger { background: var(--surface); color: var(--ink); border-color: var(--fieldLine); }
 .danger, .error { color: var(--danger); }
+.danger, input[aria-invalid="true"] { border-color: var(--danger); }
+.error { margin: 6px 0 0; font-size: 14px; }
 .muted { color: var(--muted); }
 .card { margin: 16px 0; padding: 16px; background: var(--surface); border: 1px solid var(--line); border-radius: 16px; }
 .note { margin: 16px 0; padding: 16px; background: var(--brandSoft); border-radius: 16px; }

@@ -5,10 +5,16 @@ import type { Page } from "./renderPage";
 
 export function problemPage({ status, body }: Refusal): Page {
   // No page needs a sign-in, so a browser that is asked for one has a wrong address.
-  const isWrongLink = status === 401;
+  if (status === 401) {
+    return {
+      title: t("server:wrongLinkTitle"),
+      content: <p class="note">{t("server:wrongLink")}</p>,
+      status: 404,
+    };
+  }
   return {
     title: t("server:problemTitle"),
-    content: <p>{isWrongLink ? t("server:wrongLink") : body.message}</p>,
-    status: isWrongLink ? 404 : status,
+    content: <p class="note">{body.message}</p>,
+    status,
   };
 }

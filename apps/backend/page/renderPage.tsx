@@ -27,14 +27,14 @@ function Document({ title, content }: Page) {
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>{`${title} · ${t("server:appName")}`}</title>
+        <title>{`${title} · ${t("appName")}`}</title>
         <link rel="icon" href="/page/mark.svg" />
         <style>{raw(pageStyle)}</style>
       </head>
       <body>
         <header>
           <img src="/page/mark.svg" alt="" width={48} height={48} />
-          {t("server:appName")}
+          {t("appName")}
         </header>
         <main>
           <h1>{title}</h1>

@@ -18,6 +18,7 @@ export function addressPage(email = "", error?: string): Page {
             type="email"
             autocomplete="email"
             value={email}
+            aria-invalid={error ? "true" : "false"}
             required
           />
           {error && (

@@ -4,12 +4,13 @@ import { formatKind } from "@lednacek/i18n/formatActivity";
 
 import type { Settings } from "../../dependencies";
 import type { Page } from "../../page/renderPage";
+import { StoreButtons } from "../../page/StoreButtons";
 import type { ActivityRow } from "../activity/accessRepository";
 
 /** Whoever has the link reads this without signing in, so it names neither people nor the place. */
 export function invitationPage(
   activity: ActivityRow,
-  { appStoreUrl, googlePlayUrl }: Settings,
+  settings: Settings,
 ): Page {
   const appLink = toAppLink({
     activityId: activity.id,
@@ -34,16 +35,7 @@ export function invitationPage(
             <li>{t("invitation:page.comeBack")}</li>
             <li>{t("invitation:page.register")}</li>
           </ol>
-          {appStoreUrl && (
-            <a class="button secondary" href={appStoreUrl}>
-              {t("invitation:page.appStore")}
-            </a>
-          )}
-          {googlePlayUrl && (
-            <a class="button secondary" href={googlePlayUrl}>
-              {t("invitation:page.googlePlay")}
-            </a>
-          )}
+          <StoreButtons settings={settings} />
         </section>
       </>
     ),
@@ -53,7 +45,7 @@ export function invitationPage(
 export function deadInvitationPage(): Page {
   return {
     title: t("invitation:page.deadTitle"),
-    content: <p>{t("invitation:page.dead")}</p>,
+    content: <p class="note">{t("invitation:page.dead")}</p>,
     status: 404,
   };
 }

@@ -3,7 +3,8 @@ import { expect, it } from "vitest";
 
 import { serverForTests } from "../../../test/serverForTests";
 
-const browser = makeClient(serverForTests());
+const server = serverForTests();
+const browser = makeClient(server);
 
 it.each(["/privacy", "/terms", "/contact"])(
   "names the operator and their contact on %s",
@@ -20,3 +21,12 @@ it.each(["/privacy", "/terms", "/delete-account"])(
     expect((await browser.get("/")).text).toContain(`href="${path}"`);
   },
 );
+
+it("links the app's store from the front page", async () => {
+  const appStoreUrl = "https://apps.example/lednacek";
+  server.replace({
+    settings: { ...server.dependencies.settings, appStoreUrl },
+  });
+
+  expect((await browser.get("/")).text).toContain(`href="${appStoreUrl}"`);
+});
