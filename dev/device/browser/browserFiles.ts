@@ -30,7 +30,12 @@ async function resize(file: File): Promise<PickedPhoto> {
   const bitmap = await createImageBitmap(file);
   const size = fitPhoto(bitmap);
   const canvas = new OffscreenCanvas(size.width, size.height);
-  canvas.getContext("2d")?.drawImage(bitmap, 0, 0, size.width, size.height);
+  const context = canvas.getContext("2d");
+  if (!context) throw new Error("The browser cannot draw the photo.");
+  // A JPEG would show whatever is transparent as black.
+  context.fillStyle = "white";
+  context.fillRect(0, 0, size.width, size.height);
+  context.drawImage(bitmap, 0, 0, size.width, size.height);
   const jpeg = await canvas.convertToBlob({
     type: "image/jpeg",
     quality: PHOTO_QUALITY,
