@@ -56,9 +56,9 @@ export function Input({
         maxFontSizeMultiplier={2}
         textAlignVertical={props.multiline ? "top" : "center"}
         // iOS puts this key above its number pads, and would name it in English.
-        inputAccessoryViewButtonLabel={
-          props.returnKeyType === "next" ? t("form.next") : undefined
-        }
+        inputAccessoryViewButtonLabel={t(
+          props.returnKeyType === "next" ? "form.next" : "done",
+        )}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
