@@ -1,4 +1,5 @@
 import { t } from "@lednacek/i18n";
+import { formatNumber } from "@lednacek/i18n/formatNumber";
 import { z } from "zod";
 
 // Whatever a schema does not word itself is still refused in Czech.
@@ -24,7 +25,7 @@ function withLength(text: z.ZodString, { min, max }: Bounds): z.ZodString {
         ? t("validation:required")
         : t("validation:tooShort", { count: min }),
     )
-    .max(max, t("validation:tooLong", { max }))
+    .max(max, t("validation:tooLong", { max: formatNumber(max) }))
     .refine(
       (value) => !UNSTORABLE.test(value),
       t("validation:hiddenCharacters"),
@@ -71,8 +72,8 @@ function readNumber(typed: string | number): string | number {
 
 function numberWithin({ min, max }: Bounds): z.ZodNumber {
   const range = t("validation:range", {
-    min: String(min).replace("-", "−"),
-    max,
+    min: formatNumber(min),
+    max: formatNumber(max),
   });
   return z.number(t("validation:number")).min(min, range).max(max, range);
 }
