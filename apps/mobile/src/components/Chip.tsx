@@ -1,5 +1,6 @@
 import { Pressable } from "react-native";
 
+import { useIsNarrow } from "../theme/useIsNarrow";
 import { type Glyph, Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -24,6 +25,7 @@ export function Chip({
 }: ChipProps) {
   const tone = selected ? "onBrand" : "ink";
   const fill = selected ? "border-brand bg-brand" : "border-line bg-surface";
+  const padding = useIsNarrow() ? "px-2.5" : "px-4";
 
   return (
     <Pressable
@@ -32,10 +34,10 @@ export function Chip({
       aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`min-h-12 min-w-12 max-w-64 flex-row items-center justify-center gap-1.5 rounded-full border px-4 active:opacity-70 ${fill} ${disabled ? "opacity-40" : ""}`}
+      className={`min-h-12 min-w-12 max-w-64 flex-row items-center justify-center gap-1.5 rounded-full border active:opacity-70 ${padding} ${fill} ${disabled ? "opacity-40" : ""}`}
     >
       {icon && <Icon icon={icon} tone={tone} size={16} />}
-      <Text variant="label" tone={tone} className="shrink">
+      <Text variant="label" tone={tone} numberOfLines={2} className="shrink">
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} tone={tone} size={16} />}

@@ -7,6 +7,8 @@ import { Text } from "./Text";
 
 type RowProps = {
   title: string;
+  /** Shortens a longer title, where the next screen shows it whole. */
+  titleLines?: number;
   subtitle?: string | null;
   value?: string;
   icon?: Glyph;
@@ -46,6 +48,7 @@ export function Row({ onPress, disabled, ...content }: RowProps) {
 
 export function RowContent({
   title,
+  titleLines,
   subtitle,
   value,
   icon,
@@ -61,6 +64,7 @@ export function RowContent({
         <Text
           variant={subtitle || leading ? "strong" : "body"}
           tone={danger ? "danger" : "ink"}
+          numberOfLines={titleLines}
         >
           {title}
         </Text>

@@ -19,7 +19,7 @@ export function StreakCard({ type, onPress }: StreakCardProps) {
   const { data: streaks, isPending } = useStreaks();
   const streak = streaks?.find((each) => !type || each.type === type);
   // Holds the place, so that the list does not jump under a finger.
-  if (isPending) return <View className="h-[113px] rounded-card bg-sunken" />;
+  if (isPending) return <View className="h-[114px] rounded-card bg-sunken" />;
   if (!streak) return null;
 
   const { weeks, recentWeeks } = streak;
@@ -49,7 +49,7 @@ export function StreakCard({ type, onPress }: StreakCardProps) {
         {[...recentWeeks.entries()].map(([week, hasEntry]) => (
           <View
             key={week}
-            className={`aspect-square flex-1 rounded-[5px] ${hasEntry ? "bg-brand" : "border border-line bg-sunken"}`}
+            className={`h-[18px] flex-1 rounded-[5px] border ${hasEntry ? "border-brand bg-brand" : "border-line bg-sunken"}`}
           />
         ))}
       </View>

@@ -14,6 +14,7 @@ import { Badge } from "../../../components/Badge";
 import { IconTile } from "../../../components/IconTile";
 import { Row } from "../../../components/Row";
 import { Text } from "../../../components/Text";
+import { useIsNarrow } from "../../../theme/useIsNarrow";
 import { entryTypeIcons } from "../entryTypes";
 
 type EntryRowProps = {
@@ -25,8 +26,10 @@ type EntryRowProps = {
 export function EntryRow({ entry, today, canWrite }: EntryRowProps) {
   const { t } = useTranslation("diary");
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const typeName = t(`type.${entry.type}`);
   const isToFill = canWrite && !entry.userEdited;
+  const namesSource = entry.source === "attendance" && !isNarrow;
   const day =
     datePart(entry.at) === today
       ? formatDayAndTime(entry.at, today)
@@ -35,9 +38,8 @@ export function EntryRow({ entry, today, canWrite }: EntryRowProps) {
   return (
     <Row
       title={entry.placeName ?? typeName}
-      subtitle={
-        entry.source === "attendance" ? t("list.fromAttendance", { day }) : day
-      }
+      titleLines={entry.placeName ? 1 : 2}
+      subtitle={namesSource ? t("list.fromAttendance", { day }) : day}
       leading={
         <View role="img" aria-label={entry.placeName ? typeName : undefined}>
           <IconTile icon={entryTypeIcons[entry.type]} />
