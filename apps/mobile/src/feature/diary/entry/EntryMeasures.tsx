@@ -1,27 +1,14 @@
 import { MEASURES, measuresOf } from "@lednacek/domain/entryMeasures";
 import type { DiaryEntry } from "@lednacek/types/diary";
 import type { Comparison } from "@lednacek/types/entryComparison";
-import CloudSun from "lucide-react-native/icons/cloud-sun";
-import FaceSmiling from "lucide-react-native/icons/face-slightly-smiling";
-import Ruler from "lucide-react-native/icons/ruler";
-import Thermometer from "lucide-react-native/icons/thermometer";
-import Timer from "lucide-react-native/icons/timer";
 import { useTranslation } from "react-i18next";
 
 import { Note } from "../../../components/Note";
-import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
 import { SectionTitle } from "../../../components/SectionTitle";
 import { ForecastCredit } from "../../forecast/ForecastCredit";
-import { compareMeasure, describeBasis, formatMeasure } from "./measureText";
-
-const icons = {
-  waterC: Thermometer,
-  airC: CloudSun,
-  durationSec: Timer,
-  distanceM: Ruler,
-  feelingChange: FaceSmiling,
-};
+import { MeasureRow } from "./MeasureRow";
+import { describeBasis } from "./measureText";
 
 type EntryMeasuresProps = {
   entry: DiaryEntry;
@@ -44,15 +31,11 @@ export function EntryMeasures({ entry, comparison }: EntryMeasuresProps) {
       <SectionTitle title={t("comparison.title")} />
       <RowGroup>
         {measured.map(({ measure, value }) => (
-          <Row
+          <MeasureRow
             key={measure}
-            icon={icons[measure]}
-            title={t(`field.${measure}`)}
-            subtitle={
-              comparison &&
-              compareMeasure(measure, value, comparison).join("\n")
-            }
-            value={formatMeasure(measure, value)}
+            measure={measure}
+            value={value}
+            comparison={comparison}
           />
         ))}
       </RowGroup>

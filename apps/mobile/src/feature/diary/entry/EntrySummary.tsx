@@ -10,10 +10,12 @@ import { entryTypeIcons } from "../entryTypes";
 import { formatMeasure } from "./measureText";
 
 const HEADLINE_MEASURES = ["waterC", "durationSec", "distanceM"] as const;
+const LETTERS_AT_FULL_SIZE = 28;
 
 export function EntrySummary({ entry }: { entry: DiaryEntry }) {
   const { t } = useTranslation("diary");
   const typeName = t(`type.${entry.type}`);
+  const title = entry.placeName ?? typeName;
   const figures = HEADLINE_MEASURES.flatMap((measure) => {
     const value = entry[measure];
     return value === null ? [] : { measure, value };
@@ -27,12 +29,16 @@ export function EntrySummary({ entry }: { entry: DiaryEntry }) {
           {entry.placeName ? typeName : t("entry.noPlace")}
         </Text>
       </View>
-      <Text role="heading" variant="title" tone="onDeep">
-        {entry.placeName ?? typeName}
+      <Text
+        role="heading"
+        variant={title.length > LETTERS_AT_FULL_SIZE ? "heading" : "title"}
+        tone="onDeep"
+      >
+        {title}
       </Text>
       <Text tone="mutedOnDeep">{`${formatFullDate(entry.at)} ${formatAtTime(entry.at)}`}</Text>
       {figures.length > 0 && (
-        <View className="mt-4 flex-row flex-wrap gap-x-6 gap-y-2">
+        <View className="mt-4 flex-row flex-wrap gap-x-5 gap-y-2">
           {figures.map(({ measure, value }) => (
             <View accessible key={measure}>
               <Text variant="figure" tone="onDeep">
