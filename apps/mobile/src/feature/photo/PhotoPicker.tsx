@@ -1,7 +1,7 @@
 import { MAX_ENTRY_PHOTOS } from "@lednacek/types/diary";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { Button } from "../../components/Button";
 import { Field } from "../../components/form/Field";
@@ -31,11 +31,7 @@ export function PhotoPicker({ picker, error }: PhotoPickerProps) {
               number={index + 1}
               onRemove={() => picker.remove(photoId)}
             >
-              <Photo
-                photoId={photoId}
-                label={t("numbered", { number: index + 1 })}
-                style={StyleSheet.absoluteFill}
-              />
+              <Photo photoId={photoId} number={index + 1} />
             </PhotoTile>
           ))}
           {uploads.list.map((upload, index) => (

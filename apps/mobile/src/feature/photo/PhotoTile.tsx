@@ -16,7 +16,7 @@ export function PhotoTile({ number, onRemove, children }: PhotoTileProps) {
 
   return (
     <View className="w-1/2 p-1">
-      <View className="h-32 overflow-hidden rounded-control bg-sunken">
+      <View className="h-32 overflow-hidden rounded-control border border-line bg-sunken">
         {children}
         <Pressable
           role="button"

@@ -1,6 +1,6 @@
 import { testPhoto } from "@lednacek/dev/device/testPhoto";
 import { entriesOf, registerDiarist } from "@lednacek/dev/testing/diary";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { fill, goBack, press } from "../../../test/gestures";
 import { serverForScreens } from "../../../test/serverForScreens";
@@ -70,6 +70,18 @@ it("saves without a photo whose upload failed", async () => {
   await saveEntry();
 
   expect(await entriesOf(diarist)).toMatchObject([{ photoIds: [] }]);
+});
+
+it("loads a stored photo again after it failed to show", async () => {
+  await openNewEntry(server, { photos: [testPhoto()] });
+  await press("Přidat fotku");
+  await fireEvent(await screen.findByLabelText("Fotka 1"), "error", {
+    nativeEvent: { error: "No signal" },
+  });
+
+  await press("Načíst fotku znovu");
+
+  expect(screen.getByLabelText("Fotka 1")).toBeOnTheScreen();
 });
 
 it("offers no fifth photo", async () => {
