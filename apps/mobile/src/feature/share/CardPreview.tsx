@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { cardSize, type ImageFormat } from "./card/cardMetrics";
 
 const SCREEN_EDGES = 32;
-const ROOM_FOR_CONTROLS = 380;
-const MIN_HEIGHT = 280;
+/** The header, the three rows of choices and the buttons. */
+const ROOM_FOR_CONTROLS = 340;
+const MIN_HEIGHT = 260;
 
 type CardPreviewProps = {
   format: ImageFormat;
@@ -20,8 +22,10 @@ export function CardPreview({
   children,
 }: CardPreviewProps) {
   const window = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
   const card = cardSize(format);
-  const maxHeight = Math.max(window.height - ROOM_FOR_CONTROLS, MIN_HEIGHT);
+  const freeHeight = window.height - top - bottom - ROOM_FOR_CONTROLS;
+  const maxHeight = Math.max(freeHeight, MIN_HEIGHT);
   const scale = Math.min(
     (window.width - SCREEN_EDGES) / card.width,
     maxHeight / card.height,

@@ -24,9 +24,11 @@ export function CardHeading({ content, maxSize }: CardHeadingProps) {
         {headline}
       </CardText>
       {placeName !== null && (
-        <View className="flex-row items-center" style={{ gap: points(5) }}>
-          <MapPin color={cardColors.muted} size={points(15)} />
-          <CardText size={15} weight="semibold">
+        <View className="flex-row" style={{ gap: points(5) }}>
+          <View style={{ paddingTop: points(2) }}>
+            <MapPin color={cardColors.muted} size={points(14)} />
+          </View>
+          <CardText size={14} weight="semibold" lines={2}>
             {placeName}
           </CardText>
         </View>

@@ -8,6 +8,7 @@ type CardTextProps = {
   size: number;
   weight?: keyof typeof fonts;
   tone?: "ink" | "muted";
+  lines?: number;
   children: string;
 };
 
@@ -15,12 +16,13 @@ export function CardText({
   size,
   weight = "regular",
   tone = "ink",
+  lines = 1,
   children,
 }: CardTextProps) {
   return (
     <Text
       allowFontScaling={false}
-      numberOfLines={1}
+      numberOfLines={lines}
       style={{
         flexShrink: 1,
         color: cardColors[tone],

@@ -53,6 +53,7 @@ export function PhotoLayout({ format, content, photo }: PhotoLayoutProps) {
           style={[
             edges,
             {
+              paddingTop: points(8),
               paddingBottom: margin,
               marginTop: -points(SEAM_OVERLAP),
               backgroundColor: cardColors.bottom,
