@@ -23,14 +23,11 @@ const Plot = memo(function Plot({ layout, colors }: PlotProps) {
   const { series, width, height, padding, labelledSlots } = layout;
   const { shape, points, slotLabels } = series;
   const barWidth = Math.min(layout.slotWidth * 0.7, MAX_BAR_WIDTH);
-  const axisStyle = {
-    axis: { stroke: "none" },
-    tickLabels: {
-      fill: colors.muted,
-      fontFamily: fonts.regular,
-      fontSize: LABEL_SIZE,
-      padding: 7,
-    },
+  const axis = { stroke: "none" };
+  const labels = {
+    fill: colors.muted,
+    fontFamily: fonts.regular,
+    fontSize: LABEL_SIZE,
   };
 
   return (
@@ -51,7 +48,7 @@ const Plot = memo(function Plot({ layout, colors }: PlotProps) {
         offsetY={padding.bottom}
         tickValues={labelledSlots}
         tickFormat={(x: number) => slotLabels[x] ?? ""}
-        style={axisStyle}
+        style={{ axis, tickLabels: { ...labels, padding: 11 } }}
       />
       <VictoryAxis
         dependentAxis
@@ -59,7 +56,11 @@ const Plot = memo(function Plot({ layout, colors }: PlotProps) {
         offsetX={padding.left}
         tickValues={series.ticks}
         tickFormat={layout.valueLabels}
-        style={{ ...axisStyle, grid: { stroke: colors.line } }}
+        style={{
+          axis,
+          tickLabels: { ...labels, padding: 7 },
+          grid: { stroke: colors.line },
+        }}
       />
       {shape === "bars" && (
         <VictoryBar

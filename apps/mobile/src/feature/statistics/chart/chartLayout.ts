@@ -35,7 +35,7 @@ export function layOutChart(series: Series, width: number, height: number) {
   const padding = {
     top: 10,
     right: 4,
-    bottom: 26,
+    bottom: 28,
     left: widestOf(tickLabels) + 10,
   };
   const slotWidth = (width - padding.left - padding.right) / slotLabels.length;
