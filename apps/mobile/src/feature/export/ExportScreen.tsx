@@ -59,7 +59,7 @@ export function ExportScreen() {
         <Note
           tone="attention"
           title={t("empty.title")}
-          text={t("empty.text")}
+          text={t(choices.range ? "empty.period" : "empty.diary")}
         />
       ) : (
         <Note
