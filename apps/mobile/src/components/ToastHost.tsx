@@ -8,7 +8,6 @@ export function ToastHost() {
 
   return (
     <Toasts
-      globalLimit={1}
       // Below the header, whose buttons stay within reach.
       extraInsets={{ top: 44 }}
       preventScreenReaderFromHiding

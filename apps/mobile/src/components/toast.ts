@@ -3,7 +3,9 @@ import { AccessibilityInfo } from "react-native";
 
 import { problemOf } from "../api/apiProblem";
 
+/** It takes the place of the toast before it. */
 export function showToast(message: string): void {
+  toast.remove();
   toast(message);
   AccessibilityInfo.announceForAccessibility(message);
 }
