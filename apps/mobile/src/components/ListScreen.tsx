@@ -36,6 +36,9 @@ export function ListScreen<Item>({
   const bottomInset = useBottomInset();
   const bottom = frame.footer ? 0 : bottomInset;
   const shown = showableData(query) === undefined ? [] : items;
+  // It floats over rows, but would hide the words of an empty or failed list.
+  const floatingPlace =
+    shown.length > 0 ? "absolute bottom-0 right-0" : "self-end";
 
   return (
     <ScreenFrame {...frame}>
@@ -59,7 +62,7 @@ export function ListScreen<Item>({
           <QueryState query={query}>{() => empty}</QueryState>
         }
         ListFooterComponent={
-          <View className={floating ? "pb-24" : "pb-4"}>
+          <View className={floating && shown.length > 0 ? "pb-24" : "pb-4"}>
             <NextPageState query={query} />
           </View>
         }
@@ -77,7 +80,10 @@ export function ListScreen<Item>({
         }}
       />
       {floating && (
-        <View className="absolute right-4 mb-4" style={{ bottom }}>
+        <View
+          className={`mr-4 mt-2 ${floatingPlace}`}
+          style={{ marginBottom: bottom + 16 }}
+        >
           {floating}
         </View>
       )}
