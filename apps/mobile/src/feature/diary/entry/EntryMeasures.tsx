@@ -9,22 +9,27 @@ import { SectionTitle } from "../../../components/SectionTitle";
 import { ForecastCredit } from "../../forecast/ForecastCredit";
 import { MeasureRow } from "./MeasureRow";
 import { describeBasis } from "./measureText";
+import { NothingMeasured } from "./NothingMeasured";
 
 type EntryMeasuresProps = {
   entry: DiaryEntry;
   /** Undefined until the server has sent it. */
   comparison: Comparison | undefined;
+  onEdit?: () => void;
 };
 
-export function EntryMeasures({ entry, comparison }: EntryMeasuresProps) {
+export function EntryMeasures({
+  entry,
+  comparison,
+  onEdit,
+}: EntryMeasuresProps) {
   const { t } = useTranslation("diary");
   const values = measuresOf(entry);
   const measured = MEASURES.flatMap((measure) => {
     const value = values[measure];
     return value === null ? [] : { measure, value };
   });
-  if (measured.length === 0)
-    return <Note text={t("comparison.nothingMeasured")} />;
+  if (measured.length === 0) return <NothingMeasured onEdit={onEdit} />;
 
   return (
     <>

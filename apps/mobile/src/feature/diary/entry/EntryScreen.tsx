@@ -1,3 +1,4 @@
+import CloudOff from "lucide-react-native/icons/cloud-off";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import { useTranslation } from "react-i18next";
@@ -6,7 +7,7 @@ import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { HeaderButtons } from "../../../components/HeaderButtons";
 import { IconButton } from "../../../components/IconButton";
-import { LoadFailure } from "../../../components/LoadFailure";
+import { Note } from "../../../components/Note";
 import { QueryScreen } from "../../../components/QueryScreen";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
@@ -18,10 +19,11 @@ import { EntryMeasures } from "./EntryMeasures";
 import { EntrySummary } from "./EntrySummary";
 
 export function EntryScreen({ route, navigation }: ScreenProps<"Entry">) {
-  const { t } = useTranslation("diary");
+  const { t } = useTranslation(["diary", "common"]);
   const { entryId } = route.params;
   const query = useEntry(entryId);
   const canWrite = useDiaryStatus().data?.access === "open";
+  const edit = () => navigation.navigate("EntryEditor", { entryId });
 
   return (
     <QueryScreen query={query}>
@@ -41,7 +43,7 @@ export function EntryScreen({ route, navigation }: ScreenProps<"Entry">) {
               <IconButton
                 icon={Pencil}
                 label={t("entry.edit")}
-                onPress={() => navigation.navigate("EntryEditor", { entryId })}
+                onPress={edit}
               />
             </HeaderButtons>
           )}
@@ -58,9 +60,22 @@ export function EntryScreen({ route, navigation }: ScreenProps<"Entry">) {
           {entry.photoIds.length > 0 && (
             <PhotoGallery photoIds={entry.photoIds} />
           )}
-          <EntryMeasures entry={entry} comparison={entry.comparison} />
+          <EntryMeasures
+            entry={entry}
+            comparison={entry.comparison}
+            onEdit={canWrite ? edit : undefined}
+          />
           {query.error && !entry.comparison && (
-            <LoadFailure error={query.error} onRetry={query.refetch} />
+            <Note
+              tone="muted"
+              icon={CloudOff}
+              text={t("comparison.failed")}
+              action={{
+                label: t("common:retry"),
+                loading: query.isFetching,
+                onPress: query.refetch,
+              }}
+            />
           )}
         </Screen>
       )}

@@ -16,6 +16,7 @@ export function EntrySummary({ entry }: { entry: DiaryEntry }) {
   const { t } = useTranslation("diary");
   const typeName = t(`type.${entry.type}`);
   const title = entry.placeName ?? typeName;
+  const day = `${formatFullDate(entry.at)} ${formatAtTime(entry.at)}`;
   const figures = HEADLINE_MEASURES.flatMap((measure) => {
     const value = entry[measure];
     return value === null ? [] : { measure, value };
@@ -36,7 +37,11 @@ export function EntrySummary({ entry }: { entry: DiaryEntry }) {
       >
         {title}
       </Text>
-      <Text tone="mutedOnDeep">{`${formatFullDate(entry.at)} ${formatAtTime(entry.at)}`}</Text>
+      <Text tone="mutedOnDeep">
+        {entry.source === "attendance"
+          ? t("list.fromAttendance", { day })
+          : day}
+      </Text>
       {figures.length > 0 && (
         <View className="mt-4 flex-row flex-wrap gap-x-5 gap-y-2">
           {figures.map(({ measure, value }) => (
