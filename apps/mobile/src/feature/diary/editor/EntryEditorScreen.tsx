@@ -4,6 +4,7 @@ import { useState } from "react";
 
 import { usePragueNow } from "../../../api/usePragueNow";
 import { QueryScreen } from "../../../components/QueryScreen";
+import type { Loadable } from "../../../components/QueryState";
 import { useDevice } from "../../../device/DeviceContext";
 import type { ScreenProps } from "../../../navigation/routes";
 import { useEntry, useImportedEntry } from "../diaryQueries";
@@ -30,8 +31,17 @@ function NewEntryEditor({ type }: { type: EntryType }) {
   return <EntryEditor isNew entry={blank} />;
 }
 
+/** An entry can be removed elsewhere. The form then stays with what was typed, and its save explains. */
+function keptOnceLoaded({
+  data,
+  error,
+  refetch,
+}: Loadable<EditedEntry>): Loadable<EditedEntry> {
+  return { data, error: data ? null : error, refetch };
+}
+
 function SavedEntryEditor({ entryId }: { entryId: string }) {
-  const query = useEntry(entryId);
+  const query = keptOnceLoaded(useEntry(entryId));
   return (
     <QueryScreen query={query}>
       {(entry) => <EntryEditor entry={entry} />}
@@ -41,7 +51,7 @@ function SavedEntryEditor({ entryId }: { entryId: string }) {
 
 /** Opened straight after a check-in, which can be somebody's first use of the diary. */
 function SessionEntryEditor({ sessionId }: { sessionId: string }) {
-  const query = useImportedEntry(sessionId);
+  const query = keptOnceLoaded(useImportedEntry(sessionId));
   return (
     <QueryScreen query={query}>
       {(entry) => <EntryEditor entry={entry} header={<SafetyNote />} />}

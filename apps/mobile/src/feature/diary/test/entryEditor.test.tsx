@@ -137,6 +137,21 @@ it("adds a water temperature recorded meanwhile to what is being typed", async (
   ]);
 });
 
+it("keeps what was typed when the entry is deleted elsewhere", async () => {
+  const diarist = await editSavedEntry();
+  await fill("Poznámka", "Mlha");
+  const [entry] = await entriesOf(diarist);
+
+  await diarist.delete(`/diary/entries/${entry.id}`);
+  await returnFromBackground();
+
+  // The entry's own screen, under the editor, shows that the news has arrived.
+  await screen.findByText(/zápis jsme nenašli/, {
+    includeHiddenElements: true,
+  });
+  expect(screen.getByLabelText("Poznámka")).toHaveDisplayValue("Mlha");
+});
+
 it("asks before throwing edits away", async () => {
   const { phone } = await openNewEntry(server, { confirm: false });
   await fill("Voda", "3");
