@@ -28,7 +28,12 @@ type DurationPartProps = {
 
 function DurationPart({ form, name, next }: DurationPartProps) {
   const { t } = useTranslation(["diary", "common"]);
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name,
+    // The error of too long a time stands on the minutes, whichever part mends it.
+    rules: { deps: "minutes" },
+  });
 
   return (
     <View className={name === "minutes" ? "flex-[4]" : "flex-[3]"}>
@@ -39,6 +44,7 @@ function DurationPart({ form, name, next }: DurationPartProps) {
         value={String(field.value)}
         invalid={fieldState.invalid}
         inputMode="numeric"
+        selectTextOnFocus
         returnKeyType="next"
         submitBehavior="submit"
         onChangeText={field.onChange}
