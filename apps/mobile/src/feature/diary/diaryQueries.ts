@@ -24,6 +24,13 @@ const statusKey = [...queryRoots.diary, "status"];
 const listKey = [...queryRoots.diary, "list"];
 const entryKey = (entryId: string) => [...queryRoots.diary, "entry", entryId];
 
+/** Fresh until a save or a new revision says otherwise, and reloaded only when it is not. */
+export const untilDiaryChanges = {
+  staleTime: Number.POSITIVE_INFINITY,
+  refetchOnWindowFocus: true,
+  refetchOnReconnect: true,
+};
+
 /** One small call. Only when its revision differs is the rest of the diary loaded again. */
 export function useDiaryStatus() {
   const api = useApi();
@@ -54,10 +61,7 @@ export function useEntries(type: EntryType | null) {
     initialPageParam: "",
     getNextPageParam: (page) => page.nextCursor,
     select: entriesIn,
-    // Fresh until a save or a new revision says otherwise, and reloaded only when it is not.
-    staleTime: Number.POSITIVE_INFINITY,
-    refetchOnWindowFocus: true,
-    refetchOnReconnect: true,
+    ...untilDiaryChanges,
   });
 
   /** A pull also reloads what stands above the list. */

@@ -6,6 +6,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import { queryRoots } from "../../api/queryKeys";
 import { useApi } from "../../api/useApi";
+import { untilDiaryChanges } from "../diary/diaryQueries";
 
 export function useStatistics(type: EntryType, { from, to }: DateRange) {
   const api = useApi();
@@ -14,6 +15,7 @@ export function useStatistics(type: EntryType, { from, to }: DateRange) {
     queryKey: [...queryRoots.diary, "statistics", params],
     queryFn: async () =>
       (await api.get<Statistics>("/diary/statistics", { params })).data,
+    ...untilDiaryChanges,
   });
 }
 
@@ -24,6 +26,7 @@ export function useHighlights(type: EntryType, { from, to }: DateRange) {
     queryKey: [...queryRoots.diary, "highlights", params],
     queryFn: async () =>
       (await api.get<Highlights>("/diary/highlights", { params })).data,
+    ...untilDiaryChanges,
   });
 }
 
