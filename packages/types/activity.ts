@@ -81,4 +81,6 @@ export type Activity = ActivityFields &
     /** Requests that wait for a decision. Zero for all but administrators. */
     requestCount: number;
     membership: { role: Role; state: MembershipState } | null;
+    /** Joining would send this user's request to the administrators. */
+    joinNeedsApproval: boolean;
   };

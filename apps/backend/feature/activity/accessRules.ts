@@ -26,6 +26,14 @@ export function requireVisible(
   return access;
 }
 
+/** Somebody once removed or rejected has to ask even a public activity. */
+export function joinNeedsApproval(
+  activity: ActivityRow,
+  wasTurnedAway = false,
+): boolean {
+  return activity.visibility === "approval" || wasTurnedAway;
+}
+
 export function requireMember(access: Access | undefined): MemberAccess {
   const { activity, membership } = requireVisible(access);
   if (membership?.state !== "active")

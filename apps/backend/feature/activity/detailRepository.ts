@@ -15,6 +15,10 @@ const isOfActivity = eq(memberships.activityId, sql.placeholder("activityId"));
 const ownerId: SQL<string | null> = sql`(
   select user_id from ${memberships} where ${isOfActivity} and role = 'owner')`;
 
+const wasTurnedAway: SQL<boolean> = sql`exists (
+  select from ${memberships}
+  where ${isOfActivity} and user_id = ${sql.placeholder("userId")} and needs_approval)`;
+
 function countIn(state: MembershipState): SQL<number> {
   return sql`count(*) filter (where ${memberships.state} = ${state})::int`;
 }
@@ -42,6 +46,7 @@ export function makeDetailRepository(database: Database) {
         memberCount: countIn("active"),
         requestCount: countIn("pending"),
         ownerId,
+        wasTurnedAway,
       })
       .from(memberships)
       .where(
@@ -58,9 +63,11 @@ export function makeDetailRepository(database: Database) {
       return nextSessionsQuery().execute({ activityId, userId, now });
     },
 
-    people(activityId: string, now: Date) {
+    people(activityId: string, userId: string, now: Date) {
       const bornBy = independentIfBornBy(now);
-      return peopleQuery().execute({ activityId, bornBy }).then(onlyRow);
+      return peopleQuery()
+        .execute({ activityId, userId, bornBy })
+        .then(onlyRow);
     },
   };
 }

@@ -11,7 +11,7 @@ import { notFound } from "../../refusal";
 import type { OwnSessionRow } from "../session/sessionRepository";
 import { toOwnSession } from "../session/sessionView";
 import { makeAccessRepository } from "./accessRepository";
-import { requireVisible } from "./accessRules";
+import { joinNeedsApproval, requireVisible } from "./accessRules";
 import { makeDetailRepository } from "./detailRepository";
 import { makeSeasonRepository, type SeasonRow } from "./seasonRepository";
 
@@ -49,7 +49,7 @@ export function makeDetailUsecase({ database, clock }: Dependencies) {
       const now = clock();
       const [allSeasons, people, nextSessions] = await Promise.all([
         seasons.list(activityId),
-        details.people(activityId, now),
+        details.people(activityId, userId, now),
         details.nextSessions(activityId, userId, now),
       ]);
       const season = seasonInPlay(allSeasons, toPragueDate(now));
@@ -84,6 +84,7 @@ export function makeDetailUsecase({ database, clock }: Dependencies) {
         memberCount: people.memberCount,
         requestCount: isManager ? people.requestCount : 0,
         membership,
+        joinNeedsApproval: joinNeedsApproval(activity, people.wasTurnedAway),
       };
     },
   };

@@ -5,7 +5,11 @@ import type { Dependencies } from "../../dependencies";
 import type { Database } from "../../infra/database/database";
 import { makeRateLimit } from "../../rateLimit/rateLimit";
 import { forbidden, notPossible } from "../../refusal";
-import { requireNotArchived, requireVisible } from "../activity/accessRules";
+import {
+  joinNeedsApproval,
+  requireNotArchived,
+  requireVisible,
+} from "../activity/accessRules";
 import { makeChangeActivity } from "../activity/changeActivity";
 import { makeSubscriptionRepository } from "../calendar/subscriptionRepository";
 import { notifyMembers } from "../notification/notifyMembers";
@@ -68,7 +72,7 @@ export function makeJoiningUsecase(dependencies: Dependencies) {
 
         requireNotArchived(activity);
         if (current?.state !== "pending") await requireRoom(transaction, key);
-        if (activity.visibility === "public" && !current?.needsApproval)
+        if (!joinNeedsApproval(activity, current?.needsApproval))
           return admit(transaction, key, now);
         if (current?.state === "pending") return current;
 

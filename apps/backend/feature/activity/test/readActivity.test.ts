@@ -5,6 +5,7 @@ import {
   guardianDecides,
   registerChild,
 } from "@lednacek/dev/testing/guardians";
+import { memberPath } from "@lednacek/dev/testing/members";
 import { registerPerson } from "@lednacek/dev/testing/people";
 import { expect, it } from "vitest";
 
@@ -24,6 +25,7 @@ it("shows a stranger the description, place, schedule and member count", async (
     rules: [{ weekday: 6, startTime: "08:00", durationMin: 60 }],
     memberCount: 2,
     membership: null,
+    joinNeedsApproval: false,
   });
 });
 
@@ -34,6 +36,15 @@ it("shows a stranger no names", async () => {
   const reply = await stranger.get(`/activities/${activity.id}`);
 
   expect(reply.text).not.toMatch(/Věra|Jana/);
+});
+
+it("tells somebody removed from a public activity that returning needs approval", async () => {
+  const { owner, member, activity } = await createClub(server);
+  await bodyOf(owner.delete(memberPath(activity, member)));
+
+  const { body } = await member.get(`/activities/${activity.id}`);
+
+  expect(body.joinNeedsApproval).toBe(true);
 });
 
 it("marks a session as attended only for whoever checked in", async () => {

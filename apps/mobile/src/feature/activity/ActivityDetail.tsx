@@ -7,13 +7,14 @@ import type { Loadable } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { SectionTitle } from "../../components/SectionTitle";
 import { Text } from "../../components/Text";
-import { ActivityCallouts } from "./ActivityCallouts";
 import { ActivityHeading } from "./ActivityHeading";
 import { ActivityLinks } from "./ActivityLinks";
 import { ActivityMenu } from "./ActivityMenu";
 import { MeetingCard } from "./MeetingCard";
 import { NextSessions } from "./NextSessions";
+import { OrganizerCallouts } from "./OrganizerCallouts";
 import { Shortcuts } from "./Shortcuts";
+import { StandingNote } from "./StandingNote";
 import { standingIn } from "./standing";
 import { useMainAction } from "./useMainAction";
 
@@ -31,7 +32,7 @@ export function ActivityDetail({
 }: ActivityDetailProps) {
   const { t } = useTranslation("activity");
   const mainAction = useMainAction(activity, invitation);
-  const { isMember } = standingIn(activity);
+  const { isMember, isAdministrator } = standingIn(activity);
   const description = activity.description !== "" && (
     <Text selectable className="pb-1">
       {activity.description}
@@ -42,7 +43,10 @@ export function ActivityDetail({
     <Screen refreshes={query} footer={mainAction}>
       <ActivityMenu activity={activity} invitation={invitation} />
       <ActivityHeading activity={activity} />
-      <ActivityCallouts activity={activity} />
+      <StandingNote activity={activity} />
+      {isAdministrator && !activity.archived && (
+        <OrganizerCallouts activity={activity} />
+      )}
       {!isMember && description}
       <MeetingCard activity={activity} />
       {isMember && <Shortcuts activity={activity} />}

@@ -22,7 +22,7 @@ export function JoinButton({ activity, invitation }: JoinButtonProps) {
   return (
     <Button
       saves
-      label={t(`join.${activity.visibility}`)}
+      label={t(activity.joinNeedsApproval ? "join.request" : "join.atOnce")}
       loading={join.isPending}
       onPress={() =>
         join.mutate(undefined, { onSuccess, onError: showFailure })

@@ -5,9 +5,9 @@ import type { ReactNode } from "react";
 import { usePragueNow } from "../../api/usePragueNow";
 import { CheckInButton } from "../checkIn/CheckInButton";
 import { JoinButton } from "./JoinButton";
-import { PendingRequest } from "./PendingRequest";
 import { RestoreButton } from "./RestoreButton";
 import { standingIn } from "./standing";
+import { WithdrawButton } from "./WithdrawButton";
 
 /** What belongs at the foot of the detail. Null when there is nothing to do now. */
 export function useMainAction(
@@ -17,7 +17,7 @@ export function useMainAction(
   const now = new Date(usePragueNow());
   const { isApplicant, isMember, isOwner } = standingIn(activity);
 
-  if (isApplicant) return <PendingRequest activity={activity} />;
+  if (isApplicant) return <WithdrawButton activity={activity} />;
   if (activity.archived)
     return isOwner ? <RestoreButton activityId={activity.id} /> : null;
   if (!isMember)

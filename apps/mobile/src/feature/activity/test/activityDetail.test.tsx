@@ -1,5 +1,6 @@
 import { cancelSession } from "@lednacek/dev/testing/attendance";
 import { createClub } from "@lednacek/dev/testing/clubs";
+import { memberPath } from "@lednacek/dev/testing/members";
 import { registerPerson } from "@lednacek/dev/testing/people";
 import { screen, waitFor } from "@testing-library/react-native";
 
@@ -73,6 +74,15 @@ it("shows a request as waiting where members need approval", async () => {
   await press("Požádat o členství");
 
   expect(await screen.findByText("Žádost čeká na schválení")).toBeOnTheScreen();
+});
+
+it("tells a removed member why they are no longer in", async () => {
+  const { owner, member, activity } = await createClub(server);
+  await owner.delete(memberPath(activity, member));
+
+  await openActivity(server, member);
+
+  expect(screen.getByText("Správce vás z aktivity odebral")).toBeOnTheScreen();
 });
 
 it("lets an applicant withdraw", async () => {
