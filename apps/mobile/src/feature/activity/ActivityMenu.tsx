@@ -1,5 +1,6 @@
 import type { Activity } from "@lednacek/types/activity";
 import { useNavigation } from "@react-navigation/native";
+import Archive from "lucide-react-native/icons/archive";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Flag from "lucide-react-native/icons/flag";
 import LogOut from "lucide-react-native/icons/log-out";
@@ -10,6 +11,7 @@ import { HeaderButtons } from "../../components/HeaderButtons";
 import { IconButton } from "../../components/IconButton";
 import { useMenu } from "../../components/MenuContext";
 import { standingIn } from "./standing";
+import { useArchiving } from "./useArchiving";
 import { useLeaving } from "./useLeaving";
 
 type ActivityMenuProps = { activity: Activity; invitation: string | undefined };
@@ -19,6 +21,7 @@ export function ActivityMenu({ activity, invitation }: ActivityMenuProps) {
   const navigation = useNavigation();
   const showMenu = useMenu();
   const { leave } = useLeaving(activity);
+  const { archive } = useArchiving(activity.id);
   const { isMember, isAdministrator, isOwner } = standingIn(activity);
   const activityId = activity.id;
 
@@ -36,6 +39,13 @@ export function ActivityMenu({ activity, invitation }: ActivityMenuProps) {
       title: activity.name,
       actions: [
         !isOwner && { label: t("detail.report"), icon: Flag, onPress: report },
+        isOwner &&
+          !activity.archived && {
+            label: t("archive.action"),
+            icon: Archive,
+            saves: true,
+            onPress: archive,
+          },
         isMember && {
           label: t("leave.action"),
           icon: LogOut,

@@ -2,7 +2,7 @@ import type { Activity } from "@lednacek/types/activity";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { showFailure } from "../../components/toast";
+import { showFailure, showToast } from "../../components/toast";
 import { useDevice } from "../../device/DeviceContext";
 import { useLeave } from "../membership/membershipQueries";
 import { standingIn } from "./standing";
@@ -29,7 +29,10 @@ export function useLeaving(activity: Activity) {
     if (!(await ask(isMember ? "member" : "applicant"))) return;
     leaving.mutate(undefined, {
       onError: showFailure,
-      onSuccess: () => navigation.goBack(),
+      onSuccess() {
+        showToast(t(isMember ? "leave.left" : "leave.withdrawn"));
+        navigation.goBack();
+      },
     });
   }
 

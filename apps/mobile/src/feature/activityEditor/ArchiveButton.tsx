@@ -2,30 +2,13 @@ import Archive from "lucide-react-native/icons/archive";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components/Button";
-import { showFailure } from "../../components/toast";
-import { useDevice } from "../../device/DeviceContext";
-import { useArchiveActivity } from "../activity/activityQueries";
+import { useArchiving } from "../activity/useArchiving";
 
 type ArchiveButtonProps = { activityId: string; onArchived: () => void };
 
 export function ArchiveButton({ activityId, onArchived }: ArchiveButtonProps) {
   const { t } = useTranslation("activity");
-  const { dialogs } = useDevice();
-  const archive = useArchiveActivity(activityId);
-
-  async function confirmAndArchive(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
-      title: t("archive.question"),
-      message: t("archive.consequences"),
-      confirmLabel: t("archive.confirm"),
-      destructive: true,
-    });
-    if (isConfirmed)
-      archive.mutate(undefined, {
-        onSuccess: onArchived,
-        onError: showFailure,
-      });
-  }
+  const { archive, isArchiving } = useArchiving(activityId, onArchived);
 
   return (
     <Button
@@ -33,8 +16,8 @@ export function ArchiveButton({ activityId, onArchived }: ArchiveButtonProps) {
       variant="danger"
       icon={Archive}
       label={t("archive.action")}
-      loading={archive.isPending}
-      onPress={confirmAndArchive}
+      loading={isArchiving}
+      onPress={archive}
       className="mt-5"
     />
   );

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { CalendarDate } from "@lednacek/domain/calendarDate";
 import { writeCoordinates } from "@lednacek/domain/coordinates";
 import { suggestFirstSeason } from "@lednacek/domain/season";
+import { t } from "@lednacek/i18n";
 import {
   ACTIVITY_DEFAULTS,
   type Activity,
@@ -16,6 +17,7 @@ import { useToday } from "../../api/useToday";
 import type { Form } from "../../components/form/form";
 import { useLeaveGuard } from "../../components/form/useLeaveGuard";
 import { useSubmit } from "../../components/form/useSubmit";
+import { showToast } from "../../components/toast";
 import { useDevice } from "../../device/DeviceContext";
 import {
   useCreateActivity,
@@ -78,6 +80,7 @@ export function useActivityForm(activity: Activity | undefined) {
   const submission = useSubmit(form, async ({ pin, ...fields }) => {
     if (activity) {
       await editActivity.mutateAsync({ ...fields, ...pin });
+      showToast(t("activity:editor.saved"));
       return navigation.goBack();
     }
     await createActivity.mutateAsync({ id: activityId, ...fields, ...pin });
