@@ -44,7 +44,7 @@ export type Routes = {
   Members: OfActivity;
   Notices: OfActivity;
   NoticeComposer: OfActivity;
-  Calendar: OfActivity;
+  Calendar: OfActivity & { invitation?: string };
   Report: OfActivity & {
     subject: "activity" | "notice" | "member";
     subjectId: string;

@@ -50,7 +50,7 @@ export function ActivityDetail({
       {!isMember && description}
       <MeetingCard activity={activity} />
       {isMember && <Shortcuts activity={activity} />}
-      <NextSessions activity={activity} />
+      <NextSessions activity={activity} invitation={invitation} />
       {activity.kind === "coldWater" && (
         <Note icon={LifeBuoy} text={t("detail.safety")} />
       )}

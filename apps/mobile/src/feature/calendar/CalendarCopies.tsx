@@ -1,7 +1,5 @@
 import type { ActivityCalendar } from "@lednacek/types/calendar";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import FileUp from "lucide-react-native/icons/file-up";
 import { useTranslation } from "react-i18next";
 
@@ -14,42 +12,45 @@ import { SectionTitle } from "../../components/SectionTitle";
 import { showFailure } from "../../components/toast";
 import { useShareCalendarFile } from "./calendarQueries";
 import { usePhoneCalendar } from "./usePhoneCalendar";
+import { WritingOutcome } from "./WritingOutcome";
 
-type CalendarCopiesProps = { activityId: string; calendar: ActivityCalendar };
+type CalendarCopiesProps = {
+  activityId: string;
+  invitation: string | undefined;
+  calendar: ActivityCalendar;
+};
 
-export function CalendarCopies({ activityId, calendar }: CalendarCopiesProps) {
-  const { t } = useTranslation(["calendar", "common"]);
+export function CalendarCopies({
+  activityId,
+  invitation,
+  calendar,
+}: CalendarCopiesProps) {
+  const { t } = useTranslation("calendar");
   const isOnline = useOnline();
-  const { write, canWrite, outcome, openSettings } = usePhoneCalendar(calendar);
-  const shareFile = useShareCalendarFile(activityId);
-  const settings = { label: t("common:openSettings"), onPress: openSettings };
+  const { write, canWrite, isWriting, outcome } = usePhoneCalendar(calendar);
+  const shareFile = useShareCalendarFile(activityId, invitation);
+  const count = calendar.sessions.length;
 
   return (
     <>
       <SectionTitle title={t("copy.title")} />
-      {outcome === "added" && (
-        <Note tone="success" icon={CircleCheck} text={t("phone.added")} />
-      )}
-      {outcome && outcome !== "added" && (
-        <Note
-          tone="attention"
-          icon={CircleAlert}
-          text={t(`phone.${outcome}`)}
-          action={outcome === "denied" ? settings : undefined}
-        />
-      )}
+      {outcome && <WritingOutcome outcome={outcome} />}
       <RowGroup>
         <Row
           leading={<IconTile icon={CalendarPlus} />}
           title={t("phone.label")}
-          subtitle={t("phone.description", { count: calendar.sessions.length })}
+          subtitle={
+            isWriting ? t("phone.writing") : t("phone.description", { count })
+          }
           disabled={!canWrite}
           onPress={write}
         />
         <Row
           leading={<IconTile icon={FileUp} />}
           title={t("file.label")}
-          subtitle={t("file.description")}
+          subtitle={t(
+            shareFile.isPending ? "file.preparing" : "file.description",
+          )}
           disabled={!isOnline || shareFile.isPending}
           onPress={() => shareFile.mutate(undefined, { onError: showFailure })}
         />

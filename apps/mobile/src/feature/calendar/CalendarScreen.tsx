@@ -7,8 +7,8 @@ import { useCalendar } from "./calendarQueries";
 import { SubscriptionCard } from "./SubscriptionCard";
 
 export function CalendarScreen({ route }: ScreenProps<"Calendar">) {
-  const { activityId } = route.params;
-  const query = useCalendar(activityId);
+  const { activityId, invitation } = route.params;
+  const query = useCalendar(activityId, invitation);
 
   return (
     <Screen refreshes={query}>
@@ -24,7 +24,11 @@ export function CalendarScreen({ route }: ScreenProps<"Calendar">) {
                 url={calendar.subscriptionUrl}
               />
             )}
-            <CalendarCopies activityId={activityId} calendar={calendar} />
+            <CalendarCopies
+              activityId={activityId}
+              invitation={invitation}
+              calendar={calendar}
+            />
           </>
         )}
       </QueryState>

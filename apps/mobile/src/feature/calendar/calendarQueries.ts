@@ -16,12 +16,15 @@ const keyOf = (activityId: string) => [
 ];
 const pathOf = (activityId: string) => `/activities/${activityId}/calendar`;
 
-export function useCalendar(activityId: string) {
+export function useCalendar(activityId: string, invitation?: string) {
   const api = useApi();
   return useQuery({
-    queryKey: keyOf(activityId),
-    queryFn: async () =>
-      (await api.get<ActivityCalendar>(pathOf(activityId))).data,
+    queryKey: [...keyOf(activityId), invitation],
+    queryFn: async () => {
+      const params = { invitation };
+      return (await api.get<ActivityCalendar>(pathOf(activityId), { params }))
+        .data;
+    },
   });
 }
 
@@ -50,12 +53,13 @@ export function useUnsubscribe(activityId: string) {
   });
 }
 
-export function useShareCalendarFile(activityId: string) {
+export function useShareCalendarFile(activityId: string, invitation?: string) {
   const shareDownload = useShareDownload();
   return useMutation({
     mutationFn: () =>
       shareDownload({
         path: `${pathOf(activityId)}.ics`,
+        params: { invitation },
         name: t("calendar:file.name"),
         mimeType: "text/calendar",
       }),

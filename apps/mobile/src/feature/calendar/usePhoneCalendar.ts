@@ -39,7 +39,7 @@ export function usePhoneCalendar(calendar: ActivityCalendar) {
       calendar.sessions.length > 0 &&
       !addEvents.isPending &&
       addEvents.data !== "added",
+    isWriting: addEvents.isPending,
     outcome: addEvents.isError ? ("failed" as const) : addEvents.data,
-    openSettings: device.links.openSettings,
   };
 }

@@ -5,7 +5,7 @@ import {
   registerChild,
 } from "@lednacek/dev/testing/guardians";
 import { registerPerson } from "@lednacek/dev/testing/people";
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { fill, press } from "../../../test/gestures";
 import { launchApp, openApp } from "../../../test/openApp";
@@ -66,6 +66,19 @@ it("lets a guest join an activity outside Discover by the link that started the 
   expect(
     await screen.findByText("Jen na pozvánku · 2 členové"),
   ).toBeOnTheScreen();
+});
+
+it("lets an invited guest export the schedule before joining", async () => {
+  const { link } = await invitationToUnlisted();
+  const guest = await registerPerson(server);
+  const phone = await openApp(server, guest, { initialLink: link });
+
+  await press("Do kalendáře");
+  await press(/^Sdílet soubor/);
+
+  await waitFor(() =>
+    expect(phone.records.sharedFiles).toMatchObject([{ name: "terminy.ics" }]),
+  );
 });
 
 it("opens a link that arrives while the app runs", async () => {
