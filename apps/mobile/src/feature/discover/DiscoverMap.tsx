@@ -1,8 +1,9 @@
-import { type ComponentType, useState } from "react";
+import { type ComponentType, Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { Keyboard, ScrollView, View } from "react-native";
 
-import { RowGroup } from "../../components/RowGroup";
+import { Card } from "../../components/Card";
+import { Divider } from "../../components/Divider";
 import { ScreenFrame, useBottomInset } from "../../components/ScreenFrame";
 import type { MapBounds, MapViewProps } from "../../device/MapViewProps";
 import { MyLocationButton } from "../place/MyLocationButton";
@@ -30,7 +31,7 @@ export function DiscoverMap({
   const [selectedId, setSelectedId] = useState<string>();
   const inRegion = useActivitiesInRegion(search, region);
   const activities = inRegion.data?.activities ?? [];
-  const selected = activitiesUnderPin(activities, selectedId);
+  const selected = activitiesUnderPin(activities, selectedId, region);
 
   function select(activityId?: string): void {
     Keyboard.dismiss();
@@ -55,29 +56,32 @@ export function DiscoverMap({
           onPress={() => select(undefined)}
           onRegionChange={setRegion}
         />
-        <View
-          pointerEvents="box-none"
-          className="absolute inset-x-4 top-3 items-end gap-2"
-        >
-          <MyLocationButton
-            onFound={(point) => setFocus(districtAround(point))}
-          />
-        </View>
+        <MyLocationButton
+          onFound={(point) => setFocus(districtAround(point))}
+          className="absolute right-4 top-3"
+        />
         {/* The margin leaves the map's own logo in sight, as its terms ask. */}
         <View
           pointerEvents="box-none"
-          className="absolute inset-x-4 mb-8 gap-3"
+          className="absolute inset-x-4 mb-8 max-h-[60%] gap-3"
           style={{ bottom }}
         >
-          <View pointerEvents="box-none" className="items-end">
-            {viewSwitch}
-          </View>
-          <RowGroup>
-            {selected.map((activity) => (
-              <FoundActivityRow key={activity.id} activity={activity} />
-            ))}
-            {selected.length === 0 && <RegionSummary query={inRegion} />}
-          </RowGroup>
+          <View className="self-end">{viewSwitch}</View>
+          <Card variant="flush" className="shrink">
+            <ScrollView
+              key={selectedId}
+              alwaysBounceVertical={false}
+              persistentScrollbar
+            >
+              {selected.map((activity, index) => (
+                <Fragment key={activity.id}>
+                  {index > 0 && <Divider />}
+                  <FoundActivityRow activity={activity} />
+                </Fragment>
+              ))}
+              {selected.length === 0 && <RegionSummary query={inRegion} />}
+            </ScrollView>
+          </Card>
         </View>
       </View>
     </ScreenFrame>

@@ -22,7 +22,12 @@ export function RegionSummary({ query }: { query: Loadable<DiscoverPage> }) {
         {summaryOf(query)}
       </Text>
       {query.error && (
-        <Button variant="link" label={t("retry")} onPress={query.refetch} />
+        <Button
+          variant="link"
+          label={t("retry")}
+          onPress={query.refetch}
+          className="-mb-3"
+        />
       )}
     </View>
   );

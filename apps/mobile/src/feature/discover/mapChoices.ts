@@ -1,10 +1,11 @@
 import { metresBetween, type Point } from "@lednacek/domain/distance";
 import type { FoundActivity } from "@lednacek/types/discover";
 
-import type { MapCircle } from "../../device/MapViewProps";
+import type { MapBounds, MapCircle } from "../../device/MapViewProps";
+import { metresAcross } from "../place/mapFocus";
 
-const SAME_SPOT_M = 30;
-const MAX_NEIGHBOURS = 2;
+/** About how many pins fit side by side on a phone. */
+const PINS_ACROSS = 16;
 
 /** The region goes to the server, so it is centred on a coarse grid and not on the user. */
 export function districtAround({ lat, lng }: Point): MapCircle {
@@ -12,15 +13,17 @@ export function districtAround({ lat, lng }: Point): MapCircle {
   return { lat: coarse(lat), lng: coarse(lng), radiusM: 15_000 };
 }
 
-/** Groups share a beach, and then one pin covers the others. */
+/** A pin covers its neighbours: on the same beach, or in the same town when zoomed out. */
 export function activitiesUnderPin(
   activities: FoundActivity[],
   pinId: string | undefined,
+  region: MapBounds | null,
 ): FoundActivity[] {
   const pinned = activities.find(({ id }) => id === pinId);
-  if (!pinned) return [];
+  if (!pinned || !region) return [];
+  const pinWidthM = metresAcross(region) / PINS_ACROSS;
   const neighbours = activities.filter(
-    (other) => other !== pinned && metresBetween(other, pinned) <= SAME_SPOT_M,
+    (other) => other !== pinned && metresBetween(other, pinned) <= pinWidthM,
   );
-  return [pinned, ...neighbours.slice(0, MAX_NEIGHBOURS)];
+  return [pinned, ...neighbours];
 }

@@ -10,8 +10,9 @@ import { IconButton } from "../../components/IconButton";
 import { ScreenFrame } from "../../components/ScreenFrame";
 import { Text } from "../../components/Text";
 import type { MapViewProps } from "../../device/MapViewProps";
+import { boundsAround } from "../../device/mapBounds";
 import { MyLocationButton } from "./MyLocationButton";
-import { surroundingsOf, WHOLE_COUNTRY } from "./mapFocus";
+import { closerLookAt, surroundingsOf, WHOLE_COUNTRY } from "./mapFocus";
 
 type MapPickerProps = {
   MapView: ComponentType<MapViewProps>;
@@ -34,6 +35,13 @@ export function MapPicker({
   const [focus, setFocus] = useState(
     start ? surroundingsOf({ ...start, radiusM }) : WHOLE_COUNTRY,
   );
+  const [view, setView] = useState(boundsAround(focus));
+
+  function tapAt(point: Point): void {
+    setPin(point);
+    const closerLook = closerLookAt({ ...point, radiusM }, view);
+    if (closerLook) setFocus(closerLook);
+  }
 
   function moveTo(point: Point): void {
     setPin(point);
@@ -57,7 +65,9 @@ export function MapPicker({
               aria-live="polite"
               className="text-center"
             >
-              {pin ? writeCoordinates(pin) : t("pin.tapHint")}
+              {pin
+                ? t("pin.moveHint", { coordinates: writeCoordinates(pin) })
+                : t("pin.tapHint")}
             </Text>
             <Button
               label={t("pin.use")}
@@ -79,14 +89,13 @@ export function MapPicker({
             focus={focus}
             pins={pin ? [{ id: "place", label: t("pin.title"), ...pin }] : []}
             circle={pin ? { ...pin, radiusM } : undefined}
-            onPress={setPin}
+            onPress={tapAt}
+            onRegionChange={setView}
           />
-          <View
-            pointerEvents="box-none"
-            className="absolute inset-x-4 top-3 items-end gap-2"
-          >
-            <MyLocationButton onFound={moveTo} />
-          </View>
+          <MyLocationButton
+            onFound={moveTo}
+            className="absolute right-4 top-3"
+          />
         </View>
       </ScreenFrame>
     </Modal>

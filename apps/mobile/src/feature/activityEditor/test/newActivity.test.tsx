@@ -5,7 +5,7 @@ import {
   registerChild,
 } from "@lednacek/dev/testing/guardians";
 import { registerPerson } from "@lednacek/dev/testing/people";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { fill, press } from "../../../test/gestures";
 import { launchApp, openApp } from "../../../test/openApp";
@@ -146,12 +146,12 @@ describe("the pin", () => {
     expect(coordinates()).toHaveDisplayValue("49.23000N, 16.51000E");
   });
 
-  it("explains why the phone gave no position", async () => {
-    await openEditor({ location: { kind: "denied" } });
+  it("leads to the settings when access to the position is denied", async () => {
+    const phone = await openEditor({ location: { kind: "denied" } });
 
     await press("Moje poloha");
 
-    expect(screen.getByText(/nemá přístup k poloze/)).toBeOnTheScreen();
+    await waitFor(() => expect(phone.records.settingsOpened).toBe(1));
   });
 
   it("can be pasted in a build without a map", async () => {

@@ -124,8 +124,11 @@ it("opens an activity from its pin", async () => {
   ).toBeOnTheScreen();
 });
 
-it("shows both groups that share a spot from either pin", async () => {
-  await createActivity(await registerPerson(server), { name: "Mroži" });
+it("lists the groups whose pins cover each other on a map of the country", async () => {
+  await createActivity(await registerPerson(server), {
+    name: "Mroži",
+    lat: 50.05,
+  });
   await openDiscover();
   await press("Mapa");
 
