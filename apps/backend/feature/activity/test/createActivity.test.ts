@@ -154,7 +154,7 @@ describe("wrong input", () => {
     const wednesday = { weekday: 3, startTime: "17:30", durationMin: 60 };
 
     expect(await refusedFields({ rules: [wednesday, wednesday] })).toEqual({
-      "rules.1.startTime": "Středa 17:30 už v rozvrhu je.",
+      "rules.1.startTime": "Středa 17:30 už v\u00a0rozvrhu je.",
     });
   });
 });

@@ -91,7 +91,7 @@ it("may not be over already", async () => {
   });
 
   expect(reply.body.fields).toEqual({
-    seasonEnd: "Nová sezona nemůže končit v minulosti.",
+    seasonEnd: "Nová sezona nemůže končit v\u00a0minulosti.",
   });
 });
 

@@ -40,17 +40,15 @@ export function MeetingCard({ activity }: { activity: Activity }) {
       <PlaceMap lat={lat} lng={lng} radiusM={radiusM} />
       <View className="gap-3 p-4">
         <Fact icon={MapPin}>
-          <View className="flex-row flex-wrap items-baseline gap-x-2">
-            <Text variant="strong" className="shrink">
-              {activity.placeName}
-            </Text>
+          <Text variant="strong">{activity.placeName}</Text>
+          <View className="flex-row flex-wrap gap-x-3">
             <Text variant="caption" tone="muted">
               {t("detail.radius", { radius: formatMetres(radiusM) })}
             </Text>
+            <Text selectable variant="caption" tone="muted">
+              {writeCoordinates(activity)}
+            </Text>
           </View>
-          <Text selectable variant="caption" tone="muted">
-            {writeCoordinates(activity)}
-          </Text>
         </Fact>
         <Fact icon={Repeat}>
           {formatSchedule(activity.rules).map((line) => (

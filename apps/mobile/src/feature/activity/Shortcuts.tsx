@@ -42,6 +42,7 @@ export function Shortcuts({ activity }: { activity: Activity }) {
           <Pressable
             key={screen}
             role="button"
+            aria-label={t(label)}
             accessibilityHint={
               hasUnread ? t("detail.unread", { unread }) : undefined
             }
@@ -53,7 +54,14 @@ export function Shortcuts({ activity }: { activity: Activity }) {
             <Icon icon={icon} tone="brand" size={22} />
             <Text variant="label">{t(label)}</Text>
             {hasUnread && (
-              <View className="absolute right-2.5 top-2.5 h-3 w-3 rounded-full bg-attention" />
+              <View
+                aria-hidden
+                className="absolute right-1.5 top-1.5 min-h-5 min-w-5 items-center justify-center rounded-full bg-attention-soft px-1"
+              >
+                <Text variant="small" weight="bold" tone="attention">
+                  {unread}
+                </Text>
+              </View>
             )}
           </Pressable>
         );

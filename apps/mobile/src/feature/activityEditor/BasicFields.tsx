@@ -19,6 +19,7 @@ export function BasicFields({ form }: { form: ActivityForm }) {
         form={form}
         name="name"
         label={t("editor.name")}
+        placeholder={t("editor.namePlaceholder")}
         next={showsLabel ? "kindLabel" : "description"}
       />
       <ChoiceField

@@ -1,6 +1,8 @@
 import { formatDate } from "@lednacek/i18n/formatDate";
 import type { Activity } from "@lednacek/types/activity";
+import { useNavigation } from "@react-navigation/native";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
+import { useLayoutEffect } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -16,7 +18,13 @@ import { useSeasonForm } from "./useSeasonForm";
 function SeasonEditor({ activity }: { activity: Activity }) {
   const { t } = useTranslation(["activity", "common"]);
   const { form, submission, hasEnded } = useSeasonForm(activity);
-  const saveLabel = activity.nextSeason ? t("common:save") : t("season.start");
+  const navigation = useNavigation();
+  const isReady = activity.nextSeason !== null;
+  const saveLabel = isReady ? t("common:save") : t("season.start");
+
+  useLayoutEffect(() => {
+    if (isReady) navigation.setOptions({ title: t("season.next") });
+  }, [isReady, navigation, t]);
 
   return (
     <Screen footer={<SubmitButton label={saveLabel} submission={submission} />}>

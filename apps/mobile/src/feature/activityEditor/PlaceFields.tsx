@@ -16,7 +16,13 @@ export function PlaceFields({ form }: { form: ActivityForm }) {
 
   return (
     <>
-      <TextField form={form} name="placeName" label={t("editor.placeName")} />
+      <TextField
+        form={form}
+        name="placeName"
+        label={t("editor.placeName")}
+        placeholder={t("editor.placeNamePlaceholder")}
+        returnKeyType="done"
+      />
       <PinField
         form={form}
         name="pin"

@@ -8,6 +8,7 @@ import { View } from "react-native";
 
 import { Button } from "../../components/Button";
 import { DateField } from "../../components/form/DateField";
+import { useIsNarrow } from "../../theme/useIsNarrow";
 import { RuleCard } from "./RuleCard";
 import { useScheduleForm } from "./useScheduleForm";
 
@@ -18,6 +19,7 @@ export function ScheduleFields() {
   const { isSubmitted } = useFormState({ control });
   const { fields, append, remove } = useFieldArray({ control, name: "rules" });
   const start = useWatch({ control, name: "seasonStart" });
+  const dateWidth = useIsNarrow() ? "basis-full" : "grow basis-0";
 
   // A clash is pointed out at one field, but changing the other puts it right too.
   useEffect(() => {
@@ -39,7 +41,7 @@ export function ScheduleFields() {
           form={form}
           name="seasonStart"
           label={t("schedule.start")}
-          className="grow basis-36"
+          className={dateWidth}
         />
         <DateField
           form={form}
@@ -47,7 +49,7 @@ export function ScheduleFields() {
           label={t("schedule.end")}
           min={start}
           max={shiftDate(start, MAX_SEASON_YEARS, "year")}
-          className="grow basis-36"
+          className={dateWidth}
         />
       </View>
       {fields.map((rule, index) => (

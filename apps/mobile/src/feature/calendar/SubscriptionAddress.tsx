@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "../../components/Button";
-import { Field } from "../../components/form/Field";
 import { IconButton } from "../../components/IconButton";
+import { LinkField } from "../../components/LinkField";
 import { Note } from "../../components/Note";
-import { Text } from "../../components/Text";
 import type { Subscription } from "./useSubscription";
 
 type SubscriptionAddressProps = { url: string; subscription: Subscription };
@@ -20,22 +19,19 @@ export function SubscriptionAddress({
 
   return (
     <>
-      <Field
+      <LinkField
         label={t("subscription.address")}
         hint={t("subscription.addressHint")}
-      >
-        <View className="flex-row items-center rounded-control bg-sunken pl-3">
-          <Text variant="caption" numberOfLines={1} className="flex-1">
-            {url}
-          </Text>
+        url={url}
+        trailing={
           <IconButton
             icon={Share}
             tone="brand"
             label={t("subscription.share")}
             onPress={share}
           />
-        </View>
-      </Field>
+        }
+      />
       {subscription.canOpen ? (
         <Button
           label={t("subscription.open")}

@@ -17,6 +17,7 @@ export function DiscoverList({
   const { t } = useTranslation("discover");
   const navigation = useNavigation();
   const found = useFoundActivities(search);
+  const emptiness = search.q || search.kind ? "noMatch" : "noneYet";
 
   return (
     <ListScreen
@@ -29,8 +30,8 @@ export function DiscoverList({
       empty={
         <EmptyState
           icon={SearchX}
-          title={t("emptyTitle")}
-          text={t("emptyText")}
+          title={t(`${emptiness}.title`)}
+          text={t(`${emptiness}.text`)}
         >
           <Button
             variant="secondary"

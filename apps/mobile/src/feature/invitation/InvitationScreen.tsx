@@ -3,11 +3,9 @@ import Share from "lucide-react-native/icons/share";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { Note } from "../../components/Note";
+import { LinkField } from "../../components/LinkField";
 import { QueryScreen } from "../../components/QueryScreen";
 import { Screen } from "../../components/Screen";
-import { Text } from "../../components/Text";
 import { showFailure } from "../../components/toast";
 import { useDevice } from "../../device/DeviceContext";
 import type { ScreenProps } from "../../navigation/routes";
@@ -29,12 +27,7 @@ function Invitation({ activity, url }: { activity: Activity; url: string }) {
       footer={<Button icon={Share} label={t("share")} onPress={shareLink} />}
     >
       <InvitationCard name={name} url={url} />
-      <Card>
-        <Text selectable variant="caption" className="text-center">
-          {url}
-        </Text>
-      </Card>
-      <Note text={t(activity.visibility)} />
+      <LinkField label={t("link")} hint={t(activity.visibility)} url={url} />
       {standingIn(activity).isAdministrator && (
         <RenewButton activityId={activity.id} />
       )}

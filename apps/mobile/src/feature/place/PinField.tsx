@@ -71,6 +71,7 @@ export function PinField<Values extends FieldValues, Output>({
         hint={t("pin.hint")}
         autoCapitalize="characters"
         autoCorrect={false}
+        returnKeyType="done"
         selectTextOnFocus
       />
       {MapView && isPicking && (

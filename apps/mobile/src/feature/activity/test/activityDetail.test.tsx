@@ -21,7 +21,7 @@ it("shows a visitor where and when the group meets", async () => {
     "Veřejná · 2 členové",
     "Scházíme se u schodů.",
     "Branická pláž",
-    "okruh 200 m",
+    "Okruh 200 m",
     "50.00000N, 14.40000E",
     "Sobota 8:00–9:00",
     "Sezona 1. 11. 2026 – 31. 3. 2027",
