@@ -12,13 +12,21 @@ import { useCheckIn } from "./useCheckIn";
 
 export function CheckInScreen({ route, navigation }: ScreenProps<"CheckIn">) {
   const { t } = useTranslation();
-  const { retry, ...checkIn } = useCheckIn(route.params.sessionId);
+  const { retry, openSettings, ...checkIn } = useCheckIn(
+    route.params.sessionId,
+  );
 
   return (
     <Screen
       deep
       headerless
-      footer={<OutcomeActions {...checkIn} onRetry={retry} />}
+      footer={
+        <OutcomeActions
+          {...checkIn}
+          onRetry={retry}
+          onOpenSettings={openSettings}
+        />
+      }
     >
       <IconButton
         icon={X}

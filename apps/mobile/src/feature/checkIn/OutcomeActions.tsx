@@ -2,27 +2,28 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Button, type ButtonProps } from "../../components/Button";
-import { useDevice } from "../../device/DeviceContext";
 import type { ScreenProps } from "../../navigation/routes";
 import type { OutcomeProps } from "./OutcomeText";
 import type { Outcome } from "./useCheckIn";
+
+type OutcomeActionsProps = OutcomeProps & {
+  onRetry: () => void;
+  onOpenSettings: () => void;
+};
 
 export function OutcomeActions({
   state,
   activity,
   session,
   onRetry,
-}: OutcomeProps & { onRetry: () => void }) {
+  onOpenSettings,
+}: OutcomeActionsProps) {
   const { t } = useTranslation(["checkIn", "common"]);
   const navigation = useNavigation<ScreenProps<"CheckIn">["navigation"]>();
-  const { links } = useDevice();
 
   const done = { label: t("common:done"), onPress: navigation.goBack };
   const retry = { label: t("common:retry"), onPress: onRetry, saves: true };
-  const settings = {
-    label: t("common:openSettings"),
-    onPress: links.openSettings,
-  };
+  const settings = { label: t("common:openSettings"), onPress: onOpenSettings };
   const diary = session && {
     label: t("fillDiary"),
     onPress: () => navigation.replace("EntryEditor", { sessionId: session.id }),
@@ -31,7 +32,7 @@ export function OutcomeActions({
     session && {
       label: t("showPlace"),
       onPress: () =>
-        navigation.replace("Session", {
+        navigation.popTo("Session", {
           activityId: activity.id,
           sessionId: session.id,
         }),

@@ -29,16 +29,25 @@ const icons = {
   failed: CloudOff,
 };
 
+const SUCCESS = {
+  centre: "h-[120px] w-[120px] bg-accent",
+  wideRing: "p-6",
+  narrowRing: "p-3",
+};
+
+// A setback's advice needs the room more than the rings do.
+const SETBACK = {
+  centre: "h-24 w-24 bg-on-deep/10",
+  wideRing: "p-4",
+  narrowRing: "p-0",
+};
+
 /** An icon in rings, as on water. */
 export function OutcomeEmblem({ outcome }: { outcome: Outcome }) {
   const colors = useColors();
   const succeeded = isSuccess(outcome);
-  const centre = succeeded
-    ? "h-[120px] w-[120px] bg-accent"
-    : "h-24 w-24 bg-on-deep/10";
-  // A setback's advice needs the room more than the rings do.
-  const setbackRing = useIsNarrow() ? "p-0" : "p-4";
-  const ring = `rounded-full ${succeeded ? "p-6" : setbackRing}`;
+  const { centre, wideRing, narrowRing } = succeeded ? SUCCESS : SETBACK;
+  const ring = `rounded-full ${useIsNarrow() ? narrowRing : wideRing}`;
 
   return (
     <Animated.View key={outcome} entering={ZoomIn.duration(220)}>

@@ -7,7 +7,7 @@ import { View } from "react-native";
 
 import { useToday } from "../../api/useToday";
 import { Text } from "../../components/Text";
-import { type CheckInState, isSuccess } from "./useCheckIn";
+import type { CheckInState } from "./useCheckIn";
 
 export type OutcomeProps = {
   state: CheckInState;
@@ -40,7 +40,6 @@ function explain({ state, activity, session }: OutcomeProps): string {
 export function OutcomeText(props: OutcomeProps) {
   const today = useToday();
   const { state, activity, session } = props;
-  const succeeded = isSuccess(state.outcome);
 
   return (
     <View className="max-w-80 items-center">
@@ -52,21 +51,17 @@ export function OutcomeText(props: OutcomeProps) {
       >
         {t(`checkIn:titles.${state.outcome}`)}
       </Text>
+      <Text variant="lead" tone="onDeep" className="min-h-7 text-center">
+        {explain(props)}
+      </Text>
       {activity && session && (
-        <Text variant="lead" tone="mutedOnDeep" className="text-center">
+        <Text tone="mutedOnDeep" className="mt-3 text-center">
           {activity.name} ·{" "}
           {formatDayAndTime(session.startsAt, today)
             .toLowerCase()
             .replaceAll(" ", "\u00a0")}
         </Text>
       )}
-      <Text
-        variant={succeeded ? "lead" : "body"}
-        tone={succeeded ? "mutedOnDeep" : "onDeep"}
-        className={`min-h-7 text-center ${succeeded ? "" : "mt-3"}`}
-      >
-        {explain(props)}
-      </Text>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { problemOf } from "../../api/apiProblem";
 import { useDevice } from "../../device/DeviceContext";
 import { useHome } from "../home/homeQueries";
 import { type Attempt, useCheckInAttempt } from "./checkInQueries";
+import { useSettingsVisit } from "./useSettingsVisit";
 
 export type CheckInState =
   Attempt | { outcome: "checking" } | { outcome: "failed"; message: string };
@@ -28,6 +29,7 @@ function stateOf(
 export function useCheckIn(sessionId: string) {
   const { haptics } = useDevice();
   const { mutate, data, error } = useCheckInAttempt(sessionId);
+  const openSettings = useSettingsVisit(mutate);
   const state = stateOf(data, error);
   const { outcome } = state;
 
@@ -49,6 +51,7 @@ export function useCheckIn(sessionId: string) {
   return {
     state,
     retry: () => mutate(),
+    openSettings,
     activity,
     session: activity?.sessions.find(isThisSession),
   };

@@ -8,7 +8,7 @@ import {
 } from "@lednacek/dev/testing/clubs";
 import { act, screen } from "@testing-library/react-native";
 
-import { press } from "../../../test/gestures";
+import { press, returnFromBackground } from "../../../test/gestures";
 import { openApp } from "../../../test/openApp";
 import { serverForScreens } from "../../../test/serverForScreens";
 import { unreliableApiFor } from "../../../test/unreliableApiFor";
@@ -146,6 +146,17 @@ it("links to the settings when permission is denied", async () => {
   await press("Otevřít nastavení");
 
   expect(phone.records.settingsOpened).toBe(1);
+});
+
+it("carries on when the member comes back from the settings", async () => {
+  const { member } = await createClub(server);
+  const phone = await tapCheckIn(member, { kind: "denied" });
+  await press("Otevřít nastavení");
+
+  phone.answers.location = fixAt(PIN);
+  await returnFromBackground();
+
+  expect(await screen.findByText("Jsem tu!")).toBeOnTheScreen();
 });
 
 it("takes a new fix on a retry", async () => {
