@@ -6,10 +6,10 @@ import {
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { FormSheet } from "../../components/form/FormSheet";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { TextField } from "../../components/form/TextField";
 import { useSubmit } from "../../components/form/useSubmit";
-import { Sheet } from "../../components/Sheet";
 import { Text } from "../../components/Text";
 import { useCancelSession } from "./sessionQueries";
 
@@ -35,7 +35,7 @@ export function CancelSheet({
   );
 
   return (
-    <Sheet title={t("detail.cancel")} onClose={onClose}>
+    <FormSheet form={form} title={t("detail.cancel")} onClose={onClose}>
       <Text tone="muted">
         {t(hasStarted ? "cancellation.past" : "cancellation.future")}
       </Text>
@@ -53,6 +53,6 @@ export function CancelSheet({
         label={t("detail.cancel")}
         submission={submission}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -5,10 +5,10 @@ import { waterReadingSchema } from "@lednacek/types/sessionChanges";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { FormSheet } from "../../components/form/FormSheet";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { TemperatureField } from "../../components/form/TemperatureField";
 import { useSubmit } from "../../components/form/useSubmit";
-import { Sheet } from "../../components/Sheet";
 import { useSaveWaterReading } from "./sessionQueries";
 
 type WaterSheetProps = { session: SessionDetail; onClose: () => void };
@@ -28,7 +28,7 @@ export function WaterSheet({
   );
 
   return (
-    <Sheet title={t("water.title")} onClose={onClose}>
+    <FormSheet form={form} title={t("water.title")} onClose={onClose}>
       <TemperatureField
         autoFocus
         form={form}
@@ -38,6 +38,6 @@ export function WaterSheet({
         onSubmitEditing={submission.submit}
       />
       <SubmitButton label={t("water.save")} submission={submission} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -81,6 +81,20 @@ it("cancels a session with a reason", async () => {
   expect(screen.getByText("Vysoký průtok")).toBeOnTheScreen();
 });
 
+it("asks before a typed reason is thrown away", async () => {
+  const { owner } = await createClub(server);
+  const phone = await openToday(owner);
+  await press("Správa termínu");
+  await press("Zrušit termín");
+  await fill("Důvod", "Vysoký průtok");
+
+  await press("Zavřít");
+
+  expect(phone.records.confirmations).toMatchObject([
+    { title: "Zahodit změny?" },
+  ]);
+});
+
 it("undoes a cancellation", async () => {
   const { owner, session } = await createClub(server);
   await cancelSession(owner, session);
