@@ -8,7 +8,7 @@ import { datesOf, SeasonPicker } from "../session/SeasonPicker";
 import type { Attendance } from "./useAttendance";
 
 export function GridRangePicker({ attendance }: { attendance: Attendance }) {
-  const { t } = useTranslation("attendance");
+  const { t } = useTranslation(["attendance", "session"]);
   const { today, period, query, setRange } = attendance;
 
   if (period.kind === "custom")
@@ -41,7 +41,7 @@ export function GridRangePicker({ attendance }: { attendance: Attendance }) {
   return (
     <SeasonPicker
       choice={{ season, seasons: grid.seasons }}
-      remark={t("sessions", { count: grid.sessions.length })}
+      remark={t("session:count", { count: grid.sessions.length })}
       onChange={(picked) => setRange(datesOf(picked))}
     />
   );

@@ -1,7 +1,7 @@
+import type { DateRange } from "@lednacek/domain/calendarDate";
 import type { Activity } from "@lednacek/types/activity";
 import { useTranslation } from "react-i18next";
 
-import { useToday } from "../../api/useToday";
 import { ChoiceField } from "../../components/form/ChoiceField";
 import { DateField } from "../../components/form/DateField";
 import { FieldPair } from "../../components/form/FieldPair";
@@ -14,11 +14,15 @@ import { Screen } from "../../components/Screen";
 import { PinField } from "../place/PinField";
 import { useNewSessionForm } from "./useNewSessionForm";
 
-export function NewSessionForm({ activity }: { activity: Activity }) {
+type NewSessionFormProps = {
+  activity: Activity;
+  /** The days that can be picked. */
+  days: DateRange;
+};
+
+export function NewSessionForm({ activity, days }: NewSessionFormProps) {
   const { t } = useTranslation(["session", "activity"]);
-  const today = useToday();
   const { form, submission, isElsewhere } = useNewSessionForm(activity);
-  const lastDay = (activity.nextSeason ?? activity).seasonEnd;
   const places = [
     {
       value: false,
@@ -40,8 +44,8 @@ export function NewSessionForm({ activity }: { activity: Activity }) {
         form={form}
         name="date"
         label={t("new.date")}
-        min={today}
-        max={lastDay < today ? undefined : lastDay}
+        min={days.from}
+        max={days.to}
       />
       <FieldPair>
         <TimeField

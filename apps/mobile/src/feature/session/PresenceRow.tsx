@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { Avatar } from "../../components/Avatar";
 import { Row } from "../../components/Row";
+import { useIsNarrow } from "../../theme/useIsNarrow";
 import { MarkTile } from "../attendance/MarkTile";
 import { CorrectionButton } from "./CorrectionButton";
 
@@ -28,19 +29,22 @@ export function PresenceRow({
   canCorrect,
 }: PresenceRowProps) {
   const { displayName: name, isOwn, presence } = member;
+  const hasRoomForAvatar = !useIsNarrow();
+  const avatar = (
+    <View>
+      <Avatar name={name} />
+      {presence && (
+        <View className="absolute -bottom-1.5 -right-2 rounded-lg bg-surface p-0.5">
+          <MarkTile small mark={presence.source} />
+        </View>
+      )}
+    </View>
+  );
+  const mark = <MarkTile small mark={presence?.source ?? "missed"} />;
 
   return (
     <Row
-      leading={
-        <View>
-          <Avatar name={name} />
-          {presence && (
-            <View className="absolute -bottom-1.5 -right-2 rounded-lg bg-surface p-0.5">
-              <MarkTile small mark={presence.source} />
-            </View>
-          )}
-        </View>
-      }
+      leading={hasRoomForAvatar ? avatar : mark}
       title={isOwn ? t("membership:you", { name }) : name}
       subtitle={presence && describe(presence)}
       trailing={

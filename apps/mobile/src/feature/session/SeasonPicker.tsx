@@ -38,7 +38,7 @@ export function SeasonPicker({
   }));
 
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-1 gap-y-2">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
       {seasons.length === 1 ? (
         <Text variant="strong">{nameOf(season)}</Text>
       ) : (
@@ -49,9 +49,15 @@ export function SeasonPicker({
           onPress={() => showMenu({ title: t("session:pickSeason"), actions })}
         />
       )}
-      <Text variant="caption" tone="muted">
-        {remark}
-      </Text>
+      {remark && (
+        <Text
+          variant="caption"
+          tone="muted"
+          className="min-w-28 flex-1 text-right"
+        >
+          {remark}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,5 +1,9 @@
 import { datePart } from "@lednacek/domain/calendarDate";
-import { formatRelativeDay, formatTimeRange } from "@lednacek/i18n/formatDate";
+import {
+  capitalize,
+  formatRelativeDay,
+  formatTimeRange,
+} from "@lednacek/i18n/formatDate";
 import type { SessionDetail } from "@lednacek/types/session";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import { useTranslation } from "react-i18next";
@@ -13,8 +17,8 @@ type SessionHeadingProps = { session: SessionDetail; now: string };
 
 export function SessionHeading({ session, now }: SessionHeadingProps) {
   const { t } = useTranslation("session");
-  const { startsAt, endsAt, cancelReason } = session;
-  const strike = cancelReason === null ? "" : "line-through";
+  const { startsAt, endsAt, cancelReason, oneOff, hasOwnPin } = session;
+  const tone = cancelReason === null ? "ink" : "muted";
 
   return (
     <>
@@ -23,26 +27,29 @@ export function SessionHeading({ session, now }: SessionHeadingProps) {
         <View
           accessible
           role="heading"
-          className="flex-row flex-wrap gap-x-1.5"
+          className="flex-row flex-wrap gap-x-2.5"
         >
-          <Text variant="figure" className={strike}>
-            {formatRelativeDay(startsAt, datePart(now))},
+          <Text variant="figure" tone={tone}>
+            {formatRelativeDay(startsAt, datePart(now))}
           </Text>
-          <Text variant="figure" className={strike}>
+          <Text variant="figure" tone={tone} weight="regular">
             {formatTimeRange(startsAt, endsAt)}
           </Text>
         </View>
-        <View className="flex-row flex-wrap items-center gap-2">
-          <Text tone="muted">{session.activityName}</Text>
-          {session.oneOff && <Badge label={t("oneOff")} />}
-        </View>
+        <Text tone="muted">{session.activityName}</Text>
       </View>
+      {oneOff && (
+        <View className="flex-row flex-wrap gap-2">
+          <Badge label={t("oneOff")} />
+          {hasOwnPin && <Badge tone="attention" label={t("detail.ownPlace")} />}
+        </View>
+      )}
       {cancelReason !== null && (
         <Note
           tone="attention"
           icon={CalendarX}
           title={t("detail.cancelledTitle")}
-          text={cancelReason}
+          text={capitalize(cancelReason)}
         />
       )}
     </>

@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next";
 import { HeaderButtons } from "../../components/HeaderButtons";
 import { IconButton } from "../../components/IconButton";
 import { useMenu } from "../../components/MenuContext";
-import { showFailure } from "../../components/toast";
+import { showFailure, showToast } from "../../components/toast";
 import { useDevice } from "../../device/DeviceContext";
 import { CancelSheet } from "./CancelSheet";
 import { hasCome } from "./hasCome";
@@ -34,22 +34,28 @@ export function SessionMenu({ session, now }: SessionMenuProps) {
       confirmLabel: t("common:delete"),
       destructive: true,
     });
-    if (isConfirmed)
-      remove.mutate(undefined, {
-        onSuccess: navigation.goBack,
-        onError: showFailure,
-      });
+    if (!isConfirmed) return;
+    remove.mutate(undefined, {
+      onSuccess() {
+        showToast(t("detail.removed"));
+        navigation.goBack();
+      },
+      onError: showFailure,
+    });
   }
 
   const actions = [
     session.cancelReason === null
       ? {
           label: t("detail.cancel"),
+          description: t("detail.cancelHint"),
           icon: CalendarX,
+          saves: true,
           onPress: () => setIsCancelling(true),
         }
       : {
           label: t("detail.restore"),
+          description: t("detail.restoreHint"),
           icon: Undo,
           saves: true,
           onPress: () => restore.mutate(undefined, { onError: showFailure }),
@@ -57,6 +63,7 @@ export function SessionMenu({ session, now }: SessionMenuProps) {
     session.oneOff &&
       !hasCome(session.opensAt, now) && {
         label: t("detail.remove"),
+        description: t("detail.removeHint"),
         icon: Trash,
         danger: true,
         saves: true,

@@ -12,6 +12,8 @@ import { Badge } from "../../components/Badge";
 import { Icon } from "../../components/Icon";
 import { ROW_LAYOUT } from "../../components/Row";
 import { Text } from "../../components/Text";
+import { useIsNarrow } from "../../theme/useIsNarrow";
+import { MarkTile } from "../attendance/MarkTile";
 
 function remarkOn({
   cancelReason,
@@ -23,10 +25,21 @@ function remarkOn({
   return oneOff ? `${t("session:oneOff")} · ${placeName}` : null;
 }
 
+function AttendedBadge() {
+  const label = t("session:attended");
+  const hasRoomForLabel = !useIsNarrow();
+  if (hasRoomForLabel) return <Badge icon={Check} label={label} />;
+
+  return (
+    <View aria-label={label}>
+      <MarkTile mark="checkIn" />
+    </View>
+  );
+}
+
 function badgeOf(session: OwnSession, now: string) {
   if (session.cancelReason !== null) return null;
-  if (session.attended)
-    return <Badge icon={Check} label={t("session:attended")} />;
+  if (session.attended) return <AttendedBadge />;
   if (!isCheckInOpen(session, new Date(now))) return null;
   return <Badge tone="success" label={t("session:open")} />;
 }

@@ -15,7 +15,7 @@ import { TENSES, useSessionList } from "./useSessionList";
 export function SessionsScreen({ route, navigation }: ScreenProps<"Sessions">) {
   const { t } = useTranslation("session");
   const { activityId } = route.params;
-  const { query, season, sessions, tense, setTense, pickSeason } =
+  const { query, season, sessions, canAdd, tense, setTense, pickSeason } =
     useSessionList(activityId);
 
   const header = season && (
@@ -26,9 +26,11 @@ export function SessionsScreen({ route, navigation }: ScreenProps<"Sessions">) {
         value={tense}
         onChange={setTense}
       />
-      {season.seasons.length > 1 && (
-        <SeasonPicker choice={season} onChange={pickSeason} />
-      )}
+      <SeasonPicker
+        choice={season}
+        remark={t("count", { count: sessions.length })}
+        onChange={pickSeason}
+      />
     </>
   );
 
@@ -59,8 +61,7 @@ export function SessionsScreen({ route, navigation }: ScreenProps<"Sessions">) {
         />
       }
       floating={
-        season?.canManage &&
-        tense === "upcoming" && (
+        canAdd && (
           <Button
             variant="floating"
             icon={Plus}

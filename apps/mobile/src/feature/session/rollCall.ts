@@ -1,4 +1,3 @@
-import { datePart } from "@lednacek/domain/calendarDate";
 import { isCheckInOpen } from "@lednacek/domain/checkIn";
 import { t } from "@lednacek/i18n";
 import type { SessionDetail, SessionMember } from "@lednacek/types/session";
@@ -28,23 +27,31 @@ function remarkOn(
     : t("session:detail.notOpenYet");
 }
 
+function titleOfPresent(
+  session: SessionDetail,
+  namedCount: number,
+  now: string,
+): string {
+  const count = session.attendeeCount;
+  if (count > namedCount) return t("session:detail.ownAttendance");
+  const title = isCheckInOpen(session, new Date(now))
+    ? t("session:detail.hereToday")
+    : t("session:detail.attendance");
+  return `${title} · ${count}`;
+}
+
 /** Those present first. The absent follow once the session has started, where the server names them. */
 export function rollCallOf(session: SessionDetail, now: string): RollCall {
   const isUnderWayOrOver =
     session.cancelReason === null && hasCome(session.startsAt, now);
   const present = session.members.filter((member) => member.presence);
   const absent = session.members.filter((member) => !member.presence);
-  const presentTitle =
-    datePart(session.startsAt) === datePart(now)
-      ? t("session:detail.hereToday")
-      : t("session:detail.attendance");
+  const presentTitle = titleOfPresent(session, present.length, now);
+  const absentTitle = `${t("session:detail.absent")} · ${absent.length}`;
 
   return {
     members: isUnderWayOrOver ? [...present, ...absent] : present,
-    sectionOf: ({ presence }) =>
-      presence
-        ? `${presentTitle} · ${session.attendeeCount}`
-        : `${t("session:detail.absent")} · ${absent.length}`,
+    sectionOf: ({ presence }) => (presence ? presentTitle : absentTitle),
     canCorrect: session.canManage && isUnderWayOrOver,
     remark: remarkOn(session, present.length, now),
   };

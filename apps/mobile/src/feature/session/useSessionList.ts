@@ -1,3 +1,4 @@
+import { datePart } from "@lednacek/domain/calendarDate";
 import type { Season, Session } from "@lednacek/types/session";
 import { useState } from "react";
 
@@ -27,11 +28,15 @@ export function useSessionList(activityId: string) {
     tense === "past"
       ? all.filter(isOver).reverse()
       : all.filter((session) => !isOver(session));
+  const canAdd =
+    tense === "upcoming" &&
+    season?.canManage &&
+    datePart(now) <= season.season.endDate;
 
   function pickSeason({ id }: Season): void {
     setPickedSeasonId(id);
     setTense(undefined);
   }
 
-  return { query, season, sessions, tense, setTense, pickSeason };
+  return { query, season, sessions, canAdd, tense, setTense, pickSeason };
 }

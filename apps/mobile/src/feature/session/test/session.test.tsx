@@ -160,6 +160,19 @@ describe("a one-off session", () => {
     expect(screen.getByText(/50[.,]0458.*14[.,]4139/)).toBeOnTheScreen();
   });
 
+  it("needs a new season once the last one is over", async () => {
+    const { owner } = await createClub(server);
+    await server.setClock("2027-04-10T12:00:00+02:00");
+    await openApp(server, owner);
+    await press(/Otužilci Braník/);
+
+    await press("Přidat mimořádný termín");
+
+    expect(
+      await screen.findByText("Nejdřív je potřeba nová sezona"),
+    ).toBeOnTheScreen();
+  });
+
   it("can be deleted before it opens", async () => {
     await fillInWednesday((await createClub(server)).owner);
     await press("Uložit termín");
