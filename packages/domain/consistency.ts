@@ -59,12 +59,11 @@ export function markOf(
   period: MembershipPeriod | undefined,
   now: Date,
 ): Mark {
+  const wasMember = period !== undefined && startsWithin(session, period);
+  if (!wasMember && !attendance) return "uncounted";
   if (session.cancelReason !== null) return "cancelled";
   if (attendance) return attendance;
-
-  return isHeld(session, now) && period && startsWithin(session, period)
-    ? "missed"
-    : "uncounted";
+  return isHeld(session, now) ? "missed" : "uncounted";
 }
 
 export function isAttended(mark: Mark): boolean {

@@ -41,6 +41,17 @@ it("has no percentage while nothing has been held", () => {
   expect(percentOf({ attended: 0, held: 0 })).toBeNull();
 });
 
+it("keeps a session cancelled before a member joined out of their history", () => {
+  const session = {
+    startsAt: hour(8),
+    closesAt: hour(10),
+    cancelReason: "Led",
+  };
+  const period = { joinedAt: hour(12), leftAt: null };
+
+  expect(markOf(session, null, period, hour(20))).toBe("uncounted");
+});
+
 const anyHour = fc.integer({ min: -50, max: 250 });
 const anySession = fc
   .record({
