@@ -4,12 +4,13 @@ import { View } from "react-native";
 
 import { HeaderButtons } from "../../components/HeaderButtons";
 import { IconButton } from "../../components/IconButton";
-import { QueryState } from "../../components/QueryState";
+import { showableData } from "../../components/QueryState";
 import { ScreenFrame, useBottomInset } from "../../components/ScreenFrame";
 import { Segmented } from "../../components/Segmented";
 import type { ScreenProps } from "../../navigation/routes";
 import { Grid } from "./Grid";
 import { GridRangePicker } from "./GridRangePicker";
+import { NoGrid } from "./NoGrid";
 import { PERIOD_KINDS, useAttendance } from "./useAttendance";
 
 export function AttendanceScreen({
@@ -20,6 +21,7 @@ export function AttendanceScreen({
   const { activityId } = route.params;
   const bottomInset = useBottomInset();
   const attendance = useAttendance(activityId);
+  const grid = showableData(attendance.query);
 
   return (
     <ScreenFrame>
@@ -46,18 +48,18 @@ export function AttendanceScreen({
           onChange={attendance.setKind}
         />
         <GridRangePicker attendance={attendance} />
-        <QueryState query={attendance.query}>
-          {(grid) => (
-            <Grid
-              key={`${grid.range.from} ${grid.range.to}`}
-              grid={grid}
-              refreshes={attendance.query}
-              onOpen={({ id }) =>
-                navigation.navigate("Session", { activityId, sessionId: id })
-              }
-            />
-          )}
-        </QueryState>
+        {grid && grid.sessions.length > 0 ? (
+          <Grid
+            key={`${grid.range.from} ${grid.range.to}`}
+            grid={grid}
+            refreshes={attendance.query}
+            onOpen={({ id }) =>
+              navigation.navigate("Session", { activityId, sessionId: id })
+            }
+          />
+        ) : (
+          <NoGrid query={attendance.query} />
+        )}
       </View>
     </ScreenFrame>
   );

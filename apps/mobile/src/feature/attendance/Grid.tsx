@@ -2,12 +2,9 @@ import { datePart } from "@lednacek/domain/calendarDate";
 import type { AttendanceGrid } from "@lednacek/types/attendance";
 import type { Session } from "@lednacek/types/session";
 import { FlashList } from "@shopify/flash-list";
-import CalendarSearch from "lucide-react-native/icons/calendar-search";
-import { useTranslation } from "react-i18next";
-import { Animated, ScrollView, View } from "react-native";
+import { Animated, View } from "react-native";
 
 import { Card } from "../../components/Card";
-import { EmptyState } from "../../components/EmptyState";
 import type { Loadable } from "../../components/QueryState";
 import { useRefreshControl } from "../../components/useRefreshControl";
 import { GridDates } from "./GridDates";
@@ -31,30 +28,15 @@ export function Grid({
   refreshes,
   onOpen,
 }: GridProps) {
-  const { t } = useTranslation("attendance");
   const refreshControl = useRefreshControl(refreshes);
   const { scrollProps, contentWidth, ...position } = useGridScroll(sessions);
-
-  if (sessions.length === 0) {
-    return (
-      <ScrollView
-        refreshControl={refreshControl}
-        contentContainerStyle={{ flexGrow: 1 }}
-      >
-        <EmptyState
-          icon={CalendarSearch}
-          title={t("emptyTitle")}
-          text={t("emptyText")}
-        />
-      </ScrollView>
-    );
-  }
 
   return (
     <>
       <Card variant="flush" className="flex-1">
         <Animated.ScrollView
           horizontal
+          persistentScrollbar
           bounces={false}
           overScrollMode="never"
           contentContainerStyle={{ flexGrow: 1 }}

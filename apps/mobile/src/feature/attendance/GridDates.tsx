@@ -31,12 +31,17 @@ export function GridDates({
     <View className="flex-row border-b border-line">
       <PinnedCell offset={offset}>
         <View className="flex-row flex-wrap justify-between">
-          <Text variant="small" tone="muted">
+          <Text variant="small" tone="muted" maxFontSizeMultiplier={1.2}>
             {isReloading
               ? t("reloading")
               : t("activity:members", { count: memberCount })}
           </Text>
-          <Text variant="small" tone="muted" weight="semibold">
+          <Text
+            variant="small"
+            tone="muted"
+            weight="semibold"
+            maxFontSizeMultiplier={1.2}
+          >
             {t("count")}
           </Text>
         </View>

@@ -35,7 +35,6 @@ export function GridMember({ row, columns, offset }: GridMemberProps) {
             <Text
               variant="label"
               tone={isFormer ? "muted" : "ink"}
-              numberOfLines={2}
               maxFontSizeMultiplier={1.3}
             >
               {name}

@@ -24,14 +24,16 @@ export function useAttendance(activityId: string) {
   const query = useAttendanceGrid(activityId, period.range);
   const share = useShareAttendance(activityId);
   const shownRange = query.data?.range;
+  // A season that is over leads to its last month, and not to an empty one.
+  const lastDay = shownRange && shownRange.to < today ? shownRange.to : today;
 
   function setKind(kind: GridPeriod["kind"]): void {
     if (kind === "season") setPeriod({ kind });
-    if (kind === "month") setPeriod({ kind, range: monthOf(today) });
+    if (kind === "month") setPeriod({ kind, range: monthOf(lastDay) });
     if (kind === "custom")
       setPeriod({
         kind,
-        range: { from: shiftDate(today, -1, "month"), to: today },
+        range: { from: shiftDate(lastDay, -1, "month"), to: lastDay },
       });
   }
 

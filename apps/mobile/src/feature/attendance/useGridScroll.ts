@@ -8,7 +8,7 @@ import {
   useWindowDimensions,
 } from "react-native";
 
-export const NAME_WIDTH = 140;
+export const NAME_WIDTH = 148;
 export const COLUMN_WIDTH = 48;
 
 // Columns are mounted in batches, with a batch to spare on each side.

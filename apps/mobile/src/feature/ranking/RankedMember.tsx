@@ -31,11 +31,11 @@ export function RankedMember({ row }: { row: RankingRow }) {
       </Text>
       {hasRoomForAvatar && <Avatar name={displayName} />}
       <View className="flex-1 gap-2">
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <Text variant="strong" className="min-w-16 flex-1">
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="strong" className="shrink">
             {name}
           </Text>
-          <View className="flex-row items-baseline gap-2">
+          <View className="ml-auto flex-row items-baseline gap-2">
             {held > 0 && (
               <Text variant="caption" tone="muted">
                 {attended}/{held}

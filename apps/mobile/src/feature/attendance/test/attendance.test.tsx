@@ -53,6 +53,17 @@ it("steps back to an earlier month", async () => {
   ).toBeOnTheScreen();
 });
 
+it("opens on the season's last month once the season is over", async () => {
+  const { owner } = await startSeason(server);
+  await server.setClock("2027-06-01T12:00:00+02:00");
+  await openFromActivity(owner, "Docházka");
+  await screen.findByText("21 termínů");
+
+  await press("Měsíc");
+
+  expect(await screen.findByText("Březen 2027")).toBeOnTheScreen();
+});
+
 it("hands the chosen range to the share sheet as CSV", async () => {
   const { owner } = await clubWithHistory();
   const phone = await openFromActivity(owner, "Docházka");
