@@ -1,12 +1,14 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { EmptyState } from "../../components/EmptyState";
 import { SearchInput } from "../../components/form/SearchInput";
 import { HeaderButtons } from "../../components/HeaderButtons";
 import { IconButton } from "../../components/IconButton";
 import { ListScreen } from "../../components/ListScreen";
+import { Note } from "../../components/Note";
 import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/routes";
 import { useUser } from "../auth/authQueries";
@@ -21,31 +23,34 @@ export function MembersScreen({ route, navigation }: ScreenProps<"Members">) {
   const { query, people, search, setSearch } = useMemberList(activityId);
   const menuOpenerFor = useMemberMenu(activityId, query.data);
   const ownId = useUser()?.id;
+  const canInvite = query.data?.archived === false;
+  const isAlone = search === "" && people?.length === 1;
+  const invite = {
+    label: t("invite"),
+    onPress: () => navigation.navigate("Invitation", { activityId }),
+  };
 
   const header = query.data && (
     <>
-      <Text role="heading" variant="heading">
-        {query.data.activityName}
-      </Text>
-      <SearchInput
-        label={t("search")}
-        placeholder={t("search")}
-        value={search}
-        onChangeText={setSearch}
-      />
+      <Text tone="muted">{query.data.activityName}</Text>
+      {isAlone && canInvite && (
+        <Note tone="brand" icon={UserPlus} text={t("alone")} action={invite} />
+      )}
+      {!isAlone && (
+        <SearchInput
+          label={t("search")}
+          placeholder={t("search")}
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
     </>
   );
 
   return (
     <>
       <HeaderButtons>
-        {query.data?.archived === false && (
-          <IconButton
-            icon={UserPlus}
-            label={t("invite")}
-            onPress={() => navigation.navigate("Invitation", { activityId })}
-          />
-        )}
+        {canInvite && <IconButton icon={UserPlus} {...invite} />}
       </HeaderButtons>
       <ListScreen
         query={query}
@@ -69,12 +74,15 @@ export function MembersScreen({ route, navigation }: ScreenProps<"Members">) {
           )
         }
         empty={
-          <EmptyState
-            icon={SearchX}
-            tone="muted"
-            title={t("noMatch.title")}
-            text={t("noMatch.text")}
-          />
+          // The wrapper keeps it at the top, where the keyboard does not cover it.
+          <View>
+            <EmptyState
+              icon={SearchX}
+              tone="muted"
+              title={t("noMatch.title")}
+              text={t("noMatch.text")}
+            />
+          </View>
         }
       />
     </>

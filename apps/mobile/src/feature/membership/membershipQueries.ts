@@ -15,6 +15,8 @@ export function useMembers(activityId: string) {
     queryKey: [...queryRoots.activities, activityId, "members"],
     queryFn: async () =>
       (await api.get<MemberList>(`/activities/${activityId}/members`)).data,
+    // The count of requests that led here can be newer than the cached list.
+    staleTime: 0,
   });
 }
 

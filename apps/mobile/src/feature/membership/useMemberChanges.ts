@@ -9,7 +9,7 @@ import {
   useTransferOwnership,
 } from "./membershipQueries";
 
-type Change = "promote" | "demote" | "transfer" | "remove";
+type Change = "promote" | "demote" | "resign" | "transfer" | "remove";
 
 /** Asks first where the change takes something away, and says how it went. True once it is made. */
 export function useMemberChanges(activityId: string) {
@@ -19,9 +19,12 @@ export function useMemberChanges(activityId: string) {
   const transferOwnership = useTransferOwnership(activityId);
   const removeMember = useRemoveMember(activityId);
 
+  const demote = (userId: string) =>
+    changeRole.mutateAsync({ userId, role: "member" });
   const requests: Record<Change, (userId: string) => Promise<unknown>> = {
     promote: (userId) => changeRole.mutateAsync({ userId, role: "admin" }),
-    demote: (userId) => changeRole.mutateAsync({ userId, role: "member" }),
+    demote,
+    resign: demote,
     transfer: transferOwnership.mutateAsync,
     remove: removeMember.mutateAsync,
   };

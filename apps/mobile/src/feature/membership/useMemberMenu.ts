@@ -29,6 +29,7 @@ export function useMemberMenu(
   ): Menu["actions"] {
     const isOther = member.userId !== ownId;
     const canManage = role !== "member" && member.role !== "owner" && !archived;
+    const demotion = isOther ? "demote" : "resign";
     return [
       canManage &&
         member.role === "member" && {
@@ -40,11 +41,11 @@ export function useMemberMenu(
         },
       canManage &&
         member.role === "admin" && {
-          label: t("demote.label"),
-          description: t("demote.description"),
+          label: t(`${demotion}.label`),
+          description: t(`${demotion}.description`),
           icon: ShieldOff,
           saves: true,
-          onPress: () => makeChange("demote", member),
+          onPress: () => makeChange(demotion, member),
         },
       role === "owner" &&
         isOther && {

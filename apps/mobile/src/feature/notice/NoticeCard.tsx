@@ -32,9 +32,7 @@ export function NoticeCard({ notice, today, onOpenMenu }: NoticeCardProps) {
           <IconTile icon={Megaphone} tone="muted" />
         )}
         <View className="flex-1">
-          <Text variant="label" numberOfLines={1}>
-            {authorName ?? t("unknownAuthor")}
-          </Text>
+          <Text variant="label">{authorName ?? t("unknownAuthor")}</Text>
           <Text variant="caption" tone="muted">
             {formatDayAndTime(notice.sentAt, today)}
           </Text>
@@ -50,8 +48,8 @@ export function NoticeCard({ notice, today, onOpenMenu }: NoticeCardProps) {
         )}
       </View>
       <View className="gap-1">
-        <View className="flex-row items-start gap-3">
-          <Text role="heading" variant="lead" weight="bold" className="flex-1">
+        <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-3 gap-y-1">
+          <Text role="heading" variant="lead" weight="bold" className="shrink">
             {title}
           </Text>
           {notice.unread && <Badge tone="attention" label={t("unread")} />}

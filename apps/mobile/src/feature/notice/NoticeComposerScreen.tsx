@@ -28,11 +28,7 @@ export function NoticeComposerScreen({ route }: ScreenProps<"NoticeComposer">) {
         />
       }
     >
-      {activity && (
-        <Text role="heading" variant="heading">
-          {activity.name}
-        </Text>
-      )}
+      {activity && <Text tone="muted">{activity.name}</Text>}
       <TextField
         form={form}
         name="title"

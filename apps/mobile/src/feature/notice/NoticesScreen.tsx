@@ -30,9 +30,7 @@ export function NoticesScreen({ route, navigation }: ScreenProps<"Notices">) {
       header={
         activityName && (
           <>
-            <Text role="heading" variant="heading">
-              {activityName}
-            </Text>
+            <Text tone="muted">{activityName}</Text>
             <PushOffer />
           </>
         )

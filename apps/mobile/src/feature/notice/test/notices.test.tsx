@@ -104,7 +104,7 @@ it("lets an administrator delete a notice", async () => {
   await sendNotice(owner, activity);
   await openNotices(owner);
 
-  await press("Možnosti oznámení Sraz u loděnice");
+  await press("Možnosti oznámení: Sraz u loděnice");
   await press("Smazat oznámení");
 
   expect(await screen.findByText("Zatím žádné oznámení")).toBeOnTheScreen();
