@@ -4,11 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import { DateRangeInput } from "../../components/form/DateRangeInput";
 import { Stepper } from "../../components/Stepper";
+import { formatSessionCount } from "../session/formatSessionCount";
 import { datesOf, SeasonPicker } from "../session/SeasonPicker";
 import type { Attendance } from "./useAttendance";
 
 export function GridRangePicker({ attendance }: { attendance: Attendance }) {
-  const { t } = useTranslation(["attendance", "session"]);
+  const { t } = useTranslation("attendance");
   const { today, period, query, setRange } = attendance;
 
   if (period.kind === "custom")
@@ -41,7 +42,7 @@ export function GridRangePicker({ attendance }: { attendance: Attendance }) {
   return (
     <SeasonPicker
       choice={{ season, seasons: grid.seasons }}
-      remark={t("session:count", { count: grid.sessions.length })}
+      remark={formatSessionCount(grid.sessions)}
       onChange={(picked) => setRange(datesOf(picked))}
     />
   );

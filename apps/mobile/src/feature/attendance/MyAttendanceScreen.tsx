@@ -41,7 +41,7 @@ export function MyAttendanceScreen({
               choice={season}
               onChange={({ id }) => setSeasonId(id)}
             />
-            <OwnScoreCard score={season.score} />
+            {season.score.held > 0 && <OwnScoreCard score={season.score} />}
           </>
         )
       }

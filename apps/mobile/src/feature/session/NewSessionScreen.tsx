@@ -37,12 +37,14 @@ export function NewSessionScreen({
   return (
     <QueryScreen query={query}>
       {(activity) => {
+        const hasBegun = activity.seasonStart <= today;
+        const firstDay = hasBegun ? today : activity.seasonStart;
         const lastDay = (activity.nextSeason ?? activity).seasonEnd;
         if (lastDay < today) return seasonOver;
         return (
           <NewSessionForm
             activity={activity}
-            days={{ from: today, to: lastDay }}
+            days={{ from: firstDay, to: lastDay }}
           />
         );
       }}

@@ -30,17 +30,17 @@ export function PresenceRow({
 }: PresenceRowProps) {
   const { displayName: name, isOwn, presence } = member;
   const hasRoomForAvatar = !useIsNarrow();
+  const mark = presence && <MarkTile small mark={presence.source} />;
   const avatar = (
     <View>
       <Avatar name={name} />
-      {presence && (
+      {mark && (
         <View className="absolute -bottom-1.5 -right-2 rounded-lg bg-surface p-0.5">
-          <MarkTile small mark={presence.source} />
+          {mark}
         </View>
       )}
     </View>
   );
-  const mark = <MarkTile small mark={presence?.source ?? "missed"} />;
 
   return (
     <Row

@@ -8,6 +8,7 @@ import { EmptyState } from "../../components/EmptyState";
 import { ListScreen } from "../../components/ListScreen";
 import { Segmented } from "../../components/Segmented";
 import type { ScreenProps } from "../../navigation/routes";
+import { formatSessionCount } from "./formatSessionCount";
 import { SeasonPicker } from "./SeasonPicker";
 import { SessionRow } from "./SessionRow";
 import { TENSES, useSessionList } from "./useSessionList";
@@ -28,7 +29,7 @@ export function SessionsScreen({ route, navigation }: ScreenProps<"Sessions">) {
       />
       <SeasonPicker
         choice={season}
-        remark={t("count", { count: sessions.length })}
+        remark={formatSessionCount(sessions)}
         onChange={pickSeason}
       />
     </>
