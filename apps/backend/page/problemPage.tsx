@@ -8,13 +8,13 @@ export function problemPage({ status, body }: Refusal): Page {
   if (status === 401) {
     return {
       title: t("server:wrongLinkTitle"),
-      content: <p class="note">{t("server:wrongLink")}</p>,
+      content: <p>{t("server:wrongLink")}</p>,
       status: 404,
     };
   }
   return {
     title: t("server:problemTitle"),
-    content: <p class="note">{body.message}</p>,
+    content: <p>{body.message}</p>,
     status,
   };
 }
