@@ -43,9 +43,9 @@ export function EntrySummary({ entry }: { entry: DiaryEntry }) {
           : day}
       </Text>
       {figures.length > 0 && (
-        <View className="mt-4 flex-row flex-wrap gap-x-5 gap-y-2">
+        <View className="mt-4 flex-row flex-wrap gap-x-3 gap-y-2">
           {figures.map(({ measure, value }) => (
-            <View accessible key={measure}>
+            <View accessible key={measure} className="grow">
               <Text variant="figure" tone="onDeep">
                 {formatMeasure(measure, value)}
               </Text>

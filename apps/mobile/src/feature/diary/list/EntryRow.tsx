@@ -38,7 +38,7 @@ export function EntryRow({ entry, today, canWrite }: EntryRowProps) {
   return (
     <Row
       title={entry.placeName ?? typeName}
-      titleLines={entry.placeName ? 1 : 2}
+      titleLines={entry.placeName && !isNarrow ? 1 : 2}
       subtitle={namesSource ? t("list.fromAttendance", { day }) : day}
       leading={
         <View role="img" aria-label={entry.placeName ? typeName : undefined}>
