@@ -1,10 +1,8 @@
-import MapPin from "lucide-react-native/icons/map-pin";
 import { View } from "react-native";
 
 import type { ShareContent } from "../shareContent";
 import { CardText } from "./CardText";
-import { cardColors } from "./cardColors";
-import { points, TEXT_WIDTH } from "./cardMetrics";
+import { TEXT_WIDTH } from "./cardMetrics";
 
 /** The width of an average bold letter, as a share of its size. */
 const LETTER_WIDTH = 0.54;
@@ -12,7 +10,7 @@ const LETTER_WIDTH = 0.54;
 type CardHeadingProps = { content: ShareContent; maxSize: number };
 
 export function CardHeading({ content, maxSize }: CardHeadingProps) {
-  const { overline, headline, placeName } = content;
+  const { overline, headline } = content;
   const fittingSize = TEXT_WIDTH / (headline.length * LETTER_WIDTH);
 
   return (
@@ -23,16 +21,6 @@ export function CardHeading({ content, maxSize }: CardHeadingProps) {
       <CardText size={Math.min(fittingSize, maxSize)} weight="bold">
         {headline}
       </CardText>
-      {placeName !== null && (
-        <View className="flex-row" style={{ gap: points(5) }}>
-          <View style={{ paddingTop: points(2) }}>
-            <MapPin color={cardColors.muted} size={points(14)} />
-          </View>
-          <CardText size={14} weight="semibold" lines={2}>
-            {placeName}
-          </CardText>
-        </View>
-      )}
     </View>
   );
 }

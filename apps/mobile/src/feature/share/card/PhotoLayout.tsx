@@ -7,6 +7,7 @@ import type { BackdropPhoto } from "../useBackdropPhoto";
 import { CardChart } from "./CardChart";
 import { CardFigures } from "./CardFigures";
 import { CardHeading } from "./CardHeading";
+import { CardPlace } from "./CardPlace";
 import { CardSignature } from "./CardSignature";
 import { cardColors } from "./cardColors";
 import { EDGE, type ImageFormat, MARGINS, points } from "./cardMetrics";
@@ -23,10 +24,16 @@ type PhotoLayoutProps = {
 
 /** With a chart the photo ends above it, so that no text covers whoever is in its middle. */
 export function PhotoLayout({ format, content, photo }: PhotoLayoutProps) {
-  const { chart, figures } = content;
+  const { placeName, chart, figures } = content;
   const margin = points(MARGINS[format]);
   const edges = { paddingHorizontal: points(EDGE), gap: points(6) };
-  const figureRow = figures && <CardFigures figures={figures} />;
+  const details = (
+    <>
+      <CardPlace name={placeName} />
+      {chart && <CardChart chart={chart} height={CHART_HEIGHTS[format]} />}
+      {figures && <CardFigures figures={figures} />}
+    </>
+  );
 
   return (
     <>
@@ -45,7 +52,7 @@ export function PhotoLayout({ format, content, photo }: PhotoLayoutProps) {
         </View>
         <Shade style={[edges, { paddingBottom: chart ? 0 : margin }]}>
           <CardHeading content={content} maxSize={36} />
-          {!chart && figureRow}
+          {!chart && details}
         </Shade>
       </View>
       {chart && (
@@ -53,15 +60,14 @@ export function PhotoLayout({ format, content, photo }: PhotoLayoutProps) {
           style={[
             edges,
             {
-              paddingTop: points(8),
+              paddingTop: points(4),
               paddingBottom: margin,
               marginTop: -points(SEAM_OVERLAP),
               backgroundColor: cardColors.bottom,
             },
           ]}
         >
-          <CardChart chart={chart} height={CHART_HEIGHTS[format]} />
-          {figureRow}
+          {details}
         </View>
       )}
     </>

@@ -4,6 +4,7 @@ import type { ShareContent } from "../shareContent";
 import { CardChart } from "./CardChart";
 import { CardFigures } from "./CardFigures";
 import { CardHeading } from "./CardHeading";
+import { CardPlace } from "./CardPlace";
 import { CardSignature } from "./CardSignature";
 import { cardColors } from "./cardColors";
 import { EDGE, type ImageFormat, MARGINS, points } from "./cardMetrics";
@@ -34,6 +35,7 @@ export function WaterLayout({ format, content }: WaterLayoutProps) {
       <Gradient stops={WATER} />
       <View className="z-10">
         <CardHeading content={content} maxSize={46} />
+        <CardPlace name={content.placeName} />
       </View>
       {chart ? <CardChart chart={chart} height={chartHeight} /> : <Ripples />}
       <View style={{ gap: points(16) }}>
