@@ -11,6 +11,7 @@ export function NothingMeasured({ onEdit }: { onEdit?: () => void }) {
 
   return (
     <EmptyState
+      compact
       icon={Thermometer}
       title={t("nothingMeasured.title")}
       text={t("nothingMeasured.text")}
