@@ -1,5 +1,5 @@
 import type { CalendarDate, DateRange } from "@lednacek/domain/calendarDate";
-import type { EntryType } from "@lednacek/domain/vocabulary";
+import type { ActivityKind, EntryType } from "@lednacek/domain/vocabulary";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
@@ -27,7 +27,7 @@ export type Routes = {
   DeleteAccount: undefined;
   HandOver: OfActivity;
 
-  Discover: undefined;
+  Discover: { kind: ActivityKind } | undefined;
   Activity: OfActivity & { invitation?: string };
   ActivityEditor: OfActivity | undefined;
   NewSeason: OfActivity;

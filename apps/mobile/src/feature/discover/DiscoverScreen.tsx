@@ -5,15 +5,16 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components/Button";
 import { useDevice } from "../../device/DeviceContext";
+import type { ScreenProps } from "../../navigation/routes";
 import { DiscoverList } from "./DiscoverList";
 import { DiscoverMap } from "./DiscoverMap";
 import { SearchControls } from "./SearchControls";
 import { useSearch } from "./useSearch";
 
-export function DiscoverScreen() {
+export function DiscoverScreen({ route }: ScreenProps<"Discover">) {
   const { t } = useTranslation("discover");
   const { MapView } = useDevice();
-  const { typed, setTyped, settled } = useSearch();
+  const { typed, setTyped, settled } = useSearch(route.params?.kind);
   const [showsMap, setShowsMap] = useState(false);
 
   const view = {

@@ -5,8 +5,8 @@ import type { Search } from "./discoverQueries";
 const TYPING_PAUSE_MS = 200;
 
 /** `typed` follows each key. `settled` waits for a pause in typing, and is what the server is asked. */
-export function useSearch() {
-  const [typed, setTyped] = useState<Search>({ q: "", kind: null });
+export function useSearch(firstKind: Search["kind"] = null) {
+  const [typed, setTyped] = useState<Search>({ q: "", kind: firstKind });
   const [settledText, setSettledText] = useState("");
 
   useEffect(() => {

@@ -20,7 +20,7 @@ export function LockedDiary() {
       <Button
         icon={Search}
         label={t("locked.discover")}
-        onPress={() => navigation.navigate("Discover")}
+        onPress={() => navigation.navigate("Discover", { kind: "coldWater" })}
       />
       <Button
         variant="secondary"

@@ -16,7 +16,7 @@ export function ReadOnlyNote() {
       text={t("readOnly.text")}
       action={{
         label: t("locked.discover"),
-        onPress: () => navigation.navigate("Discover"),
+        onPress: () => navigation.navigate("Discover", { kind: "coldWater" }),
       }}
     />
   );

@@ -51,6 +51,15 @@ it("filters by type", async () => {
   expect(screen.getByText("Běžci Brno")).toBeOnTheScreen();
 });
 
+it("opens on cold-water activities when the locked diary leads here", async () => {
+  await openApp(server, await registerPerson(server));
+  await press(/^Deník/);
+
+  await press("Najít otužování");
+
+  expect(await screen.findByRole("radio", { name: "Otužování" })).toBeChecked();
+});
+
 it("offers to create an activity when none is found", async () => {
   await openDiscover();
 
