@@ -50,7 +50,7 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
               role="heading"
               variant="heading"
               numberOfLines={2}
-              className="flex-1 py-2"
+              className="my-2 flex-1"
             >
               {title}
             </Text>

@@ -1,17 +1,16 @@
-import { type ComponentType, Fragment, useState } from "react";
+import { type ComponentType, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, View } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { Card } from "../../components/Card";
-import { Divider } from "../../components/Divider";
 import { ScreenFrame, useBottomInset } from "../../components/ScreenFrame";
 import type { MapBounds, MapViewProps } from "../../device/MapViewProps";
 import { MyLocationButton } from "../place/MyLocationButton";
 import { WHOLE_COUNTRY } from "../place/mapFocus";
 import { useActivitiesInRegion } from "./discoverQueries";
 import type { DiscoverViewProps } from "./discoverView";
-import { FoundActivityRow } from "./FoundActivityRow";
 import { activitiesUnderPin, districtAround } from "./mapChoices";
+import { PinnedActivities } from "./PinnedActivities";
 import { RegionSummary } from "./RegionSummary";
 
 type DiscoverMapProps = DiscoverViewProps & {
@@ -67,20 +66,12 @@ export function DiscoverMap({
           style={{ bottom }}
         >
           <View className="self-end">{viewSwitch}</View>
-          <Card variant="flush" className="shrink">
-            <ScrollView
-              key={selectedId}
-              alwaysBounceVertical={false}
-              persistentScrollbar
-            >
-              {selected.map((activity, index) => (
-                <Fragment key={activity.id}>
-                  {index > 0 && <Divider />}
-                  <FoundActivityRow activity={activity} />
-                </Fragment>
-              ))}
-              {selected.length === 0 && <RegionSummary query={inRegion} />}
-            </ScrollView>
+          <Card variant="flush" className="max-h-64 shrink">
+            {selected.length > 0 ? (
+              <PinnedActivities key={selectedId} activities={selected} />
+            ) : (
+              <RegionSummary query={inRegion} />
+            )}
           </Card>
         </View>
       </View>
