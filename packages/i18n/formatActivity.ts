@@ -28,9 +28,17 @@ export function formatSchedule(rules: WeeklyRule[]): string[] {
     const weekdays = rules
       .filter((rule) => hoursOf(rule) === hours)
       .map((rule) => rule.weekday);
-    const formatName = weekdays.length > 1 ? formatShortWeekday : formatWeekday;
-    return `${capitalize(weekdays.map(formatName).join(", "))} ${hours}`;
+    return `${capitalize(formatWeekdays(weekdays))} ${hours}`;
   });
+}
+
+/** `sobota`, `Po, St` or `Po–Pá` */
+function formatWeekdays(weekdays: number[]): string {
+  const formatName = weekdays.length > 1 ? formatShortWeekday : formatWeekday;
+  const names = weekdays.map(formatName);
+  const span = Math.max(...weekdays) - Math.min(...weekdays) + 1;
+  const isRun = names.length > 2 && names.length === span;
+  return isRun ? `${names[0]}–${names.at(-1)}` : names.join(", ");
 }
 
 function hoursOf({ startTime, durationMin }: WeeklyRule): string {

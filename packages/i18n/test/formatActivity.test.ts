@@ -20,6 +20,17 @@ it("puts the days that share their hours on one line", () => {
   ]);
 });
 
+it.each([
+  [[1, 2, 3, 4, 5], "Po–Pá 6:30–7:00"],
+  [[1, 3, 5], "Po, St, Pá 6:30–7:00"],
+  [[6, 7], "So, Ne 6:30–7:00"],
+])("writes the weekdays %j as %s", (weekdays, line) => {
+  const hours = { startTime: "06:30", durationMin: 30 };
+  const rules = weekdays.map((weekday) => ({ weekday, ...hours }));
+
+  expect(formatSchedule(rules)).toEqual([line]);
+});
+
 it("lets a session run past midnight", () => {
   const rules = [{ weekday: 5, startTime: "23:30", durationMin: 90 }];
 
