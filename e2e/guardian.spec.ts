@@ -34,7 +34,7 @@ test("a child is a member for as long as their guardian approves", async ({
   });
 
   await test.step("the child joins a club", async () => {
-    await press(child, "Objevit aktivity", /Otužilci Braník/, "Připojit se");
+    await press(child, "Objevit aktivity", /Otužilci Braník/, "Přidat se");
     await expect(button(child, "Potvrdit účast")).toBeVisible();
   });
 

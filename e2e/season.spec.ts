@@ -41,7 +41,7 @@ test("a club lives through a season and starts the next", async ({
   });
 
   await test.step("Karel joins by invitation and comes on the 14th", async () => {
-    await press(karel, "Připojit se");
+    await press(karel, "Přidat se");
     await expect(button(karel, "Žebříček")).toBeVisible();
     await server.setClock("2026-11-14T08:10:00+01:00");
     await comeAndCheckIn(karel, PIN);

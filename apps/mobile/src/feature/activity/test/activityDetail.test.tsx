@@ -53,7 +53,7 @@ it("offers the check-in as soon as a visitor joins during a session", async () =
   await createClub(server);
   await openActivity(server, await registerPerson(server));
 
-  await press("Připojit se");
+  await press("Přidat se");
 
   await waitFor(() => expect(button("Potvrdit účast")).toBeOnTheScreen());
 });

@@ -41,7 +41,7 @@ it("acceptance 2: a twelve-year-old cannot join until the guardian approves", as
   await returnFromBackground();
   await press("Objevit aktivity");
   await press(/Otužilci Braník/);
-  await press("Připojit se");
+  await press("Přidat se");
 
   expect(
     await screen.findByRole("button", { name: /Potvrdit účast/ }),

@@ -61,7 +61,7 @@ it("lets a guest join an activity outside Discover by the link that started the 
   const { link } = await invitationToUnlisted();
   await openApp(server, await registerPerson(server), { initialLink: link });
 
-  await press("Připojit se");
+  await press("Přidat se");
 
   expect(
     await screen.findByText("Jen na pozvánku · 2 členové"),

@@ -60,7 +60,7 @@ it("asks for permission after joining", async () => {
   await press("Objevit aktivity");
   await press(/^Otužilci Braník/);
 
-  await press("Připojit se");
+  await press("Přidat se");
 
   await waitFor(() => expect(phone.records.pushPermissionAsked).toBe(1));
 });
