@@ -6,28 +6,16 @@ import type { Activity } from "@lednacek/types/activity";
 import type { SeasonFields } from "@lednacek/types/season";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Repeat from "lucide-react-native/icons/repeat";
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card } from "../../components/Card";
-import { type Glyph, Icon } from "../../components/Icon";
+import { Fact } from "../../components/Fact";
 import { Text } from "../../components/Text";
 import { PlaceMap } from "../place/PlaceMap";
 
 function datesOf({ seasonStart, seasonEnd }: SeasonFields): string {
   return formatDateRange({ from: seasonStart, to: seasonEnd });
-}
-
-function Fact({ icon, children }: { icon: Glyph; children: ReactNode }) {
-  return (
-    <View className="flex-row gap-3">
-      <View className="pt-0.5">
-        <Icon icon={icon} tone="brand" />
-      </View>
-      <View className="flex-1">{children}</View>
-    </View>
-  );
 }
 
 /** Where and when the group meets. */
