@@ -21,12 +21,10 @@ export function EditNameScreen({ navigation }: ScreenProps<"EditName">) {
     defaultValues: { displayName: user?.displayName ?? "" },
   });
   useLeaveGuard(form);
-
-  async function save(name: { displayName: string }): Promise<void> {
+  const submission = useSubmit(form, async (name) => {
     await change.mutateAsync(name);
     navigation.goBack();
-  }
-  const submission = useSubmit(form, save, { isShort: true });
+  });
 
   return (
     <Screen footer={<SubmitButton label={t("save")} submission={submission} />}>

@@ -21,12 +21,10 @@ export function PasswordResetScreen({
     resolver: zodResolver(mailRequestSchema),
     defaultValues: route.params,
   });
-
-  async function send({ email }: { email: string }): Promise<void> {
+  const submission = useSubmit(form, async ({ email }) => {
     await sendCode.mutateAsync(email);
     if (navigation.isFocused()) navigation.navigate("NewPassword", { email });
-  }
-  const submission = useSubmit(form, send, { isShort: true });
+  });
 
   return (
     <Screen

@@ -24,13 +24,11 @@ export function GuardianContactScreen({
     defaultValues: { guardianContact: user?.guardianContact ?? "" },
   });
   useLeaveGuard(form);
-
-  async function save(contact: { guardianContact: string }): Promise<void> {
-    await correction.mutateAsync(contact.guardianContact);
+  const submission = useSubmit(form, async ({ guardianContact }) => {
+    await correction.mutateAsync(guardianContact);
     showToast(t("pending.sent"));
     navigation.goBack();
-  }
-  const submission = useSubmit(form, save, { isShort: true });
+  });
 
   return (
     <Screen
