@@ -13,7 +13,7 @@ export function Welcome() {
   const isShort = height / fontScale < SHORT_PHONE_HEIGHT;
 
   return (
-    <View className={isShort ? "gap-2" : "mb-3 gap-1"}>
+    <View className={isShort ? "mb-2 gap-2" : "mb-3 gap-1"}>
       <View className={`gap-3 ${isShort ? "flex-row items-center" : ""}`}>
         <Mark size={isShort ? 48 : 84} />
         <Text role="heading" variant="title">
