@@ -10,15 +10,18 @@ import { Avatar } from "../../components/Avatar";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { Text } from "../../components/Text";
+import { useIsNarrow } from "../../theme/useIsNarrow";
 
 export function IdentityCard({ user }: { user: User }) {
   const { t } = useTranslation("account");
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
+  const birthDate = formatDate(user.birthDate);
 
   return (
     <RowGroup>
       <View className="flex-row items-center gap-4 p-4">
-        <Avatar name={user.displayName} large />
+        {!isNarrow && <Avatar name={user.displayName} large />}
         <View className="flex-1">
           <Text variant="heading">{user.displayName}</Text>
           <Text
@@ -34,7 +37,7 @@ export function IdentityCard({ user }: { user: User }) {
       <Row
         icon={Cake}
         title={t("profile.birthDate")}
-        value={formatDate(user.birthDate)}
+        {...(isNarrow ? { subtitle: birthDate } : { value: birthDate })}
       />
       <Row
         icon={Pencil}
