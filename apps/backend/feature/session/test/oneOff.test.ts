@@ -141,13 +141,13 @@ it.each([
   [{ date: "2027-04-01" }, { date: "Vyberte den, který patří do sezony." }],
   [
     { date: "2027-01-08" },
-    { startTime: "Takový termín by už byl u konce. Vyberte pozdější." },
+    { startTime: "Takový termín by už byl u\u00a0konce. Vyberte pozdější." },
   ],
   [
     { date: "2027-01-16", startTime: "08:00" },
     {
       startTime:
-        "V tento čas už začíná jiný termín. Posuňte začátek o pár minut.",
+        "V\u00a0tento čas už začíná jiný termín. Posuňte začátek o\u00a0pár minut.",
     },
   ],
   [{ durationMin: 5 }, { durationMin: "Zadejte hodnotu od 10 do 600." }],
@@ -199,7 +199,7 @@ it("deletes no one-off session that took a weekly one's time", async () => {
   );
 
   expect((await owner.delete(`/sessions/${session.id}`)).body.message).toBe(
-    "Tento termín nahrazuje pravidelný, a proto jde jen zrušit.",
+    "Tento termín nahrazuje pravidelný, a\u00a0proto jde jen zrušit.",
   );
 });
 

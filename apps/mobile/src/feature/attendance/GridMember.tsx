@@ -9,6 +9,7 @@ import { Text } from "../../components/Text";
 import { MarkTile } from "./MarkTile";
 import { PinnedCell } from "./PinnedCell";
 import { COLUMN_WIDTH, type MountedColumns } from "./useGridScroll";
+import { MAX_NAME_SCALE } from "./useNameWidth";
 
 type GridMemberProps = {
   row: GridRow;
@@ -35,17 +36,25 @@ export function GridMember({ row, columns, offset }: GridMemberProps) {
             <Text
               variant="label"
               tone={isFormer ? "muted" : "ink"}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_NAME_SCALE}
             >
               {name}
             </Text>
             {isFormer && (
-              <Text variant="small" tone="muted" maxFontSizeMultiplier={1.3}>
+              <Text
+                variant="small"
+                tone="muted"
+                maxFontSizeMultiplier={MAX_NAME_SCALE}
+              >
                 {t("former")}
               </Text>
             )}
           </View>
-          <Text variant="label" weight="bold" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="label"
+            weight="bold"
+            maxFontSizeMultiplier={MAX_NAME_SCALE}
+          >
             {attended}
           </Text>
         </View>

@@ -1,16 +1,18 @@
 import type { ReactNode } from "react";
 import { Animated, View } from "react-native";
 
-import { NAME_WIDTH } from "./useGridScroll";
+import { useNameWidth } from "./useNameWidth";
 
 type PinnedCellProps = { offset: Animated.Value; children: ReactNode };
 
 /** A row's first cell. It moves right by as much as the grid has scrolled, and so stays in view. */
 export function PinnedCell({ offset, children }: PinnedCellProps) {
+  const width = useNameWidth();
+
   return (
     <Animated.View
       style={{
-        width: NAME_WIDTH,
+        width,
         zIndex: 1,
         transform: [{ translateX: offset }],
       }}

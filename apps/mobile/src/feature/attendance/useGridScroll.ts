@@ -8,7 +8,8 @@ import {
   useWindowDimensions,
 } from "react-native";
 
-export const NAME_WIDTH = 148;
+import { useNameWidth } from "./useNameWidth";
+
 export const COLUMN_WIDTH = 48;
 
 // Columns are mounted in batches, with a batch to spare on each side.
@@ -19,11 +20,12 @@ export type MountedColumns = { skipped: number; sessions: Session[] };
 
 /** Scrolls the grid sideways. It opens at its end, where the latest sessions are. */
 export function useGridScroll(sessions: Session[]) {
+  const nameWidth = useNameWidth();
   const inView = Math.ceil(
-    (useWindowDimensions().width - NAME_WIDTH) / COLUMN_WIDTH,
+    (useWindowDimensions().width - nameWidth) / COLUMN_WIDTH,
   );
   const ref = useRef<ScrollView>(null);
-  const contentWidth = NAME_WIDTH + sessions.length * COLUMN_WIDTH;
+  const contentWidth = nameWidth + sessions.length * COLUMN_WIDTH;
   const [viewWidth, setViewWidth] = useState(0);
   const [offset] = useState(() => new Animated.Value(0));
   const [batch, setBatch] = useState(

@@ -9,6 +9,7 @@ import { HeaderButtons } from "../../components/HeaderButtons";
 import { IconButton } from "../../components/IconButton";
 import { ListScreen } from "../../components/ListScreen";
 import { Note } from "../../components/Note";
+import { showableData } from "../../components/QueryState";
 import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/routes";
 import { useUser } from "../auth/authQueries";
@@ -21,18 +22,19 @@ export function MembersScreen({ route, navigation }: ScreenProps<"Members">) {
   const { activityId } = route.params;
   const { t } = useTranslation("membership");
   const { query, people, search, setSearch } = useMemberList(activityId);
-  const menuOpenerFor = useMemberMenu(activityId, query.data);
+  const list = showableData(query);
+  const menuOpenerFor = useMemberMenu(activityId, list);
   const ownId = useUser()?.id;
-  const canInvite = query.data?.archived === false;
+  const canInvite = list?.archived === false;
   const isAlone = search === "" && people?.length === 1;
   const invite = {
     label: t("invite"),
     onPress: () => navigation.navigate("Invitation", { activityId }),
   };
 
-  const header = query.data && (
+  const header = list && (
     <>
-      <Text tone="muted">{query.data.activityName}</Text>
+      <Text tone="muted">{list.activityName}</Text>
       {isAlone && canInvite && (
         <Note tone="brand" icon={UserPlus} text={t("alone")} action={invite} />
       )}

@@ -1,12 +1,14 @@
 import { useEffect } from "react";
 
+import { showableData } from "../../components/QueryState";
 import { useMarkReadUpTo, useNotices } from "./noticeQueries";
 
 export function useNoticeList(activityId: string) {
   const query = useNotices(activityId);
   const { mutate: markReadUpTo } = useMarkReadUpTo(activityId);
-  const firstPage = query.data?.pages[0];
-  const notices = query.data?.pages.flatMap((page) => page.notices);
+  const pages = showableData(query)?.pages;
+  const firstPage = pages?.[0];
+  const notices = pages?.flatMap((page) => page.notices);
   const newestUnreadId = notices?.find((notice) => notice.unread)?.id;
 
   useEffect(() => {

@@ -11,14 +11,13 @@ import { useIsNarrow } from "../../theme/useIsNarrow";
 export function RankedMember({ row }: { row: RankingRow }) {
   const { t } = useTranslation(["ranking", "membership"]);
   const hasRoomForAvatar = !useIsNarrow();
-  const { place, displayName, isOwn, attended, held } = row;
+  const { place, displayName, isOwn, held } = row;
   const name = isOwn ? t("membership:you", { name: displayName }) : displayName;
-  const spoken = [
-    t("place", { place }),
-    name,
-    formatScore(row),
-    formatFraction(row),
-  ];
+  // With nothing held there is no place to speak of.
+  const isRanked = held > 0;
+  const spoken = isRanked
+    ? [t("place", { place }), name, formatScore(row), formatFraction(row)]
+    : [name, formatFraction(row)];
 
   return (
     <View
@@ -27,31 +26,44 @@ export function RankedMember({ row }: { row: RankingRow }) {
       className="flex-row items-center gap-2.5 px-4 py-3"
     >
       <Text tone="muted" className="min-w-6">
-        {place}.
+        {isRanked && `${place}.`}
       </Text>
       {hasRoomForAvatar && <Avatar name={displayName} />}
-      <View className="flex-1 gap-2">
-        <View className="flex-row flex-wrap items-baseline gap-x-2">
-          <Text variant="strong" className="shrink">
+      {isRanked ? (
+        <Standing name={name} row={row} />
+      ) : (
+        <>
+          <Text variant="strong" className="flex-1">
             {name}
           </Text>
-          <View className="ml-auto flex-row items-baseline gap-2">
-            {held > 0 && (
-              <Text variant="caption" tone="muted">
-                {attended}/{held}
-              </Text>
-            )}
-            <Text variant="strong" className="min-w-12 text-right">
-              {formatScore(row)}
-            </Text>
-          </View>
+          <Text variant="strong">{formatScore(row)}</Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+function Standing({ name, row }: { name: string; row: RankingRow }) {
+  return (
+    <View className="flex-1 gap-2">
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <Text variant="strong" className="shrink">
+          {name}
+        </Text>
+        <View className="ml-auto flex-row items-baseline gap-2">
+          <Text variant="caption" tone="muted">
+            {row.attended}/{row.held}
+          </Text>
+          <Text variant="strong" className="min-w-12 text-right">
+            {formatScore(row)}
+          </Text>
         </View>
-        <View className="h-1.5 rounded-full bg-sunken">
-          <View
-            className={`h-1.5 rounded-full ${isOwn ? "bg-accent" : "bg-brand"}`}
-            style={{ width: `${percentOf(row) ?? 0}%` }}
-          />
-        </View>
+      </View>
+      <View className="h-1.5 rounded-full bg-sunken">
+        <View
+          className={`h-1.5 rounded-full ${row.isOwn ? "bg-accent" : "bg-brand"}`}
+          style={{ width: `${percentOf(row) ?? 0}%` }}
+        />
       </View>
     </View>
   );

@@ -12,7 +12,8 @@ import { serverForScreens } from "../../../test/serverForScreens";
 
 const server = serverForScreens();
 
-const findRows = () => screen.findAllByLabelText(/^\d+\. místo,/);
+const findRows = () =>
+  screen.findAllByLabelText(/^\d+\. místo,|, Zatím není co počítat$/);
 
 async function openRanking(person) {
   await openApp(server, person);
