@@ -30,10 +30,8 @@ export function CancelSheet({
     resolver: zodResolver(cancellationSchema),
     defaultValues: { reason: "" },
   });
-  const submission = useSubmit(
-    form,
-    (cancellation) => cancel.mutateAsync(cancellation).then(onClose),
-    { isShort: true },
+  const submission = useSubmit(form, (cancellation) =>
+    cancel.mutateAsync(cancellation).then(onClose),
   );
 
   return (

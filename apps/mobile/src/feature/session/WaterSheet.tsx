@@ -23,10 +23,8 @@ export function WaterSheet({
     resolver: zodResolver(waterReadingSchema),
     defaultValues: { waterC: waterC === null ? "" : formatNumber(waterC, 1) },
   });
-  const submission = useSubmit(
-    form,
-    (reading) => save.mutateAsync(reading).then(onClose),
-    { isShort: true },
+  const submission = useSubmit(form, (reading) =>
+    save.mutateAsync(reading).then(onClose),
   );
 
   return (
