@@ -10,6 +10,13 @@ export type StoredSession = {
   isAttended: boolean;
 };
 
+type Plan<Wanted> = {
+  toSave: Wanted[];
+  idsToRemove: string[];
+  /** A session comes or goes. */
+  hasNewTimes: boolean;
+};
+
 // An attendance counts too: the instance that took it may have a clock ahead of ours.
 function hasOpened(session: StoredSession, now: Date): boolean {
   return session.opensAt <= now || session.isAttended;
@@ -20,7 +27,7 @@ export function planScheduleChange<Wanted extends WantedSession>(
   stored: StoredSession[],
   wanted: Wanted[],
   now: Date,
-): { toSave: Wanted[]; idsToRemove: string[] } {
+): Plan<Wanted> {
   const storedIds = new Set(stored.map((session) => session.id));
   const wantedIds = new Set(wanted.map((session) => session.id));
   const openedDates = new Set(
@@ -39,8 +46,9 @@ export function planScheduleChange<Wanted extends WantedSession>(
     return session.endsAt > now && !openedDates.has(session.date);
   }
 
-  return {
-    toSave: wanted.filter(maySave),
-    idsToRemove: [...changeableIds].filter((id) => !wantedIds.has(id)),
-  };
+  const toSave = wanted.filter(maySave);
+  const idsToRemove = [...changeableIds].filter((id) => !wantedIds.has(id));
+  const hasNewTimes =
+    idsToRemove.length > 0 || toSave.some(({ id }) => !storedIds.has(id));
+  return { toSave, idsToRemove, hasNewTimes };
 }

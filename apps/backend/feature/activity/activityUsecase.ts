@@ -17,6 +17,7 @@ import type { Caller } from "../auth/signInUsecase";
 import { makeMembershipRepository } from "../membership/membershipRepository";
 import { requireOwner } from "./accessRules";
 import { makeActivityRepository } from "./activityRepository";
+import { announceEdit } from "./announceEdit";
 import { archiveActivity, restoreActivity } from "./archiveActivity";
 import { makeChangeActivity, makeManageActivity } from "./changeActivity";
 import { addSeason, editSeason } from "./seasonChanges";
@@ -96,7 +97,13 @@ export function makeActivityUsecase(dependencies: Dependencies) {
         activityId,
         { ...fields, listed },
       );
-      await storeSessions(transaction, edited, now);
+      const { hasNewTimes } = await storeSessions(transaction, edited, now);
+      await announceEdit(transaction, {
+        before: activity,
+        after: edited,
+        hasNewTimes,
+        authorId: caller.id,
+      });
     });
   }
 

@@ -33,7 +33,7 @@ export async function storeSessions(
   transaction: Database,
   activity: ActivityRow,
   now: Date,
-): Promise<void> {
+): Promise<{ hasNewTimes: boolean }> {
   const schedule = makeScheduleRepository(transaction);
   // Last night's session may still be running.
   const yesterday = shiftDate(toPragueDate(now), -1, "day");
@@ -44,9 +44,10 @@ export async function storeSessions(
     sessionsOf(activity, season, yesterday),
   );
 
-  const { toSave, idsToRemove } = planScheduleChange(stored, wanted, now);
-  await schedule.remove(idsToRemove);
-  await schedule.save(toSave);
+  const plan = planScheduleChange(stored, wanted, now);
+  await schedule.remove(plan.idsToRemove);
+  await schedule.save(plan.toSave);
   await schedule.renameUsualPlace(activity.id, activity.placeName, now);
   await schedule.followSeasons(activity.id, now);
+  return { hasNewTimes: plan.hasNewTimes };
 }

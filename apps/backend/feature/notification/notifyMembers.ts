@@ -1,4 +1,5 @@
 import type { Database } from "../../infra/database/database";
+import type { QueueOptions } from "../../infra/jobs/job";
 import { type Push, userNamedIn } from "./push";
 import { pushJob } from "./pushJob";
 
@@ -6,10 +7,11 @@ import { pushJob } from "./pushJob";
 export function notifyMembers(
   transaction: Database,
   push: Push,
+  options: Omit<QueueOptions, "aboutUserId"> = {},
 ): Promise<void> {
   return pushJob.enqueue(
     transaction,
     { push },
-    { aboutUserId: userNamedIn(push) },
+    { ...options, aboutUserId: userNamedIn(push) },
   );
 }

@@ -11,8 +11,10 @@ export type Job = {
   run(dependencies: Dependencies, payload: unknown): Promise<void>;
 };
 
-type QueueOptions = {
+export type QueueOptions = {
   delaySeconds?: number;
+  /** The job takes the place of a waiting one with the same key. */
+  key?: string;
   /** Whose data the payload holds. The job is dropped when that account is deleted. */
   aboutUserId?: string;
 };
@@ -38,13 +40,15 @@ export function queuedJob<Payload>(
     name,
     run: (dependencies, payload) =>
       run(dependencies, payloadSchema.parse(payload)),
-    async enqueue(database, payload, { delaySeconds = 0, aboutUserId } = {}) {
+    async enqueue(database, payload, options = {}) {
+      const { delaySeconds = 0, key = null, aboutUserId } = options;
       await database.execute(sql`
         select graphile_worker.add_job(
           ${name},
           ${JSON.stringify(payload)}::json,
           run_at => now() + make_interval(secs => ${delaySeconds}),
           max_attempts => ${MAX_ATTEMPTS},
+          job_key => ${key},
           flags => ${aboutUserId ? sql`array[${aboutUserId}]` : null}
         )`);
     },
