@@ -1,6 +1,6 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { type Glyph, Icon } from "./Icon";
 import { Text } from "./Text";
@@ -19,6 +19,9 @@ type RowProps = {
   disabled?: boolean;
   onPress?: () => void;
 };
+
+// Past this, a value beside the title would break the title's words.
+const LARGEST_SCALE_FOR_ONE_LINE = 1.3;
 
 export const ROW_LAYOUT = "min-h-[52px] flex-row items-center gap-3 px-4 py-3";
 
@@ -56,6 +59,9 @@ export function RowContent({
   trailing,
   danger,
 }: Omit<RowProps, "onPress" | "disabled">) {
+  const { fontScale } = useWindowDimensions();
+  const isStacked = fontScale > LARGEST_SCALE_FOR_ONE_LINE;
+
   return (
     <>
       {icon && <Icon icon={icon} tone={danger ? "danger" : "muted"} />}
@@ -73,8 +79,9 @@ export function RowContent({
             {subtitle}
           </Text>
         ) : null}
+        {value && isStacked ? <Text variant="strong">{value}</Text> : null}
       </View>
-      {value ? (
+      {value && !isStacked ? (
         <Text variant="strong" className="max-w-[55%] text-right">
           {value}
         </Text>

@@ -16,7 +16,6 @@ export function IdentityCard({ user }: { user: User }) {
   const { t } = useTranslation("account");
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
-  const birthDate = formatDate(user.birthDate);
 
   return (
     <RowGroup>
@@ -37,7 +36,7 @@ export function IdentityCard({ user }: { user: User }) {
       <Row
         icon={Cake}
         title={t("profile.birthDate")}
-        {...(isNarrow ? { subtitle: birthDate } : { value: birthDate })}
+        value={formatDate(user.birthDate)}
       />
       <Row
         icon={Pencil}
