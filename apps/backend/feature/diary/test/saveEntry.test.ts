@@ -112,7 +112,7 @@ it.each([
   [
     "at",
     "2026-02-30T08:00",
-    "Zadejte skutečné datum a čas, například 2027-01-09T08:00.",
+    "Zadejte skutečné datum a\u00a0čas, například 2027-01-09T08:00.",
   ],
 ])("refuses a wrong %s (case %#)", async (field, value, message) => {
   const diarist = await registerDiarist(server);

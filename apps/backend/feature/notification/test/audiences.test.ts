@@ -92,7 +92,7 @@ it("obeys the toggle for join requests", async () => {
 
 it.each([
   ["approve", "Vaše žádost je schválená. Vítejte!"],
-  ["reject", "Správce vaši žádost o členství nepřijal."],
+  ["reject", "Správce vaši žádost o\u00a0členství nepřijal."],
 ])(
   "tells the applicant alone of the decision to %s",
   async (decision, body) => {

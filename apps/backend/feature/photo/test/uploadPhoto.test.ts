@@ -169,6 +169,6 @@ it("refuses an entry with five photos", async () => {
   const reply = await diarist.post("/diary/entries", entryFields({ photoIds }));
 
   expect(reply.body.fields).toEqual({
-    photoIds: "K zápisu se vejdou nejvýše 4 fotky.",
+    photoIds: "K\u00a0zápisu se vejdou nejvýše 4 fotky.",
   });
 });

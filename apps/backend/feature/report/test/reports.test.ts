@@ -146,7 +146,9 @@ it("asks for details when no listed reason fits", async () => {
     details: "  ",
   });
 
-  expect(reply.body.fields).toEqual({ details: "Napište prosím, o co jde." });
+  expect(reply.body.fields).toEqual({
+    details: "Napište prosím, o\u00a0co jde.",
+  });
 });
 
 it("refuses a user's 11th report in a day", async () => {
