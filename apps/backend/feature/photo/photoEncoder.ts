@@ -24,7 +24,8 @@ async function reencode(file: Blob): Promise<EncodedPhoto> {
   if (!PHOTO_SIGNATURE.test(original.toString("latin1", 0, 12)))
     refuseAsNoPhoto();
 
-  const image = sharp(original, { limitInputPixels: false });
+  // Some cameras' JPEGs raise a harmless warning. A file that was cut short is still an error.
+  const image = sharp(original, { limitInputPixels: false, failOn: "error" });
   const { width, height, depth } = await image
     .metadata()
     .catch(refuseAsNoPhoto);

@@ -51,6 +51,26 @@ it.each(["png", "webp"] as const)("stores a %s as a JPEG", async (format) => {
   });
 });
 
+it("takes a JPEG with stray bytes before its picture, as some cameras write", async () => {
+  const jpeg = await plainImage(40, 30).jpeg().toBuffer();
+  const startOfScan = jpeg.indexOf("ffda", "hex");
+  const flawed = Buffer.from([...jpeg].toSpliced(startOfScan, 0, 1, 2, 3));
+
+  expect(await storedFrom(flawed)).toMatchObject({ width: 40, height: 30 });
+});
+
+it.each(["jpeg", "png", "webp"] as const)(
+  "refuses the first half of a %s",
+  async (format) => {
+    const diarist = await registerDiarist(server);
+    const whole = await plainImage(800, 600).toFormat(format).toBuffer();
+
+    const reply = await upload(diarist, whole.subarray(0, whole.length / 2));
+
+    expect(reply.status).toBe(422);
+  },
+);
+
 it.each([
   ["text", "Nákupní seznam"],
   ["an empty file", ""],
@@ -58,7 +78,7 @@ it.each([
     "a drawing",
     '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
   ],
-  ["a JPEG that was cut short", Buffer.from([0xff, 0xd8, 0xff, 0xdb, 0x00])],
+  ["a JPEG's first bytes", Buffer.from([0xff, 0xd8, 0xff, 0xdb, 0x00])],
 ])("refuses %s as no photo", async (_name, content) => {
   const diarist = await registerDiarist(server);
 
