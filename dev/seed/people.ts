@@ -8,23 +8,38 @@ export type Regular = Person & { missesEvery: number };
 
 export type Cast = Awaited<ReturnType<typeof registerCast>>;
 
-const OTHERS: [displayName: string, mailbox: string, missesEvery: number][] = [
-  ["Šárka Dvořáková", "sarka", 6],
-  ["Tomáš Kučera", "tomas", 5],
-  ["Eliška Procházková", "eliska", 4],
-  ["Radek Veselý", "radek", 3],
-  ["Petr Žák", "petr", 2],
-  ["Anna-Marie Chalupová Šťastná", "anna", 9],
-  ["Jiří Cibulka", "jiri", 4],
-  ["Ludmila Králová", "ludmila", 11],
+type Character = [displayName: string, email: string, missesEvery: number];
+
+const MEMBER: Character = ["Jana Nováková", LOGINS.member.email, 7];
+const OWNER: Character = ["Věra Horáková", LOGINS.owner.email, 99];
+const ADMINISTRATOR: Character = ["Milan Řezníček", "milan@example.com", 14];
+const LATECOMER: Character = ["Ondřej Čapek", "ondrej@example.com", 99];
+const OTHERS: Character[] = [
+  ["Šárka Dvořáková", "sarka@example.com", 6],
+  ["Tomáš Kučera", "tomas@example.com", 5],
+  ["Eliška Procházková", "eliska@example.com", 4],
+  ["Radek Veselý", "radek@example.com", 3],
+  ["Petr Žák", "petr@example.com", 2],
+  ["Anna-Marie Chalupová Šťastná", "anna@example.com", 9],
+  ["Jiří Cibulka", "jiri@example.com", 4],
+  ["Ludmila Králová", "ludmila@example.com", 11],
+];
+
+/** The owner comes last: deleted in this order, they leave no activity in the archive. */
+export const SEED_EMAILS = [
+  LOGINS.child.email,
+  LOGINS.newcomer.email,
+  ...[...OTHERS, LATECOMER, ADMINISTRATOR, MEMBER, OWNER].map(
+    ([, email]) => email,
+  ),
 ];
 
 export async function registerCast(world: TimeMachine) {
-  async function register(
-    displayName: string,
-    email: string,
-    missesEvery: number,
-  ): Promise<Regular> {
+  async function register([
+    displayName,
+    email,
+    missesEvery,
+  ]: Character): Promise<Regular> {
     const person = await registerPerson(world, {
       displayName,
       email,
@@ -33,18 +48,12 @@ export async function registerCast(world: TimeMachine) {
     return { ...person, missesEvery };
   }
 
-  const others: Regular[] = [];
-  for (const [displayName, mailbox, missesEvery] of OTHERS) {
-    others.push(
-      await register(displayName, `${mailbox}@example.com`, missesEvery),
-    );
-  }
   return {
-    others,
-    member: await register("Jana Nováková", LOGINS.member.email, 7),
-    owner: await register("Věra Horáková", LOGINS.owner.email, 99),
-    administrator: await register("Milan Řezníček", "milan@example.com", 14),
-    latecomer: await register("Ondřej Čapek", "ondrej@example.com", 99),
+    others: await Promise.all(OTHERS.map(register)),
+    member: await register(MEMBER),
+    owner: await register(OWNER),
+    administrator: await register(ADMINISTRATOR),
+    latecomer: await register(LATECOMER),
   };
 }
 

@@ -1,8 +1,6 @@
 import type { Dependencies } from "@lednacek/backend/dependencies";
 import { makeUserRepository } from "@lednacek/backend/feature/account/userRepository";
 import { beginSignIn } from "@lednacek/backend/feature/auth/signInUsecase";
-import { users } from "@lednacek/drizzle/schema/users";
-import { inArray } from "drizzle-orm";
 
 import { makeClient } from "../testing/client";
 import { seedDiary } from "./diary";
@@ -10,6 +8,7 @@ import { LOGINS } from "./logins";
 import { openSessionNow } from "./openSession";
 import { seedOtherActivities } from "./otherActivities";
 import { registerCast, registerNewcomers } from "./people";
+import { seedOnce } from "./seedOnce";
 import { seedSwimmingClub } from "./swimmingClub";
 import { makeTimeMachine, type TimeMachine } from "./timeMachine";
 
@@ -22,15 +21,11 @@ async function seedHistory(world: TimeMachine): Promise<void> {
   await registerNewcomers(world);
 }
 
-/** Adds the sample data once, and a session that is open now on every start. It removes nothing. */
+/** Adds the sample data once, and a session that is open now on every start. */
 export async function seed(dependencies: Dependencies): Promise<void> {
   const { database } = dependencies;
   const world = makeTimeMachine(dependencies);
-  const emails = Object.values(LOGINS).map(({ email }) => email);
-
-  const isSeeded =
-    (await database.$count(users, inArray(users.email, emails))) > 0;
-  if (!isSeeded) await seedHistory(world);
+  await seedOnce(dependencies, () => seedHistory(world));
 
   const owner = await makeUserRepository(database).findByEmail(
     LOGINS.owner.email,

@@ -3,15 +3,23 @@ import { expect, it } from "vitest";
 
 import { bodyOf, makeClient } from "../../testing/client";
 import { checkIn, createActivity } from "../../testing/clubs";
+import { registerPerson } from "../../testing/people";
 import { LOGINS, SEED_PASSWORD } from "../logins";
 import { BRANIK } from "../places";
 import { seed } from "../seed";
 
 const server = serverForTests();
+const query = (text) => server.dependencies.database.execute(text);
 
 async function seedAt(time: string) {
   await server.setClock(time);
   await seed(server.dependencies);
+}
+
+async function stopSeedAtFirstCheckIn() {
+  await query("alter table attendances add constraint broken check (false)");
+  await expect(seed(server.dependencies)).rejects.toThrow();
+  await query("alter table attendances drop constraint broken");
 }
 
 async function signIn({ email }) {
@@ -67,4 +75,24 @@ it("keeps what a developer added", async () => {
   expect((await newcomer.get("/home")).body.activities).toMatchObject([
     { name: "Moje parta" },
   ]);
+});
+
+it("begins again after a start that was stopped halfway", async () => {
+  await stopSeedAtFirstCheckIn();
+
+  await seed(server.dependencies);
+
+  const { rows } = await query(
+    "select archived, count(*)::int from activities group by archived",
+  );
+  expect(rows).toEqual([{ archived: false, count: 8 }]);
+});
+
+it("adds no second history when only the test logins have been deleted", async () => {
+  await registerPerson(server, { email: "milan@example.com" });
+
+  await seed(server.dependencies);
+
+  const { rows } = await query("select email from users");
+  expect(rows).toEqual([{ email: "milan@example.com" }]);
 });
