@@ -28,7 +28,8 @@ export async function announceEdit(
         activityId,
         kind: "sessionChange",
         title: after.name,
-        body: t(`activity:push.${news}`, { place: after.placeName }),
+        // It names no place or hour, which a correction could change while it waits.
+        body: t(`activity:push.${news}`),
         screen: { name: "Activity", activityId },
         exceptUserId: authorId,
       },

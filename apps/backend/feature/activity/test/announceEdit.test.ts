@@ -13,6 +13,7 @@ import { edit, saturdayAt } from "./organizing";
 const server = serverForTests();
 
 const NEW_SCHEDULE = "Změnil se rozvrh. Podívejte se na nejbližší termíny.";
+const NEW_PLACE = "Změnilo se místo srazu. Podívejte se na mapu.";
 
 /** The owner saves each edit in turn, and then the time for corrections passes. */
 async function editClub(...edits) {
@@ -33,11 +34,17 @@ it.each([
 });
 
 it("announces a pin from whose old place nobody could check in", async () => {
-  await editClub({ ...northOfPin(250), placeName: "Žluté lázně" });
+  await editClub(northOfPin(250));
 
-  expect(await pushedTexts(server)).toEqual([
-    "Změnilo se místo srazu: Žluté lázně. Podívejte se na mapu.",
-  ]);
+  expect(await pushedTexts(server)).toEqual([NEW_PLACE]);
+});
+
+it("does not name the old place when the pin moves first and the name after it", async () => {
+  const pin = northOfPin(2000);
+
+  await editClub(pin, { ...pin, placeName: "Žluté lázně" });
+
+  expect(await pushedTexts(server)).toEqual([NEW_PLACE]);
 });
 
 it.each([
