@@ -46,6 +46,16 @@ export function createDatabase(databaseUrl: string): Promise<void> {
   );
 }
 
+export function copyDatabase(
+  templateUrl: string,
+  databaseUrl: string,
+): Promise<void> {
+  return runStatement(
+    siblingDatabaseUrl("postgres"),
+    `create database ${quotedName(databaseUrl)} template ${quotedName(templateUrl)}`,
+  );
+}
+
 export function dropDatabase(databaseUrl: string): Promise<void> {
   return runStatement(
     siblingDatabaseUrl("postgres"),

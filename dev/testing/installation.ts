@@ -3,7 +3,6 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { connect } from "@lednacek/backend/infra/database/database";
-import { migrateDatabase } from "@lednacek/backend/infra/database/migrateDatabase";
 import { pino } from "pino";
 
 import {
@@ -12,14 +11,19 @@ import {
   testDatabaseUrl,
 } from "../server/databases";
 import { startMailbox } from "../services/mailbox";
+import { createMigratedDatabase } from "./createMigratedDatabase";
+
+type Options = { migrated?: boolean; templateUrl?: string };
 
 /** What an operator prepares for the production server: a database, a folder and a mail server. */
-export async function prepareInstallation({ migrated = true } = {}) {
+export async function prepareInstallation({
+  migrated = true,
+  templateUrl,
+}: Options = {}) {
   const databaseUrl = testDatabaseUrl();
-  const logger = pino({ enabled: false });
-  const database = connect(databaseUrl, logger);
-  await createDatabase(databaseUrl);
-  if (migrated) await migrateDatabase(database, logger);
+  if (migrated) await createMigratedDatabase(databaseUrl, templateUrl);
+  else await createDatabase(databaseUrl);
+  const database = connect(databaseUrl, pino({ enabled: false }));
 
   const photoDirectory = await mkdtemp(join(tmpdir(), "lednacek-photos-"));
   const mailbox = await startMailbox({ smtpPort: 0, webPort: 0 });

@@ -4,22 +4,18 @@ import {
   type Connection,
   connect,
 } from "@lednacek/backend/infra/database/database";
-import { migrateDatabase } from "@lednacek/backend/infra/database/migrateDatabase";
 import { runDueJobs } from "@lednacek/backend/infra/jobs/worker";
 import { pino } from "pino";
 
 import type { Dependencies } from "../../apps/backend/dependencies";
-import {
-  createDatabase,
-  dropDatabase,
-  testDatabaseUrl,
-} from "../server/databases";
+import { dropDatabase, testDatabaseUrl } from "../server/databases";
 import { devSettings } from "../server/devSettings";
 import { makeMemoryPhotoStorage } from "../services/memoryPhotoStorage";
 import { makeRecordingMailer } from "../services/recordingMailer";
 import { makeRecordingPushSender } from "../services/recordingPushSender";
 import { makeStandInForecast } from "../services/standInForecast";
 import { makeStandInGoogleVerifier } from "../services/standInGoogleVerifier";
+import { createMigratedDatabase } from "./createMigratedDatabase";
 import { sendToApp } from "./sendToApp";
 import { TEST_START, type TestRequest } from "./testServer";
 
@@ -73,10 +69,8 @@ export function makeLocalTestServer(publicUrl = "https://lednacek.example") {
     runJobs,
     app: () => app,
 
-    async open(): Promise<void> {
-      await createDatabase(databaseUrl);
-      await migrateDatabase(database, logger);
-    },
+    open: (templateUrl?: string) =>
+      createMigratedDatabase(databaseUrl, templateUrl),
 
     send: (request: TestRequest) => sendToApp(app, request),
 

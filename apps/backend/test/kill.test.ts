@@ -16,8 +16,9 @@ it("keeps every check-in that it acknowledged before it was killed", async () =>
   const { settings, database } = await installationForTest();
   const server = await startForTest(settings);
   const { activity, session } = await createAlwaysOpenClub(server);
-  const members = [];
-  while (members.length < 40) members.push(await addMember(server, activity));
+  const members = await Promise.all(
+    Array.from({ length: 40 }, () => addMember(server, activity)),
+  );
 
   const acknowledged = [];
   await Promise.allSettled(

@@ -3,10 +3,11 @@ import { prepareInstallation } from "@lednacek/dev/testing/installation";
 import { startProductionServer } from "@lednacek/dev/testing/productionServer";
 import { shiftDate } from "@lednacek/domain/calendarDate";
 import { toPragueDate } from "@lednacek/domain/pragueTime";
-import { onTestFinished } from "vitest";
+import { inject, onTestFinished } from "vitest";
 
 export async function installationForTest(options = {}) {
-  const installation = await prepareInstallation(options);
+  const templateUrl = inject("templateUrl");
+  const installation = await prepareInstallation({ templateUrl, ...options });
   onTestFinished(() => installation.remove());
   return installation;
 }

@@ -1,10 +1,10 @@
 import { makeLocalTestServer } from "@lednacek/dev/testing/localTestServer";
-import { afterAll, beforeAll, beforeEach } from "vitest";
+import { afterAll, beforeAll, beforeEach, inject } from "vitest";
 
 /** Gives a test file its own database, emptied before each test. A failed test prints the faults. */
 export function serverForTests() {
   const server = makeLocalTestServer();
-  beforeAll(() => server.open());
+  beforeAll(() => server.open(inject("templateUrl")));
   beforeEach(async ({ onTestFailed }) => {
     await server.reset();
     onTestFailed(() => {

@@ -1,5 +1,5 @@
 import { makeLocalTestServer } from "@lednacek/dev/testing/localTestServer";
-import { afterAll, beforeAll, beforeEach } from "vitest";
+import { afterAll, beforeAll, beforeEach, inject } from "vitest";
 
 import { furnish } from "./furnish";
 import { validCall } from "./validCalls";
@@ -55,7 +55,7 @@ export function furnishedServer() {
   const server = makeLocalTestServer();
   const prepared = {};
   beforeAll(async () => {
-    await server.open();
+    await server.open(inject("templateUrl"));
     prepared.furnished = await furnish(server);
     prepared.restore = await saveTables(server.dependencies.database);
   });

@@ -5,7 +5,7 @@ import { makeLocalTestServer } from "@lednacek/dev/testing/localTestServer";
 import { diaryEntries } from "@lednacek/drizzle/schema/diary";
 import { attendances } from "@lednacek/drizzle/schema/sessions";
 import { eq } from "drizzle-orm";
-import { afterAll, beforeAll, expect, it } from "vitest";
+import { afterAll, beforeAll, expect, inject, it } from "vitest";
 
 import { countQueries } from "../../../test/countQueries";
 
@@ -16,7 +16,7 @@ let club: Awaited<ReturnType<typeof createClub>>;
 let tokens: string[];
 
 beforeAll(async () => {
-  await server.open();
+  await server.open(inject("templateUrl"));
   club = await createClub(server);
   tokens = await growClub(database, club.activity.id);
 });
