@@ -13,7 +13,10 @@ export function makeAccountUsecase({ database, clock }: Dependencies) {
   const pushTokens = makePushTokenRepository(database);
   const links = makeMailedLinkRepository(database);
 
-  async function waitsInVain({ id, guardianState }: User): Promise<boolean> {
+  async function hasGuardianLinkExpired({
+    id,
+    guardianState,
+  }: User): Promise<boolean> {
     if (guardianState !== "waiting") return false;
     return !(await links.hasOpen(id, "approval", clock()));
   }
@@ -24,7 +27,7 @@ export function makeAccountUsecase({ database, clock }: Dependencies) {
     const user = toUser(row, clock());
     return {
       ...user,
-      guardianLinkExpired: await waitsInVain(user),
+      guardianLinkExpired: await hasGuardianLinkExpired(user),
       pushToken: await pushTokens.findRegisteredBy(caller),
     };
   }

@@ -8,6 +8,7 @@ import { registerPerson } from "@lednacek/dev/testing/people";
 import { expect, it } from "vitest";
 
 import { hashToken } from "../../../secretToken";
+import { BLOCKED, changeUser } from "../../../test/changeUser";
 import { serverForTests } from "../../../test/serverForTests";
 import { tablesHolding } from "../../../test/tablesHolding";
 import { addPhoto } from "../../photo/test/photoFiles";
@@ -107,7 +108,7 @@ it("frees the address for a new account", async () => {
 
 it("lets a blocked user delete their account", async () => {
   const person = await registerPerson(server);
-  await database.execute("update users set status = 'blocked'");
+  await changeUser(server, person, BLOCKED);
 
   await person.delete("/me");
 

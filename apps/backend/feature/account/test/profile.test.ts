@@ -2,6 +2,7 @@ import { registerChild } from "@lednacek/dev/testing/guardians";
 import { registerPerson } from "@lednacek/dev/testing/people";
 import { expect, it } from "vitest";
 
+import { BLOCKED, changeUser } from "../../../test/changeUser";
 import { serverForTests } from "../../../test/serverForTests";
 
 const server = serverForTests();
@@ -51,9 +52,7 @@ it("lets a child change neither the birth date nor the status", async () => {
 
 it("tells a blocked user why everything else is refused", async () => {
   const person = await registerPerson(server);
-  await server.dependencies.database.execute(
-    "update users set status = 'blocked'",
-  );
+  await changeUser(server, person, BLOCKED);
 
   expect(await person.get("/home")).toMatchObject({
     status: 403,

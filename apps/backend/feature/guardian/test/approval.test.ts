@@ -8,6 +8,7 @@ import {
 import { mailedPath, submitPage } from "@lednacek/dev/testing/mails";
 import { expect, it } from "vitest";
 
+import { BLOCKED, changeUser } from "../../../test/changeUser";
 import { serverForTests } from "../../../test/serverForTests";
 
 const server = serverForTests();
@@ -97,9 +98,7 @@ it.each([
 
 it("does not lift a block", async () => {
   const { child, link } = await waitingChild();
-  await server.dependencies.database.execute(
-    "update users set status = 'blocked'",
-  );
+  await changeUser(server, child, BLOCKED);
 
   await approve(link);
 

@@ -6,10 +6,9 @@ import {
   createClub,
 } from "@lednacek/dev/testing/clubs";
 import { registerPerson } from "@lednacek/dev/testing/people";
-import { users } from "@lednacek/drizzle/schema/users";
-import { eq } from "drizzle-orm";
 import { expect, it } from "vitest";
 
+import { BLOCKED, changeUser } from "../../../test/changeUser";
 import { serverForTests } from "../../../test/serverForTests";
 
 const server = serverForTests();
@@ -64,10 +63,7 @@ it("leaves out a former member", async () => {
 it("leaves out a blocked user", async () => {
   const { owner, member, activity } = await createClub(server);
 
-  await server.dependencies.database
-    .update(users)
-    .set({ status: "blocked" })
-    .where(eq(users.id, member.id));
+  await changeUser(server, member, BLOCKED);
 
   expect((await rankingFor(owner, activity)).rows).toMatchObject([
     { displayName: "Věra Horáková" },
