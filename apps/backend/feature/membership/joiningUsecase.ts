@@ -1,4 +1,5 @@
 import { t } from "@lednacek/i18n";
+import { formatNumber } from "@lednacek/i18n/formatNumber";
 import type { Membership } from "@lednacek/types/membership";
 
 import type { Dependencies } from "../../dependencies";
@@ -33,7 +34,9 @@ async function requireRoom(
   if ((await memberships.countInActivity(activityId)) >= MAX_PEOPLE_IN_ACTIVITY)
     throw notPossible(
       "activityFull",
-      t("membership:refusal.activityFull", { max: MAX_PEOPLE_IN_ACTIVITY }),
+      t("membership:refusal.activityFull", {
+        max: formatNumber(MAX_PEOPLE_IN_ACTIVITY),
+      }),
     );
   if ((await memberships.countOfUser(userId)) >= MAX_ACTIVITIES_OF_USER)
     throw notPossible(
