@@ -19,11 +19,14 @@ export const MAX_NOTE_LENGTH = 2000;
 export const EARLIEST_ENTRY_DATE = "1970-01-01";
 
 /** `2027-01-09T08:00`, which is Prague time unless it carries an offset. */
-export const entryTimeSchema = z.iso.datetime({
-  local: true,
-  offset: true,
-  error: t("diary:refusal.time"),
-});
+export const entryTimeSchema = z.union(
+  [
+    z.iso.datetime({ local: true, offset: true }),
+    // The first insists on seconds before an offset.
+    z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+  ],
+  t("diary:refusal.time"),
+);
 
 const feelingSchema = orEmpty(wholeNumberSchema({ min: 1, max: 5 }));
 
