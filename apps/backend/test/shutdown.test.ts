@@ -64,7 +64,9 @@ it("finishes the job in hand and writes that down, and then exits", async () => 
 
 it("stops in the same way when the signal goes to `npm start`", async () => {
   const { settings } = await installationForTest();
-  const npm = await startProductionServer(settings, ["npm", "start"]);
+  // `prestart` would rewrite the bundle while other tests are starting it.
+  const withoutPrestart = ["npm", "start", "--ignore-scripts"];
+  const npm = await startProductionServer(settings, withoutPrestart);
   const serverId = Number(npm.output().match(/"pid":(\d+)/)[1]);
   onTestFailed(() => void process.kill(serverId, "SIGKILL"));
 
