@@ -23,25 +23,35 @@ async function isReachable(apiUrl: string): Promise<boolean> {
 /** The app is offline without a network, and on one that does not lead to the server. */
 export function makeOnlineWatch(apiUrl: string) {
   let hasNetwork = false;
+  let networkChanges = 0;
   let nextCheck: ReturnType<typeof setTimeout> | undefined;
 
+  function changeNetwork(isConnected: boolean): void {
+    hasNetwork = isConnected;
+    networkChanges += 1;
+    clearTimeout(nextCheck);
+  }
+
   function follow(network: Device["network"]): () => void {
-    hasNetwork = true;
+    changeNetwork(true);
     const unsubscribe = network.subscribe((isConnected) => {
-      hasNetwork = isConnected;
+      changeNetwork(isConnected);
       onlineManager.setOnline(isConnected);
     });
     return () => {
-      hasNetwork = false;
-      clearTimeout(nextCheck);
+      changeNetwork(false);
       unsubscribe();
     };
   }
 
   /** One lost call may be chance, so the server is asked again before saving is disabled. */
   async function checkServer(): Promise<void> {
-    const isOnline = hasNetwork && (await isReachable(apiUrl));
     if (!hasNetwork) return;
+    const changesBefore = networkChanges;
+    const isOnline = await isReachable(apiUrl);
+    // The answer is about a network that the phone has left.
+    if (networkChanges !== changesBefore) return;
+
     onlineManager.setOnline(isOnline);
     clearTimeout(nextCheck);
     if (!isOnline) nextCheck = setTimeout(checkServer, CHECK_AGAIN_MS);
