@@ -1,9 +1,16 @@
-import { createContext, type ReactNode, use, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useCallback,
+  useState,
+} from "react";
 import { Keyboard, View } from "react-native";
 
 import { type Menu, MenuSheet } from "./MenuSheet";
 
-const MenuContext = createContext<((menu: Menu) => void) | null>(null);
+const MenuContext = createContext<((menu: Menu | null) => void) | null>(null);
 
 /**
  * Draws menus over the app, not in a Modal: iOS drops an alert, picker or share sheet
@@ -23,11 +30,15 @@ export function MenuProvider({ children }: { children: ReactNode }) {
 }
 
 export function useMenu() {
-  const open = use(MenuContext);
-  if (!open) throw new Error("MenuProvider is missing");
+  const setMenu = use(MenuContext);
+  if (!setMenu) throw new Error("MenuProvider is missing");
+
+  // A tapped push or an ended sign-in can take the screen from under its menu.
+  const closeOnLeaving = useCallback(() => () => setMenu(null), [setMenu]);
+  useFocusEffect(closeOnLeaving);
 
   return (menu: Menu) => {
     Keyboard.dismiss();
-    open(menu);
+    setMenu(menu);
   };
 }

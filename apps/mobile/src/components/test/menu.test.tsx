@@ -1,4 +1,5 @@
 import { i18n } from "@lednacek/i18n";
+import { NavigationContainer } from "@react-navigation/native";
 import { onlineManager } from "@tanstack/react-query";
 import { renderAsync, screen } from "@testing-library/react-native";
 import { I18nextProvider } from "react-i18next";
@@ -17,14 +18,18 @@ function MenuButton({ actions }) {
   );
 }
 
-async function openMenu(actions) {
-  await renderAsync(
+function Providers({ children }) {
+  return (
     <I18nextProvider i18n={i18n}>
       <MenuProvider>
-        <MenuButton actions={actions} />
+        <NavigationContainer>{children}</NavigationContainer>
       </MenuProvider>
-    </I18nextProvider>,
+    </I18nextProvider>
   );
+}
+
+async function openMenu(actions) {
+  await renderAsync(<MenuButton actions={actions} />, { wrapper: Providers });
   await press("Nabídka");
 }
 
@@ -38,6 +43,14 @@ it("closes and runs the chosen action", async () => {
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText("Zápis")).toBeNull();
+});
+
+it("closes when the screen that opened it is gone", async () => {
+  await openMenu([{ label: "Smazat", onPress: jest.fn() }]);
+
+  await screen.rerenderAsync(null);
+
+  expect(screen.queryByText("Zápis")).not.toBeOnTheScreen();
 });
 
 it("hides the screen behind it from a screen reader", async () => {

@@ -2,7 +2,7 @@ import {
   type InvitationTarget,
   readAppLink,
 } from "@lednacek/domain/invitationLink";
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -44,7 +44,7 @@ export function InvitationLinks() {
     if (status === "pendingGuardian") showToast(t("afterApproval"));
     if (status !== "active") return;
 
-    navigation.navigate("Activity", target);
+    navigation.dispatch(StackActions.push("Activity", target));
     setTarget(null);
     invitationStore.clear();
   }, [target, isSignedIn, status, navigation, invitationStore, t]);

@@ -1,5 +1,5 @@
 import { pushScreenSchema } from "@lednacek/types/notification";
-import { CommonActions, useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 
 import { useInvalidate } from "../../api/useInvalidate";
@@ -21,8 +21,11 @@ export function useIncomingPushes(): void {
 
     const { name, ...params } = screen.data;
     reload();
+    // `navigate` would hand an open screen of that name, with its typed text, to another subject.
     navigation.dispatch(
-      CommonActions.navigate(name, params, { pop: name === "Home" }),
+      name === "Home"
+        ? StackActions.popTo(name)
+        : StackActions.push(name, params),
     );
   });
 

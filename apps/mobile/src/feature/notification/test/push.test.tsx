@@ -33,6 +33,15 @@ async function lastPushData() {
   return (await server.pushes()).at(-1).message.data;
 }
 
+function tapPushOf(phone, activity, session) {
+  const data = {
+    name: "Session",
+    activityId: activity.id,
+    sessionId: session.id,
+  };
+  return act(async () => phone.tapPush(data));
+}
+
 it("does not ask for permission at launch", async () => {
   const { member } = await createClub(server);
 
@@ -182,6 +191,22 @@ it("opens the join request whose push starts the app", async () => {
   expect(
     await screen.findByLabelText("Schválit: Jana Nováková"),
   ).toBeOnTheScreen();
+});
+
+it("does not carry a typed cancellation over to the session of a tapped push", async () => {
+  const { owner, activity } = await createClub(server);
+  const phone = await openApp(server, owner);
+  await press(/^Otužilci Braník/);
+  await press(/Lze potvrdit/);
+  await tapPushOf(phone, activity, activity.nextSessions[1]);
+  await screen.findByText("Sobota 16. 1.");
+  await press("Správa termínu");
+  await press("Zrušit termín");
+  await fill("Důvod", "Vysoký průtok");
+
+  await tapPushOf(phone, activity, activity.nextSessions[0]);
+
+  expect(screen.queryByLabelText("Důvod")).not.toBeOnTheScreen();
 });
 
 it("stays on Home after a push that names an unknown screen", async () => {
