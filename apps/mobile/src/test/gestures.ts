@@ -41,13 +41,20 @@ export async function pullToRefresh() {
   await act(() => control.props.onRefresh());
 }
 
+/** The preset's AppState only records its calls, those of listeners since removed too. */
+function appStateListeners() {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const isRemoved = (index) =>
+    results[index].value.remove.mock.calls.length > 0;
+  return calls
+    .filter(([event], index) => event === "change" && !isRemoved(index))
+    .map(([, listener]) => listener);
+}
+
 export async function returnFromBackground() {
-  const listeners = jest
-    .mocked(AppState.addEventListener)
-    .mock.calls.filter(([event]) => event === "change");
   for (const state of ["background", "active"]) {
     await act(async () => {
-      for (const [, listener] of listeners) listener(state);
+      for (const listener of appStateListeners()) listener(state);
     });
   }
 }

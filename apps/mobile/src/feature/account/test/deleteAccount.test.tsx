@@ -37,6 +37,15 @@ it("keeps the account when the question is declined", async () => {
   expect((await person.get("/me")).status).toBe(200);
 });
 
+it("offers the diary's export first", async () => {
+  const { member } = await createClub(server);
+  await openDeletion(member);
+
+  await press("Exportovat deník");
+
+  expect(await screen.findByRole("radio", { name: "XLS" })).toBeOnTheScreen();
+});
+
 it("warns an owner of the activity that would end", async () => {
   const { owner } = await createClub(server);
   const phone = await openDeletion(owner, { confirm: false });

@@ -159,6 +159,18 @@ it("carries on when the member comes back from the settings", async () => {
   expect(await screen.findByText("Jsem tu!")).toBeOnTheScreen();
 });
 
+it("takes no fix unasked on a later return to the app", async () => {
+  const { member } = await createClub(server);
+  const phone = await tapCheckIn(member, { kind: "denied" });
+  await press("Otevřít nastavení");
+  await returnFromBackground();
+  await screen.findByText("Potřebujeme vaši polohu");
+
+  await returnFromBackground();
+
+  expect(phone.records.fixesAsked).toBe(2);
+});
+
 it("takes a new fix on a retry", async () => {
   const { member } = await createClub(server);
   const phone = await tapCheckIn(member, fixAt(northOfPin(2000)));

@@ -29,6 +29,16 @@ it("saves a picked photo with its entry", async () => {
   expect((await diarist.get(`/photos/${photoIds[0]}`)).status).toBe(200);
 });
 
+it("opens the viewer on the photo that was tapped", async () => {
+  await openNewEntry(server, { photos: [testPhoto(), testPhoto()] });
+  await press("Přidat fotku");
+  await saveEntry();
+
+  await press("Zvětšit fotku 2");
+
+  expect(screen.getByRole("heading", { name: "Fotka 2/2" })).toBeOnTheScreen();
+});
+
 it("shows progress and holds the save back while a photo is on its way", async () => {
   api.neverAnswer("POST /photos");
 

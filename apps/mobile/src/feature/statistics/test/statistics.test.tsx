@@ -1,7 +1,11 @@
 import { addEntry, registerDiarist } from "@lednacek/dev/testing/diary";
 import { screen } from "@testing-library/react-native";
 
-import { press, pullToRefresh } from "../../../test/gestures";
+import {
+  press,
+  pullToRefresh,
+  returnFromBackground,
+} from "../../../test/gestures";
 import { serverForScreens } from "../../../test/serverForScreens";
 import { openDiary } from "../../diary/test/openDiary";
 
@@ -164,6 +168,16 @@ it("picks up an entry from another phone on a pull", async () => {
   await addEntry(diarist);
 
   await pullToRefresh();
+
+  expect(await screen.findByLabelText("2 zápisy")).toBeOnTheScreen();
+});
+
+it("picks up an entry from another phone on returning to the app", async () => {
+  const { diarist } = await openStatistics([{}]);
+  await screen.findByLabelText("1 zápis");
+  await addEntry(diarist);
+
+  await returnFromBackground();
 
   expect(await screen.findByLabelText("2 zápisy")).toBeOnTheScreen();
 });
