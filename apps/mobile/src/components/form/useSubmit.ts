@@ -24,7 +24,7 @@ type SubmitOptions = {
 export function useSubmit<Values extends FieldValues, Output>(
   form: Form<Values, Output>,
   save: (values: Output) => Promise<unknown>,
-  { isShort = Object.keys(form.getValues()).length === 1 }: SubmitOptions = {},
+  { isShort = false }: SubmitOptions = {},
 ): Submission {
   const isOnline = useOnline();
   const { isSubmitting, errors } = form.formState;

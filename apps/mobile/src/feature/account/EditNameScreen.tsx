@@ -21,10 +21,14 @@ export function EditNameScreen({ navigation }: ScreenProps<"EditName">) {
     defaultValues: { displayName: user?.displayName ?? "" },
   });
   useLeaveGuard(form);
-  const submission = useSubmit(form, async (name) => {
-    await change.mutateAsync(name);
-    navigation.goBack();
-  });
+  const submission = useSubmit(
+    form,
+    async (name) => {
+      await change.mutateAsync(name);
+      navigation.goBack();
+    },
+    { isShort: true },
+  );
 
   return (
     <Screen footer={<SubmitButton label={t("save")} submission={submission} />}>

@@ -21,10 +21,14 @@ export function PasswordResetScreen({
     resolver: zodResolver(mailRequestSchema),
     defaultValues: route.params,
   });
-  const submission = useSubmit(form, async ({ email }) => {
-    await sendCode.mutateAsync(email);
-    if (navigation.isFocused()) navigation.navigate("NewPassword", { email });
-  });
+  const submission = useSubmit(
+    form,
+    async ({ email }) => {
+      await sendCode.mutateAsync(email);
+      if (navigation.isFocused()) navigation.navigate("NewPassword", { email });
+    },
+    { isShort: true },
+  );
 
   return (
     <Screen

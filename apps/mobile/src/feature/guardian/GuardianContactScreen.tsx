@@ -24,11 +24,15 @@ export function GuardianContactScreen({
     defaultValues: { guardianContact: user?.guardianContact ?? "" },
   });
   useLeaveGuard(form);
-  const submission = useSubmit(form, async ({ guardianContact }) => {
-    await correction.mutateAsync(guardianContact);
-    showToast(t("pending.sent"));
-    navigation.goBack();
-  });
+  const submission = useSubmit(
+    form,
+    async ({ guardianContact }) => {
+      await correction.mutateAsync(guardianContact);
+      showToast(t("pending.sent"));
+      navigation.goBack();
+    },
+    { isShort: true },
+  );
 
   return (
     <Screen

@@ -30,8 +30,10 @@ export function CancelSheet({
     resolver: zodResolver(cancellationSchema),
     defaultValues: { reason: "" },
   });
-  const submission = useSubmit(form, (cancellation) =>
-    cancel.mutateAsync(cancellation).then(onClose),
+  const submission = useSubmit(
+    form,
+    (cancellation) => cancel.mutateAsync(cancellation).then(onClose),
+    { isShort: true },
   );
 
   return (

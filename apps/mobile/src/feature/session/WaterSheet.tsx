@@ -23,8 +23,10 @@ export function WaterSheet({
     resolver: zodResolver(waterReadingSchema),
     defaultValues: { waterC: waterC === null ? "" : formatNumber(waterC, 1) },
   });
-  const submission = useSubmit(form, (reading) =>
-    save.mutateAsync(reading).then(onClose),
+  const submission = useSubmit(
+    form,
+    (reading) => save.mutateAsync(reading).then(onClose),
+    { isShort: true },
   );
 
   return (
