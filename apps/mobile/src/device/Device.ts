@@ -70,7 +70,6 @@ export type CalendarEvent = {
   startsAt: string;
   endsAt: string;
   location: string;
-  notes?: string;
 };
 
 /** Everything the app asks of the phone. An entry point hands one to `App`. */

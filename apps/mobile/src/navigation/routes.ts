@@ -34,7 +34,7 @@ export type Routes = {
   Invitation: OfActivity;
 
   CheckIn: { sessionId: string };
-  Session: OfActivity & { sessionId: string };
+  Session: { sessionId: string };
   Sessions: OfActivity;
   NewSession: OfActivity;
   Ranking: OfActivity;

@@ -1,13 +1,12 @@
 import { type FieldValues, useController } from "react-hook-form";
 
-import { ChipGroup } from "../ChipGroup";
 import type { Option } from "../choice";
 import { RadioList } from "../RadioList";
 import { Segmented } from "../Segmented";
 import { Field } from "./Field";
 import type { FieldProps } from "./form";
 
-const controls = { segmented: Segmented, chips: ChipGroup, list: RadioList };
+const controls = { segmented: Segmented, list: RadioList };
 
 type ChoiceFieldProps<Values extends FieldValues, Output> = FieldProps<
   Values,

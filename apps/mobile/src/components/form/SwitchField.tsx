@@ -11,12 +11,11 @@ export function SwitchField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
-  className = "",
 }: FieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control: form.control, name });
 
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View className="gap-1.5">
       <Card variant="flush">
         <SwitchRow
           title={label}

@@ -25,7 +25,6 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
-  className,
   counter,
   next,
   ...input
@@ -44,7 +43,6 @@ export function TextField<Values extends FieldValues, Output>({
           ? `${formatNumber(text.length)}/${formatNumber(counter)}`
           : undefined
       }
-      className={className}
     >
       <Input
         ref={field.ref}

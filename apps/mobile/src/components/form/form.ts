@@ -12,5 +12,4 @@ export type FieldProps<Values extends FieldValues, Output> = {
   name: FieldPath<Values>;
   label: string;
   hint?: string;
-  className?: string;
 };

@@ -56,12 +56,12 @@ function NoSessions({ activity }: { activity: Activity }) {
 export function NextSessions({ activity, invitation }: NextSessionsProps) {
   const { t } = useTranslation("activity");
   const navigation = useNavigation();
-  const { id: activityId, nextSessions } = activity;
+  const { nextSessions } = activity;
   const { isMember } = standingIn(activity);
   const hasSessions = nextSessions.length > 0;
 
   const open = (sessionId: string) =>
-    navigation.navigate("Session", { activityId, sessionId });
+    navigation.navigate("Session", { sessionId });
 
   return (
     <>

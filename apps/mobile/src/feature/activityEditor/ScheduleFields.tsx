@@ -4,11 +4,10 @@ import Plus from "lucide-react-native/icons/plus";
 import { useEffect } from "react";
 import { useFieldArray, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Button } from "../../components/Button";
 import { DateField } from "../../components/form/DateField";
-import { useIsNarrow } from "../../theme/useIsNarrow";
+import { FieldPair } from "../../components/form/FieldPair";
 import { RuleCard } from "./RuleCard";
 import { useScheduleForm } from "./useScheduleForm";
 
@@ -19,7 +18,6 @@ export function ScheduleFields() {
   const { isSubmitted } = useFormState({ control });
   const { fields, append, remove } = useFieldArray({ control, name: "rules" });
   const start = useWatch({ control, name: "seasonStart" });
-  const dateWidth = useIsNarrow() ? "basis-full" : "grow basis-0";
 
   // A clash is pointed out at one field, but changing the other puts it right too.
   useEffect(() => {
@@ -36,22 +34,16 @@ export function ScheduleFields() {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
-        <DateField
-          form={form}
-          name="seasonStart"
-          label={t("schedule.start")}
-          className={dateWidth}
-        />
+      <FieldPair>
+        <DateField form={form} name="seasonStart" label={t("schedule.start")} />
         <DateField
           form={form}
           name="seasonEnd"
           label={t("schedule.end")}
           min={start}
           max={shiftDate(start, MAX_SEASON_YEARS, "year")}
-          className={dateWidth}
         />
-      </View>
+      </FieldPair>
       {fields.map((rule, index) => (
         <RuleCard
           key={rule.id}

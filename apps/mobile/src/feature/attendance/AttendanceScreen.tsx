@@ -54,7 +54,7 @@ export function AttendanceScreen({
             grid={grid}
             refreshes={attendance.query}
             onOpen={({ id }) =>
-              navigation.navigate("Session", { activityId, sessionId: id })
+              navigation.navigate("Session", { sessionId: id })
             }
           />
         ) : (

@@ -52,10 +52,7 @@ export function MyAttendanceScreen({
         <HistoryRow
           session={session}
           onPress={() =>
-            navigation.navigate("Session", {
-              activityId,
-              sessionId: session.id,
-            })
+            navigation.navigate("Session", { sessionId: session.id })
           }
         />
       )}

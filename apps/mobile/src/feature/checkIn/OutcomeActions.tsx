@@ -28,15 +28,10 @@ export function OutcomeActions({
     label: t("fillDiary"),
     onPress: () => navigation.replace("EntryEditor", { sessionId: session.id }),
   };
-  const place = activity &&
-    session && {
-      label: t("showPlace"),
-      onPress: () =>
-        navigation.popTo("Session", {
-          activityId: activity.id,
-          sessionId: session.id,
-        }),
-    };
+  const place = session && {
+    label: t("showPlace"),
+    onPress: () => navigation.popTo("Session", { sessionId: session.id }),
+  };
   const afterSuccess = [
     done,
     activity?.kind === "coldWater" ? diary : undefined,

@@ -13,6 +13,7 @@ import { View } from "react-native";
 
 import { type Glyph, Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
+import { hasCome } from "../session/hasCome";
 import { agendaOf } from "./agenda";
 
 type NewsLineProps = {
@@ -53,7 +54,7 @@ export function ActivityNews({ activity, now }: ActivityNewsProps) {
           }
         />
       )}
-      {hasMoreToday && Date.parse(now) < Date.parse(next.opensAt) && (
+      {hasMoreToday && !hasCome(next.opensAt, now) && (
         <NewsLine
           icon={Clock}
           tone="brand"

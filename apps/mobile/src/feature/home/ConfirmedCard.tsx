@@ -19,9 +19,7 @@ export function ConfirmedCard({ activity, sessionId }: ConfirmedCardProps) {
     <Card
       variant="deep"
       className="flex-row items-center gap-3"
-      onPress={() =>
-        navigation.navigate("Session", { activityId: activity.id, sessionId })
-      }
+      onPress={() => navigation.navigate("Session", { sessionId })}
     >
       <View className="flex-1 gap-1">
         <View className="flex-row items-center gap-2">

@@ -47,10 +47,7 @@ export function SessionsScreen({ route, navigation }: ScreenProps<"Sessions">) {
           hidesYear
           session={session}
           onPress={() =>
-            navigation.navigate("Session", {
-              activityId,
-              sessionId: session.id,
-            })
+            navigation.navigate("Session", { sessionId: session.id })
           }
         />
       )}

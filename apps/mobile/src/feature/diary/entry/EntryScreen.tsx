@@ -1,4 +1,3 @@
-import CloudOff from "lucide-react-native/icons/cloud-off";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import { useTranslation } from "react-i18next";
@@ -7,8 +6,8 @@ import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { HeaderButtons } from "../../../components/HeaderButtons";
 import { IconButton } from "../../../components/IconButton";
-import { Note } from "../../../components/Note";
 import { QueryScreen } from "../../../components/QueryScreen";
+import { RetryNote } from "../../../components/RetryNote";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
 import type { ScreenProps } from "../../../navigation/routes";
@@ -19,7 +18,7 @@ import { EntryMeasures } from "./EntryMeasures";
 import { EntrySummary } from "./EntrySummary";
 
 export function EntryScreen({ route, navigation }: ScreenProps<"Entry">) {
-  const { t } = useTranslation(["diary", "common"]);
+  const { t } = useTranslation("diary");
   const { entryId } = route.params;
   const query = useEntry(entryId);
   const canWrite = useDiaryStatus().data?.access === "open";
@@ -66,16 +65,7 @@ export function EntryScreen({ route, navigation }: ScreenProps<"Entry">) {
             onEdit={canWrite ? edit : undefined}
           />
           {query.error && !entry.comparison && (
-            <Note
-              tone="muted"
-              icon={CloudOff}
-              text={t("comparison.failed")}
-              action={{
-                label: t("common:retry"),
-                loading: query.isFetching,
-                onPress: query.refetch,
-              }}
-            />
+            <RetryNote text={t("comparison.failed")} query={query} />
           )}
         </Screen>
       )}
