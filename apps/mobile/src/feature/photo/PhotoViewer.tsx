@@ -1,11 +1,12 @@
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, Modal, useWindowDimensions, View } from "react-native";
+import { FlatList, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "../../components/IconButton";
 import { LightStatusBar } from "../../components/LightStatusBar";
+import { ScreenModal } from "../../components/ScreenModal";
 import { Text } from "../../components/Text";
 import { Photo } from "./Photo";
 
@@ -28,13 +29,7 @@ export function PhotoViewer({
   const [height, setHeight] = useState(0);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <ScreenModal transparent animationType="fade" onRequestClose={onClose}>
       <LightStatusBar />
       <View
         aria-modal
@@ -60,7 +55,7 @@ export function PhotoViewer({
           showsHorizontalScrollIndicator={false}
           data={photoIds}
           keyExtractor={(photoId) => photoId}
-          initialScrollIndex={firstIndex}
+          initialScrollIndex={shownIndex}
           getItemLayout={(_, index) => ({
             index,
             length: width,
@@ -77,6 +72,6 @@ export function PhotoViewer({
           )}
         />
       </View>
-    </Modal>
+    </ScreenModal>
   );
 }

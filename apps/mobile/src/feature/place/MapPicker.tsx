@@ -3,11 +3,12 @@ import type { Point } from "@lednacek/domain/distance";
 import X from "lucide-react-native/icons/x";
 import { type ComponentType, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, View } from "react-native";
+import { View } from "react-native";
 
 import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
 import { ScreenFrame } from "../../components/ScreenFrame";
+import { ScreenModal } from "../../components/ScreenModal";
 import { Text } from "../../components/Text";
 import type { MapViewProps } from "../../device/MapViewProps";
 import { boundsAround } from "../../device/mapBounds";
@@ -49,12 +50,7 @@ export function MapPicker({
   }
 
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <ScreenModal animationType="slide" onRequestClose={onClose}>
       <ScreenFrame
         headerless
         footer={
@@ -98,6 +94,6 @@ export function MapPicker({
           />
         </View>
       </ScreenFrame>
-    </Modal>
+    </ScreenModal>
   );
 }
