@@ -11,6 +11,7 @@ import { ListScreen } from "../../components/ListScreen";
 import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/routes";
+import { ActivityName } from "../activity/ActivityName";
 import { useMembers } from "../membership/membershipQueries";
 import { useMemberChanges } from "../membership/useMemberChanges";
 
@@ -33,10 +34,8 @@ export function HandOverScreen({ route, navigation }: ScreenProps<"HandOver">) {
 
   const header = list.data && candidates.length > 0 && (
     <>
-      <Text role="heading" variant="heading">
-        {list.data.activityName}
-      </Text>
-      <Text tone="muted">{t("handOver.intro")}</Text>
+      <ActivityName name={list.data.activityName} />
+      <Text>{t("handOver.intro")}</Text>
     </>
   );
 

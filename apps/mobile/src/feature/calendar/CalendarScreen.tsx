@@ -1,7 +1,7 @@
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
-import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/routes";
+import { ActivityName } from "../activity/ActivityName";
 import { CalendarCopies } from "./CalendarCopies";
 import { useCalendar } from "./calendarQueries";
 import { SubscriptionCard } from "./SubscriptionCard";
@@ -15,9 +15,7 @@ export function CalendarScreen({ route }: ScreenProps<"Calendar">) {
       <QueryState query={query}>
         {(calendar) => (
           <>
-            <Text role="heading" variant="heading">
-              {calendar.activityName}
-            </Text>
+            <ActivityName name={calendar.activityName} />
             {calendar.isMember && (
               <SubscriptionCard
                 activityId={activityId}

@@ -10,8 +10,8 @@ import { IconButton } from "../../components/IconButton";
 import { ListScreen } from "../../components/ListScreen";
 import { Note } from "../../components/Note";
 import { showableData } from "../../components/QueryState";
-import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/routes";
+import { ActivityName } from "../activity/ActivityName";
 import { useUser } from "../auth/authQueries";
 import { MemberRow } from "./MemberRow";
 import { RequestRow } from "./RequestRow";
@@ -34,7 +34,7 @@ export function MembersScreen({ route, navigation }: ScreenProps<"Members">) {
 
   const header = list && (
     <>
-      <Text tone="muted">{list.activityName}</Text>
+      <ActivityName name={list.activityName} />
       {isAlone && canInvite && (
         <Note tone="brand" icon={UserPlus} text={t("alone")} action={invite} />
       )}

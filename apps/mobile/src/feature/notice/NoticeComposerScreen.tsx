@@ -7,8 +7,8 @@ import { SubmitButton } from "../../components/form/SubmitButton";
 import { TextField } from "../../components/form/TextField";
 import { Note } from "../../components/Note";
 import { Screen } from "../../components/Screen";
-import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/routes";
+import { ActivityName } from "../activity/ActivityName";
 import { useActivity } from "../activity/activityQueries";
 import { useNoticeForm } from "./useNoticeForm";
 
@@ -28,7 +28,7 @@ export function NoticeComposerScreen({ route }: ScreenProps<"NoticeComposer">) {
         />
       }
     >
-      {activity && <Text tone="muted">{activity.name}</Text>}
+      {activity && <ActivityName name={activity.name} />}
       <TextField
         form={form}
         name="title"

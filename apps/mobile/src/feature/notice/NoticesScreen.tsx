@@ -6,8 +6,8 @@ import { useToday } from "../../api/useToday";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { ListScreen } from "../../components/ListScreen";
-import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/routes";
+import { ActivityName } from "../activity/ActivityName";
 import { PushOffer } from "../notification/PushOffer";
 import { NoticeCard } from "./NoticeCard";
 import { useNoticeList } from "./useNoticeList";
@@ -30,7 +30,7 @@ export function NoticesScreen({ route, navigation }: ScreenProps<"Notices">) {
       header={
         activityName && (
           <>
-            <Text tone="muted">{activityName}</Text>
+            <ActivityName name={activityName} />
             <PushOffer />
           </>
         )

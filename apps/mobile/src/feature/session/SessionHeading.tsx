@@ -12,6 +12,7 @@ import { View } from "react-native";
 import { Badge } from "../../components/Badge";
 import { Note } from "../../components/Note";
 import { Text } from "../../components/Text";
+import { ActivityName } from "../activity/ActivityName";
 
 type SessionHeadingProps = { session: SessionDetail; now: string };
 
@@ -36,7 +37,7 @@ export function SessionHeading({ session, now }: SessionHeadingProps) {
             {formatTimeRange(startsAt, endsAt)}
           </Text>
         </View>
-        <Text tone="muted">{session.activityName}</Text>
+        <ActivityName name={session.activityName} />
       </View>
       {oneOff && (
         <View className="flex-row flex-wrap gap-2">
