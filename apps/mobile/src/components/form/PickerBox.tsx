@@ -1,5 +1,6 @@
 import { Keyboard, Pressable } from "react-native";
 
+import { useIsNarrow } from "../../theme/useIsNarrow";
 import { type Glyph, Icon } from "../Icon";
 import { Text } from "../Text";
 
@@ -21,6 +22,9 @@ export function PickerBox({
   invalid,
   onPress,
 }: PickerBoxProps) {
+  // A whole date has to fit half of a small phone.
+  const spacing = useIsNarrow() ? "gap-1 px-2" : "gap-2 px-3";
+
   return (
     <Pressable
       role="button"
@@ -30,7 +34,7 @@ export function PickerBox({
         Keyboard.dismiss();
         onPress();
       }}
-      className={`min-h-[52px] flex-row items-center gap-2 rounded-control border bg-surface px-3 py-2 active:bg-sunken ${invalid ? "border-danger" : "border-field-line"}`}
+      className={`min-h-[52px] flex-row items-center rounded-control border bg-surface py-2 active:bg-sunken ${spacing} ${invalid ? "border-danger" : "border-field-line"}`}
     >
       <Icon icon={icon} tone="muted" />
       <Text tone={text ? "ink" : "muted"} className="flex-1">
