@@ -34,6 +34,9 @@ jest.mock("expo-notifications", () => ({
 jest.mock("expo-secure-store", () => ({ getItemAsync: async () => null }));
 jest.mock("react-native-maps", () => ({}));
 
+// jest-expo finds a native module's mock by its caller, deeper in the stack than `setUp.ts` keeps.
+Error.stackTraceLimit = 10;
+
 it("starts from the production entry with no Firebase files, Maps key or Google client id", async () => {
   const register = jest.spyOn(AppRegistry, "registerComponent");
   require("../index");
