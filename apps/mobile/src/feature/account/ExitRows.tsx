@@ -11,9 +11,8 @@ import { useConfirmedSignOut } from "../auth/useConfirmedSignOut";
 export function ExitRows() {
   const { t } = useTranslation(["account", "auth"]);
   const navigation = useNavigation();
-  const signOut = useConfirmedSignOut();
-  // Only the server can stop this user's pushes from reaching the phone.
-  const canSignOut = useOnline();
+  const { signOut, isSigningOut } = useConfirmedSignOut();
+  const isOnline = useOnline();
 
   return (
     <RowGroup>
@@ -21,7 +20,7 @@ export function ExitRows() {
         icon={LogOut}
         title={t("auth:signOut")}
         trailing={null}
-        disabled={!canSignOut}
+        disabled={!isOnline || isSigningOut}
         onPress={signOut}
       />
       <Row

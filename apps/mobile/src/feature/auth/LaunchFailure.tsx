@@ -9,12 +9,18 @@ type LaunchFailureProps = { error: Error; onRetry: () => void };
 
 export function LaunchFailure({ error, onRetry }: LaunchFailureProps) {
   const { t } = useTranslation("auth");
-  const signOut = useConfirmedSignOut();
+  const { signOut, isSigningOut } = useConfirmedSignOut();
 
   return (
     <Screen headerless>
       <LoadFailure error={error} onRetry={onRetry}>
-        <Button saves variant="quiet" label={t("signOut")} onPress={signOut} />
+        <Button
+          saves
+          variant="quiet"
+          label={t("signOut")}
+          loading={isSigningOut}
+          onPress={signOut}
+        />
       </LoadFailure>
     </Screen>
   );

@@ -72,12 +72,13 @@ export function useGoogleSignIn() {
   });
 }
 
-/** The phone forgets the user at once, even when the server cannot be told. */
-export function useSignOut(): () => Promise<void> {
+/** The server hears first: only it can stop the user's pushes, and only with the token. */
+export function useSignOut() {
   const api = useApi();
   const { forgetSignIn } = useAuth();
 
-  return async () => {
-    await Promise.allSettled([forgetSignIn(), api.post("/auth/logout")]);
-  };
+  return useMutation({
+    mutationFn: () => api.post("/auth/logout"),
+    onSuccess: forgetSignIn,
+  });
 }

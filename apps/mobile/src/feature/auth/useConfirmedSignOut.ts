@@ -1,19 +1,22 @@
 import { useTranslation } from "react-i18next";
 
+import { showFailure } from "../../components/toast";
 import { useDevice } from "../../device/DeviceContext";
 import { useSignOut } from "./authQueries";
 
-export function useConfirmedSignOut(): () => Promise<void> {
+export function useConfirmedSignOut() {
   const { t } = useTranslation(["account", "auth"]);
   const { dialogs } = useDevice();
-  const signOut = useSignOut();
+  const signingOut = useSignOut();
 
-  return async () => {
+  async function signOut(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
       title: t("signOut.question"),
       message: t("signOut.message"),
       confirmLabel: t("auth:signOut"),
     });
-    if (isConfirmed) await signOut();
-  };
+    if (isConfirmed) signingOut.mutate(undefined, { onError: showFailure });
+  }
+
+  return { signOut, isSigningOut: signingOut.isPending };
 }

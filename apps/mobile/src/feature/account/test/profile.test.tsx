@@ -9,8 +9,10 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { fill, press } from "../../../test/gestures";
 import { openApp } from "../../../test/openApp";
 import { serverForScreens } from "../../../test/serverForScreens";
+import { unreliableApiFor } from "../../../test/unreliableApiFor";
 
 const server = serverForScreens();
+const api = unreliableApiFor(server);
 
 async function openProfile(person, answers = {}) {
   const phone = await openApp(server, person, answers);
@@ -78,6 +80,18 @@ it("opens the privacy page", async () => {
   await press("Ochrana soukromí");
 
   expect(phone.records.openedUrls).toEqual([`${server.url}/privacy`]);
+});
+
+it("stays signed in when the server cannot be told to stop the pushes", async () => {
+  const person = await registerPerson(server);
+  api.refuse("POST /auth/logout", 503);
+  const phone = await openApp(api, person);
+  await press("Profil");
+
+  await press("Odhlásit se");
+
+  await screen.findByText(/^Server má potíže/);
+  expect(phone.answers.storedToken).toBe(person.token);
 });
 
 it("shows the next user of the phone none of the last one's activities", async () => {
