@@ -11,15 +11,18 @@ type Agenda = {
 
 export function agendaOf({ sessions }: HomeActivity, now: string): Agenda {
   const ahead = sessions.filter(
-    ({ closesAt, attended }) =>
-      !attended && Date.parse(closesAt) >= Date.parse(now),
+    ({ closesAt }) => Date.parse(closesAt) >= Date.parse(now),
   );
   return {
-    next: ahead.find(({ cancelReason }) => cancelReason === null),
+    next: ahead.find(
+      ({ cancelReason, attended }) => cancelReason === null && !attended,
+    ),
     cancelled: ahead.find(({ cancelReason }) => cancelReason !== null),
     attendedToday: sessions.findLast(
-      ({ startsAt, attended }) =>
-        attended && datePart(startsAt) === datePart(now),
+      ({ startsAt, cancelReason, attended }) =>
+        cancelReason === null &&
+        attended &&
+        datePart(startsAt) === datePart(now),
     ),
   };
 }

@@ -96,6 +96,17 @@ it("says why today's session is cancelled, and offers no check-in", async () => 
   expect(screen.queryByText("Potvrdit účast")).toBeNull();
 });
 
+it("puts a session's cancellation in place of its check-in", async () => {
+  const { owner, member, session } = await createClub(server);
+  await checkIn(member, session);
+  await cancelSession(owner, session, "Kry");
+
+  await openApp(server, member);
+
+  expect(await screen.findByText("Dnes 8:00 se nekoná: Kry")).toBeOnTheScreen();
+  expect(screen.queryByText(/máte potvrzenou/)).toBeNull();
+});
+
 it("names the place when the next session is somewhere else", async () => {
   const { owner, member, activity } = await createClub(server);
   await server.setClock("2027-01-09T12:00:00+01:00");
