@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 
-import { memberNameFor } from "../memberName";
+import { initialsOf, memberNameFor } from "../memberName";
 
 const publicActivity = { visibility: "public" } as const;
 
@@ -31,4 +31,12 @@ it("shows whole names where members are approved", () => {
       "Anna Nová",
     ),
   ).toBe("Anna Nová");
+});
+
+it.each([
+  ["Ing. Čeněk Chalupa, Ph.D.", "ČC"],
+  ["Anna N.", "AN"],
+  ["anna", "A"],
+])("gives %s the initials %s", (name, initials) => {
+  expect(initialsOf(name)).toBe(initials);
 });

@@ -1,14 +1,7 @@
+import { initialsOf } from "@lednacek/domain/memberName";
 import { View } from "react-native";
 
 import { Text } from "./Text";
-
-function initialsOf(name: string): string {
-  const [first, ...rest] = name
-    .trim()
-    .split(/\s+/)
-    .map((word) => [...word][0]);
-  return [first, rest.at(-1)].join("").toUpperCase();
-}
 
 export function Avatar({ name, large }: { name: string; large?: boolean }) {
   return (
