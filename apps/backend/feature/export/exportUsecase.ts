@@ -9,26 +9,12 @@ import { notPossible } from "../../refusal";
 import { entrySpan } from "../diary/entryTime";
 import { makeExportRepository } from "./exportRepository";
 import { writeTextFile } from "./textFile";
+import { toDownload } from "./toDownload";
 import { makeWorkbookWriter } from "./workbookWriter";
 
 // Both bound the memory that writing a workbook takes.
 const MAX_XLS_ENTRIES = 15_000;
 const MAX_XLS_NOTE_LENGTH = 3_000_000;
-
-/** Takes a piece only when the last one has been sent. A failure breaks the download off. */
-function toDownload(
-  pieces: AsyncIterator<string> | Iterator<Buffer>,
-): ReadableStream {
-  return new ReadableStream({
-    async pull(controller) {
-      const { done, value } = await pieces.next();
-      if (done) return controller.close();
-      controller.enqueue(
-        typeof value === "string" ? Buffer.from(value) : value,
-      );
-    },
-  });
-}
 
 function requireRoomInWorkbook(size: {
   entries: number;
@@ -43,7 +29,7 @@ function requireRoomInWorkbook(size: {
     throw notPossible("tooLongForXls", t("export:refusal.tooLongForXls"));
 }
 
-export function makeExportUsecase({ database }: Dependencies) {
+export function makeExportUsecase({ database, logger }: Dependencies) {
   const entries = makeExportRepository(database);
   const writeWorkbook = makeWorkbookWriter();
   const exportLimit = makeRateLimit(database, {
@@ -63,12 +49,13 @@ export function makeExportUsecase({ database }: Dependencies) {
     ): Promise<ReadableStream> {
       await exportLimit.spend(userId);
       const filter = { userId, ...entrySpan(range) };
+      const batches = entries.readInBatches(filter);
       if (format !== "xls")
-        return toDownload(writeTextFile(entries.readInBatches(filter), format));
+        return toDownload(writeTextFile(batches, format), logger);
 
       requireRoomInWorkbook(await entries.measure(filter));
-      const workbook = await writeWorkbook(entries.readInBatches(filter));
-      return toDownload(workbook.values());
+      const workbook = await writeWorkbook(batches);
+      return toDownload(workbook.values(), logger);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { addEntry, registerDiarist } from "@lednacek/dev/testing/diary";
-import { expect, it } from "vitest";
+import { expect, it, onTestFinished } from "vitest";
 
 import { serverForTests } from "../../../test/serverForTests";
 import { addManyEntries } from "./addManyEntries";
@@ -114,6 +114,19 @@ it("exports each entry of a long diary once, even when they share one time", asy
   expect(distances.sort((first, second) => first - second)).toEqual([
     ...Array(600).keys(),
   ]);
+});
+
+it("logs the fault that breaks a download off", async () => {
+  const diarist = await registerDiarist(server);
+  const { database } = server.dependencies;
+  await database.execute("alter table diary_entries rename to broken");
+  onTestFinished(() =>
+    database.execute("alter table broken rename to diary_entries"),
+  );
+
+  await expect(diarist.get("/export?format=csv")).rejects.toThrow("broken off");
+
+  expect(server.logLines.join()).toContain("export failed");
 });
 
 it("names the file after its range, however the format is spelled", async () => {
