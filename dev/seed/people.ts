@@ -25,7 +25,6 @@ const OTHERS: Character[] = [
   ["Ludmila Králová", "ludmila@example.com", 11],
 ];
 
-/** The owner comes last: deleted in this order, they leave no activity in the archive. */
 export const SEED_EMAILS = [
   LOGINS.child.email,
   LOGINS.newcomer.email,

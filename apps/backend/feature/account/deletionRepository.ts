@@ -6,14 +6,32 @@ import {
 import { reports } from "@lednacek/drizzle/schema/reports";
 import { users } from "@lednacek/drizzle/schema/users";
 import type { OwnedActivity } from "@lednacek/types/user";
-import { and, desc, eq, exists, inArray, lte, ne, type SQL } from "drizzle-orm";
+import {
+  and,
+  desc,
+  eq,
+  exists,
+  inArray,
+  lte,
+  ne,
+  not,
+  type SQL,
+} from "drizzle-orm";
 
 import type { Database } from "../../infra/database/database";
 import { inCzechOrder } from "../../infra/database/queryTools";
 import { independentIfBornBy, isActiveUser } from "./userRepository";
 
 export function makeDeletionRepository(database: Database) {
-  function othersEverJoined(ownerId: string): SQL {
+  function isActivityOf(userId: string): SQL {
+    const joined = database
+      .select({ id: memberships.activityId })
+      .from(memberships)
+      .where(eq(memberships.userId, userId));
+    return inArray(activities.id, joined);
+  }
+
+  function othersEverJoined(userId: string): SQL {
     return exists(
       database
         .select()
@@ -21,7 +39,7 @@ export function makeDeletionRepository(database: Database) {
         .where(
           and(
             eq(membershipPeriods.activityId, activities.id),
-            ne(membershipPeriods.userId, ownerId),
+            ne(membershipPeriods.userId, userId),
           ),
         ),
     );
@@ -70,20 +88,19 @@ export function makeDeletionRepository(database: Database) {
 
     /** In the order of their ids, so that two deletions never wait for each other. */
     async lockActivitiesOf(userId: string): Promise<void> {
-      const joined = database
-        .select({ id: memberships.activityId })
-        .from(memberships)
-        .where(eq(memberships.userId, userId));
       await database
         .select({ id: activities.id })
         .from(activities)
-        .where(inArray(activities.id, joined))
+        .where(isActivityOf(userId))
         .orderBy(activities.id)
         .for("no key update");
     },
 
-    async removeActivity(activityId: string): Promise<void> {
-      await database.delete(activities).where(eq(activities.id, activityId));
+    /** Their own, and those that have outlived their owner and every other member. */
+    async removeUnsharedActivities(userId: string): Promise<void> {
+      await database
+        .delete(activities)
+        .where(and(isActivityOf(userId), not(othersEverJoined(userId))));
     },
 
     async removeReportsAbout(userId: string): Promise<void> {

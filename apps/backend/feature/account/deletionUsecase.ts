@@ -7,7 +7,7 @@ import { discardPhotosOfUser } from "../photo/photoLifecycle";
 import { makeDeletionRepository } from "./deletionRepository";
 import { makeUserRepository, type UserRow } from "./userRepository";
 
-async function closeOwnedActivities(
+async function closeActivities(
   transaction: Database,
   userId: string,
   now: Date,
@@ -15,8 +15,8 @@ async function closeOwnedActivities(
   const deletions = makeDeletionRepository(transaction);
   for (const { id, fate } of await deletions.listOwned(userId, now)) {
     if (fate === "archived") await archiveActivity(transaction, id, now);
-    else await deletions.removeActivity(id);
   }
+  await deletions.removeUnsharedActivities(userId);
 }
 
 /** What no foreign key ties to the user. Everything else goes with their row. */
@@ -48,7 +48,7 @@ export function makeDeletionUsecase({
         const user = await users.lockAndFind(userId);
         if (!user) return;
 
-        await closeOwnedActivities(transaction, userId, clock());
+        await closeActivities(transaction, userId, clock());
         await removeTraces(transaction, user);
         await users.remove(userId);
       }),

@@ -1,5 +1,9 @@
 import { recordPresence } from "@lednacek/dev/testing/attendance";
-import { createActivity, createClub } from "@lednacek/dev/testing/clubs";
+import {
+  addMember,
+  createActivity,
+  createClub,
+} from "@lednacek/dev/testing/clubs";
 import { entriesOf } from "@lednacek/dev/testing/diary";
 import {
   guardianDecides,
@@ -57,6 +61,25 @@ it("deletes an activity that nobody else ever joined", async () => {
 
   await server.runJobs();
   expect(await tablesHolding(server, [activity.id])).toEqual([]);
+});
+
+it("deletes an ownerless activity with its last member's account", async () => {
+  const { owner, activity, member } = await createClub(server);
+  await owner.delete("/me");
+
+  await member.delete("/me");
+
+  expect(await tablesHolding(server, [activity.id])).toEqual([]);
+});
+
+it("keeps an ownerless activity for the members who remain", async () => {
+  const { owner, activity, member } = await createClub(server);
+  const remaining = await addMember(server, activity);
+  await owner.delete("/me");
+
+  await member.delete("/me");
+
+  expect((await remaining.get(`/activities/${activity.id}`)).status).toBe(200);
 });
 
 it("leaves running an activity that was handed over", async () => {
