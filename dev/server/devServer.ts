@@ -18,8 +18,9 @@ import { makeRecordingPushSender } from "../services/recordingPushSender";
 import { makeStandInForecast } from "../services/standInForecast";
 import { makeStandInGoogleVerifier } from "../services/standInGoogleVerifier";
 import { createDatabaseIfMissing, devDatabaseUrl } from "./databases";
-import { devApiUrl, devHost, devPorts } from "./devAddresses";
+import { devApiUrl, devHost, devPorts, LOOPBACK } from "./devAddresses";
 import { devSettings } from "./devSettings";
+import { waitForPort } from "./waitForPort";
 import { welcome } from "./welcome";
 import { withCors } from "./withCors";
 
@@ -55,11 +56,15 @@ const dependencies: Dependencies = {
 
 await seed(dependencies);
 startWorker(jobs, dependencies);
-serve(
-  {
-    fetch: withCors(makeApp(dependencies)).fetch,
-    hostname: devHost,
-    port: devPorts.api,
-  },
-  () => console.log(welcome),
-);
+serve({
+  fetch: withCors(makeApp(dependencies)).fetch,
+  hostname: devHost,
+  port: devPorts.api,
+});
+
+await Promise.all([
+  waitForPort(devHost, devPorts.api),
+  waitForPort(LOOPBACK, devPorts.preview),
+  waitForPort(devHost, devPorts.metro),
+]);
+console.log(welcome);
