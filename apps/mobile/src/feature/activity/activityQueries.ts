@@ -5,6 +5,7 @@ import type {
 } from "@lednacek/types/activity";
 import type { SeasonFields } from "@lednacek/types/season";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useId } from "react";
 
 import { queryRoots } from "../../api/queryKeys";
 import { useApi } from "../../api/useApi";
@@ -23,6 +24,17 @@ export function useActivity(activityId: string, invitation?: string) {
       return (await api.get<Activity>(`/activities/${activityId}`, { params }))
         .data;
     },
+  });
+}
+
+/** Loaded anew for each editor: a form saves every field, so a cached copy would undo newer changes. */
+export function useActivityToEdit(activityId: string) {
+  const api = useApi();
+  const editorId = useId();
+  return useQuery({
+    queryKey: [...queryRoots.activities, activityId, "editor", editorId],
+    queryFn: async () =>
+      (await api.get<Activity>(`/activities/${activityId}`)).data,
   });
 }
 

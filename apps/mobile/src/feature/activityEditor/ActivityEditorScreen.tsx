@@ -1,11 +1,11 @@
 import { QueryScreen } from "../../components/QueryScreen";
 import type { ScreenProps } from "../../navigation/routes";
-import { useActivity } from "../activity/activityQueries";
+import { useActivityToEdit } from "../activity/activityQueries";
 import { ActivityEditor } from "./ActivityEditor";
 
 function SavedActivityEditor({ activityId }: { activityId: string }) {
   return (
-    <QueryScreen query={useActivity(activityId)}>
+    <QueryScreen query={useActivityToEdit(activityId)}>
       {(activity) => <ActivityEditor activity={activity} />}
     </QueryScreen>
   );

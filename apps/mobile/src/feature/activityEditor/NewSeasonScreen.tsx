@@ -11,7 +11,7 @@ import { Note } from "../../components/Note";
 import { QueryScreen } from "../../components/QueryScreen";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/routes";
-import { useActivity } from "../activity/activityQueries";
+import { useActivityToEdit } from "../activity/activityQueries";
 import { ScheduleFields } from "./ScheduleFields";
 import { useSeasonForm } from "./useSeasonForm";
 
@@ -45,7 +45,7 @@ function SeasonEditor({ activity }: { activity: Activity }) {
 
 export function NewSeasonScreen({ route }: ScreenProps<"NewSeason">) {
   return (
-    <QueryScreen query={useActivity(route.params.activityId)}>
+    <QueryScreen query={useActivityToEdit(route.params.activityId)}>
       {(activity) => <SeasonEditor activity={activity} />}
     </QueryScreen>
   );

@@ -24,6 +24,19 @@ it("moves the coming sessions to a new hour, but not the one that is running", a
   expect(screen.getByText("Dnes 8:00")).toBeOnTheScreen();
 });
 
+it("keeps a change that another phone saved before the editor opened", async () => {
+  const { owner, activity } = await createClub(server);
+  await openActivity(server, owner);
+  const path = `/activities/${activity.id}`;
+  await owner.put(path, { ...activity, name: "Mroži" });
+  await press("Upravit aktivitu");
+
+  await press("Uložit");
+
+  await screen.findByText("Změny jsou uložené.");
+  expect((await owner.get(path)).body.name).toBe("Mroži");
+});
+
 it("lets the owner take the activity out of Discover", async () => {
   await openEditor();
 
