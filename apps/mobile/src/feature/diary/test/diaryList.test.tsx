@@ -40,7 +40,7 @@ it("acceptance 8: an edited water temperature survives a check for changes", asy
 
   await press("Zkontrolovat změny");
 
-  await screen.findByText("Deník souhlasí s docházkou. Nic se nezměnilo.");
+  await screen.findByText("Deník souhlasí s docházkou.");
   expect(await screen.findByText("4,5 °C")).toBeOnTheScreen();
   expect(await entriesOf(member)).toMatchObject([{ waterC: 4.5 }]);
 });
