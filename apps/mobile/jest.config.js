@@ -56,6 +56,6 @@ module.exports = {
   // Each worker's backend holds database connections, and PostgreSQL allows 100 by default.
   maxWorkers: Math.min(availableParallelism(), 4),
   // A large worker exits too slowly for Jest, which then warns.
-  workerIdleMemoryLimit: "1GB",
+  workerIdleMemoryLimit: "500MB",
   testTimeout: 180_000,
 };
